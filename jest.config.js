@@ -1,0 +1,51 @@
+const ES_MODULE_PACKAGES = [
+  '(jest-)?react-native[^/]*',
+  '@react-native[^/]*',
+  'expo[^/]*',
+  '@expo[^/]*',
+  '@gorhom',
+  '@reduxjs',
+  '@shopify',
+  'd3-[^/]*',
+  'immer',
+  'internmap',
+  'pdfjs-dist',
+  'react-redux',
+  'standard-navigation',
+  'uuid',
+];
+
+const sharedConfig = {
+  roots: ['<rootDir>/lib', '<rootDir>/dev', '<rootDir>/scripts', '<rootDir>/test'],
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  transform: {
+    '\\.m?[jt]sx?$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', platform: 'ios' } }],
+  },
+  transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`],
+};
+
+module.exports = {
+  testTimeout: 30_000,
+  projects: [
+    {
+      ...sharedConfig,
+      displayName: 'unit',
+      testMatch: ['**/*.test.ts', '!**/*.server.test.ts'],
+    },
+    {
+      ...sharedConfig,
+      displayName: 'screens',
+      preset: 'jest-expo',
+      resolver: 'react-native-worklets/jest/resolver.js',
+      testMatch: ['**/*.test.tsx'],
+      setupFilesAfterEnv: ['<rootDir>/test/setUpNativeModules.ts'],
+    },
+    {
+      ...sharedConfig,
+      displayName: 'contract',
+      testMatch: ['**/*.server.test.ts'],
+      globalSetup: '<rootDir>/test/server/globalSetup.ts',
+      globalTeardown: '<rootDir>/test/server/globalTeardown.ts',
+    },
+  ],
+};
