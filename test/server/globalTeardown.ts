@@ -1,0 +1,3 @@
+export default async function stopContractServer() {
+  await globalThis.contractServer?.stop();
+}
