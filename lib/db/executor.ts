@@ -11,6 +11,6 @@ export interface SqlExecutor {
 export interface DatabaseService {
   /** Creates the file when it does not exist. */
   openDatabase(userId: string): Promise<SqlExecutor>;
-  /** The file must be closed. Does nothing when it does not exist. */
+  /** The file must exist and be closed. */
   deleteDatabase(userId: string): Promise<void>;
 }

@@ -1,0 +1,87 @@
+import {
+  applyRecords,
+  createRecordSet,
+  DEFAULT_PORTFOLIO,
+  getRecordKey,
+  type RecordReference,
+} from '@/lib/domain/recordSet';
+import type { RecordSet, SyncRecord } from '@/lib/domain/records';
+
+import type { StoredData } from './repository';
+import { RECORD_STATUSES, type RecordStatus } from './schema';
+
+/** The contents of the records table in memory, plus the seeded default portfolio. */
+export class RecordCache {
+  private readonly recordsByKey = new Map<string, SyncRecord>();
+  private readonly pendingByKey = new Map<string, SyncRecord>();
+  private readonly failedByKey = new Map<string, SyncRecord>();
+  private recordSet: RecordSet;
+
+  constructor(recordsByStatus?: StoredData['recordsByStatus']) {
+    this.indexRecords([DEFAULT_PORTFOLIO], 'synced');
+    for (const status of RECORD_STATUSES) {
+      this.indexRecords(recordsByStatus?.[status] ?? [], status);
+    }
+    this.recordSet = createRecordSet([...this.recordsByKey.values()]);
+  }
+
+  getRecordSet(): RecordSet {
+    return this.recordSet;
+  }
+
+  /** Finds tombstones too. */
+  findRecord(reference: RecordReference): SyncRecord | undefined {
+    return this.recordsByKey.get(getRecordKey(reference));
+  }
+
+  getStatus(reference: RecordReference): RecordStatus {
+    const key = getRecordKey(reference);
+    if (this.failedByKey.has(key)) return 'failed';
+    return this.pendingByKey.has(key) ? 'pending' : 'synced';
+  }
+
+  getPendingCount(): number {
+    return this.pendingByKey.size;
+  }
+
+  listPendingRecords(maxCount = Infinity): SyncRecord[] {
+    const records: SyncRecord[] = [];
+    for (const record of this.pendingByKey.values()) {
+      if (records.length >= maxCount) break;
+      records.push(record);
+    }
+    return records;
+  }
+
+  listFailedRecords(): SyncRecord[] {
+    return [...this.failedByKey.values()];
+  }
+
+  /** A change of `status` alone keeps the record set's identity, so nothing is recalculated. */
+  setRecords(records: readonly SyncRecord[], status: RecordStatus): void {
+    const changedRecords = records.filter((record) => this.findRecord(record) !== record);
+    this.indexRecords(records, status);
+    this.recordSet = applyRecords(this.recordSet, changedRecords);
+  }
+
+  removeRecord(record: SyncRecord): void {
+    const key = getRecordKey(record);
+    if (key === getRecordKey(DEFAULT_PORTFOLIO)) {
+      this.setRecords([DEFAULT_PORTFOLIO], 'synced');
+      return;
+    }
+    this.setRecords([{ ...record, deleted: true }], 'synced');
+    this.recordsByKey.delete(key);
+  }
+
+  private indexRecords(records: readonly SyncRecord[], status: RecordStatus): void {
+    for (const record of records) {
+      const key = getRecordKey(record);
+      this.recordsByKey.set(key, record);
+      if (status === 'pending') this.pendingByKey.set(key, record);
+      else this.pendingByKey.delete(key);
+      if (status === 'failed') this.failedByKey.set(key, record);
+      else this.failedByKey.delete(key);
+    }
+  }
+}

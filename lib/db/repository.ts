@@ -1,0 +1,119 @@
+import { and, eq, sql } from 'drizzle-orm';
+
+import type { RecordReference } from '@/lib/domain/recordSet';
+import type { SyncRecord } from '@/lib/domain/records';
+
+import { createConnection, type Transaction } from './connection';
+import type { SqlExecutor } from './executor';
+import migrations from './migrations.json';
+import { applyMigrations } from './migrator';
+import {
+  INITIAL_SYNC_STATE,
+  recordsTable,
+  syncStateTable,
+  type RecordStatus,
+  type SyncState,
+} from './schema';
+
+const SYNC_STATE_ROW_ID = 1;
+/** Bounds the size of the JSON parameter that crosses to native code. */
+const RECORDS_PER_STATEMENT = 1000;
+
+export interface StoredData {
+  recordsByStatus: Record<RecordStatus, SyncRecord[]>;
+  syncState: SyncState;
+}
+
+/** Each method is one transaction. */
+export interface Repository {
+  readAll(): Promise<StoredData>;
+  writeRecords(
+    records: readonly SyncRecord[],
+    status: RecordStatus,
+    syncState: SyncState,
+  ): Promise<void>;
+  removeRecord(record: RecordReference, syncState: SyncState): Promise<void>;
+  removeAllRecords(syncState: SyncState): Promise<void>;
+  close(): Promise<void>;
+}
+
+async function selectRecords(
+  transaction: Transaction,
+  status: RecordStatus,
+): Promise<SyncRecord[]> {
+  const rows = await transaction
+    .select({ json: recordsTable.json })
+    .from(recordsTable)
+    .where(eq(recordsTable.status, status))
+    .values();
+  return rows.map(([json]) => JSON.parse(json));
+}
+
+/** Passes the rows as one JSON array, because Drizzle spends microseconds on each parameter. */
+async function upsertRecords(
+  transaction: Transaction,
+  records: readonly SyncRecord[],
+  status: RecordStatus,
+): Promise<void> {
+  for (let start = 0; start < records.length; start += RECORDS_PER_STATEMENT) {
+    const json = JSON.stringify(records.slice(start, start + RECORDS_PER_STATEMENT));
+    await transaction.run(sql`
+      insert or replace into ${recordsTable} (record_type, id, status, json)
+      select value ->> 'recordType', value ->> 'id', ${status}, value from json_each(${json})`);
+  }
+}
+
+async function selectSyncState(transaction: Transaction): Promise<SyncState> {
+  const [row] = await transaction.select().from(syncStateTable);
+  if (!row) return INITIAL_SYNC_STATE;
+  const { dataGeneration, conflictingGeneration, nextSince, lastSyncedAt } = row;
+  return { dataGeneration, conflictingGeneration, nextSince, lastSyncedAt };
+}
+
+async function upsertSyncState(transaction: Transaction, syncState: SyncState): Promise<void> {
+  await transaction
+    .insert(syncStateTable)
+    .values({ id: SYNC_STATE_ROW_ID, ...syncState })
+    .onConflictDoUpdate({ target: syncStateTable.id, set: syncState });
+}
+
+/** Migrates the database. Takes ownership of `executor` and closes it when migration fails. */
+export async function openRepository(executor: SqlExecutor): Promise<Repository> {
+  const connection = createConnection(executor);
+  try {
+    await applyMigrations(connection, migrations);
+  } catch (error) {
+    await connection.close();
+    throw error;
+  }
+
+  return {
+    readAll: () =>
+      connection.runTransaction(async (transaction) => ({
+        recordsByStatus: {
+          synced: await selectRecords(transaction, 'synced'),
+          pending: await selectRecords(transaction, 'pending'),
+          failed: await selectRecords(transaction, 'failed'),
+        },
+        syncState: await selectSyncState(transaction),
+      })),
+    writeRecords: (records, status, syncState) =>
+      connection.runTransaction(async (transaction) => {
+        await upsertRecords(transaction, records, status);
+        await upsertSyncState(transaction, syncState);
+      }),
+    removeRecord: ({ recordType, id }, syncState) =>
+      connection.runTransaction(async (transaction) => {
+        await transaction
+          .delete(recordsTable)
+          .where(and(eq(recordsTable.recordType, recordType), eq(recordsTable.id, id)));
+        await upsertSyncState(transaction, syncState);
+      }),
+    removeAllRecords: (syncState) =>
+      connection.runTransaction(async (transaction) => {
+        await transaction.delete(recordsTable);
+        await upsertSyncState(transaction, syncState);
+      }),
+    close: connection.close,
+  };
+}
