@@ -1,0 +1,40 @@
+"""Creates and migrates a local database."""
+
+from pathlib import Path
+
+from alembic import command
+from alembic.config import Config
+from sqlalchemy import Engine, NullPool, create_engine, text
+
+from app.database import CONNECTION_TIMEOUT_SECONDS, get_sqlalchemy_url
+
+PYPROJECT_PATH = Path(__file__).parent.parent / "pyproject.toml"
+
+
+def create_maintenance_engine(database_url: str) -> Engine:
+    """Connect to the `postgres` database on the server of `database_url`."""
+    return create_engine(
+        get_sqlalchemy_url(database_url).set(database="postgres"),
+        isolation_level="AUTOCOMMIT",
+        poolclass=NullPool,
+        connect_args={"connect_timeout": CONNECTION_TIMEOUT_SECONDS},
+    )
+
+
+def create_database_if_missing(database_url: str) -> None:
+    name = get_sqlalchemy_url(database_url).database
+    if not name:
+        raise ValueError("DATABASE_URL has no database name")
+    with create_maintenance_engine(database_url).connect() as connection:
+        query = text("SELECT 1 FROM pg_database WHERE datname = :name")
+        if not connection.scalar(query, {"name": name}):
+            quoted_name = connection.dialect.identifier_preparer.quote(name)
+            connection.exec_driver_sql(f"CREATE DATABASE {quoted_name}")
+
+
+def create_alembic_config(database_url: str) -> Config:
+    return Config(toml_file=PYPROJECT_PATH, attributes={"database_url": database_url})
+
+
+def migrate_database(database_url: str) -> None:
+    command.upgrade(create_alembic_config(database_url), "head")
