@@ -55,7 +55,8 @@ function matchBalances({ noteLines, sheetRows }: MatchGroup, rule: MatchRule): v
     for (const line of noteLines) {
       if (row.quantity === 0) break;
       if (line.quantity === 0 || !rule(row.trade, line.trade)) continue;
-      const isSameBroker = row.trade.brokerId === null || row.trade.brokerId === line.trade.brokerId;
+      const isSameBroker =
+        row.trade.brokerId === null || row.trade.brokerId === line.trade.brokerId;
       if (isSameBroker) subtractLine(row, line);
     }
   }

@@ -1,4 +1,5 @@
 import type { IsoDate } from '@/lib/domain/dates';
+import type { TickerResolver } from '@/lib/domain/instruments/tickerResolver';
 import type { Centavos } from '@/lib/domain/money';
 import type { AssetClass, RecordDraft, RecordSet, Side, Trade } from '@/lib/domain/records';
 import type { ImportFailure } from '@/lib/import/errors';
@@ -30,11 +31,14 @@ export interface PreviewContext {
   portfolioId: string;
   /** From `createImportId`, once for each pick. */
   importId: string;
+  /** From `loadTickerResolver`, once for each pick. */
+  tickerResolver: TickerResolver;
   answers: ImportAnswers;
 }
 
 export interface TickerQuestion {
   type: 'unknownName' | 'ambiguousName' | 'exerciseStock';
+  /** The trading name key under which the answer is remembered. */
   id: string;
   /** As printed: `ALPHABET DRN`, `KLBNM199E`. */
   securityText: string;
