@@ -109,10 +109,10 @@ export class RecordStore {
     });
   }
 
-  /** Removes every record without tombstones and starts again in `dataGeneration`. */
-  clear(dataGeneration: number): Promise<void> {
+  /** Removes every record without tombstones and starts again from `initialState`. */
+  clear(initialState: Partial<SyncState>): Promise<void> {
     return this.enqueue(async () => {
-      const syncState = { ...INITIAL_SYNC_STATE, dataGeneration };
+      const syncState = { ...INITIAL_SYNC_STATE, ...initialState };
       await this.repository.removeAllRecords(syncState);
       this.cache = new RecordCache();
       this.publish(syncState);

@@ -1,0 +1,21 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+
+import { useSessionManager } from '@/lib/auth/SessionManagerContext';
+import { getToday } from '@/lib/domain/dates';
+import { serializeExport } from '@/lib/domain/exportFile';
+import { useServices } from '@/lib/services/ServicesContext';
+
+/** Shares the device's records as JSON, so it works offline and includes pending changes. */
+export function useExportData(): UseMutationResult<void, Error, void> {
+  const { clock, errorReporter, fileSharing } = useServices();
+  const sessionManager = useSessionManager();
+
+  return useMutation({
+    async mutationFn() {
+      const now = clock.now();
+      const { records } = sessionManager.getUserData().store.getSnapshot();
+      await fileSharing.shareJson(`darfeito-${getToday(now)}.json`, serializeExport(records, now));
+    },
+    onError: () => errorReporter.reportError({ area: 'sharing', code: 'exportFailed' }),
+  });
+}

@@ -1,0 +1,60 @@
+import type { ApiErrorCode } from '@/lib/api/apiError';
+import type { RecordStore } from '@/lib/db/recordStore';
+import type { RecordStatus } from '@/lib/db/schema';
+import type { Timestamp } from '@/lib/domain/dates';
+import type { RecordReference } from '@/lib/domain/recordSet';
+import type { SyncRecord } from '@/lib/domain/records';
+
+export interface SyncFailure {
+  record: SyncRecord;
+  /** `refused`: the server found it invalid. `dataDeleted`: another device deleted all data. */
+  reason: 'refused' | 'dataDeleted';
+}
+
+export interface SyncActivity {
+  isOnline: boolean;
+  isSyncing: boolean;
+  /** Why the last run failed. Null once a run succeeds. */
+  errorCode: ApiErrorCode | null;
+}
+
+export interface SyncStatus extends SyncActivity {
+  pendingCount: number;
+  failures: SyncFailure[];
+  lastSyncedAt: Timestamp | null;
+  isDataDeletedRemotely: boolean;
+}
+
+export const INITIAL_SYNC_ACTIVITY: SyncActivity = {
+  isOnline: true,
+  isSyncing: false,
+  errorCode: null,
+};
+
+function isDataDeletedRemotely(store: RecordStore): boolean {
+  return store.getSnapshot().syncState.conflictingGeneration !== null;
+}
+
+function listFailures(store: RecordStore): SyncFailure[] {
+  if (!isDataDeletedRemotely(store)) {
+    return store.listFailedRecords().map((record) => ({ record, reason: 'refused' }));
+  }
+  const unsentRecords = [...store.listFailedRecords(), ...store.listPendingRecords()];
+  return unsentRecords.map((record) => ({ record, reason: 'dataDeleted' }));
+}
+
+export function getSyncStatus(store: RecordStore, activity: SyncActivity): SyncStatus {
+  const { pendingCount, syncState } = store.getSnapshot();
+  return {
+    ...activity,
+    pendingCount: isDataDeletedRemotely(store) ? 0 : pendingCount,
+    failures: listFailures(store),
+    lastSyncedAt: syncState.lastSyncedAt,
+    isDataDeletedRemotely: isDataDeletedRemotely(store),
+  };
+}
+
+export function getRecordSyncStatus(store: RecordStore, record: RecordReference): RecordStatus {
+  const status = store.getRecordStatus(record);
+  return status === 'pending' && isDataDeletedRemotely(store) ? 'failed' : status;
+}
