@@ -17,7 +17,11 @@ export const IMPORT_ERROR_CODES = [
   // Spreadsheet
   'tooManyRows',
   'unknownSheet',
+  'positionReport',
+  'multipleSheets',
+  'protectedSheet',
   'missingColumn',
+  'malformedRow',
   'invalidCell',
   'ambiguousCell',
   'amountMismatch',

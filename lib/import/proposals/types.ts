@@ -1,4 +1,5 @@
 import type { IsoDate } from '@/lib/domain/dates';
+import type { ActionRefusal } from '@/lib/domain/ledger/types';
 import type { Centavos } from '@/lib/domain/money';
 import type { DecimalString, RecordDraft, RecordSet } from '@/lib/domain/records';
 import type { SkippedRow } from '@/lib/import/sheets/types';
@@ -41,11 +42,13 @@ export interface Proposal {
   assumedFields: ProposalField[];
   /** The quantity in the file, summed over brokers. */
   reportedQuantity: number;
-  /** The holding of `draft.ticker` from which the ratio was derived, or `null` when it has no ratio. */
+  /** The holding of `draft.ticker` just before a corporate action; `null` for any other record. */
   heldQuantity: number | null;
+  /** Why a complete corporate action cannot apply to the holding on its date. */
+  refusal: ActionRefusal | null;
   /** The same fact is already saved. */
   isDuplicate: boolean;
-  /** Whether confirming the import saves it: complete, not a duplicate and not declined. */
+  /** Whether confirming the import saves it: complete, applicable, not a duplicate and not declined. */
   isAccepted: boolean;
 }
 

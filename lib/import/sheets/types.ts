@@ -47,6 +47,8 @@ export interface MovementRow {
   kind: MovementKind;
   ticker: string;
   institution: string | null;
+  /** The row's own words, for display. */
+  description: string;
   /** Can be fractional. */
   quantity: number;
   /** Reais, with up to eight decimals. */
@@ -70,7 +72,7 @@ export const SKIP_REASONS = [
   'debitedEvent',
   'unknownMovement',
   'positionRestated',
-  'monetaryCorrection',
+  'taxableYield',
   'noAmount',
 ] as const;
 export type SkipReason = (typeof SKIP_REASONS)[number];

@@ -1,0 +1,84 @@
+import { countDaysBetween, isValidDate } from '@/lib/domain/dates';
+import type { RecordDraft, RecordSet } from '@/lib/domain/records';
+
+import type { ProposalDraft } from './types';
+
+/**
+ * A typed record has the ex-date and the file has the later credit date. The window is shorter than
+ * a month, so that a monthly amortisation does not match the previous one.
+ */
+const MAX_DATE_DIFFERENCE_DAYS = 20;
+
+function isNearDate(saved: ProposalDraft, draft: ProposalDraft): boolean {
+  return (
+    isValidDate(draft.date) &&
+    Math.abs(countDaysBetween(saved.date, draft.date)) <= MAX_DATE_DIFFERENCE_DAYS
+  );
+}
+
+function isSameAction(
+  saved: RecordDraft<'corporateAction'>,
+  draft: RecordDraft<'corporateAction'>,
+): boolean {
+  // The file names only the received ticker of a conversion or a spin-off.
+  const isSameSecurity =
+    draft.targetTicker === null
+      ? saved.ticker === draft.ticker
+      : saved.targetTicker === draft.targetTicker;
+  return saved.actionType === draft.actionType && isSameSecurity && isNearDate(saved, draft);
+}
+
+function isSameSubscription(saved: RecordDraft<'trade'>, draft: RecordDraft<'trade'>): boolean {
+  const isSamePurchase =
+    saved.side === 'buy' && saved.ticker === draft.ticker && saved.quantity === draft.quantity;
+  const isSubscription = saved.tradeType === 'exercise' || saved.amount === draft.amount;
+  return isSamePurchase && isSubscription && isNearDate(saved, draft);
+}
+
+function isSameIncome(saved: RecordDraft<'income'>, draft: RecordDraft<'income'>): boolean {
+  return (
+    saved.date === draft.date &&
+    saved.ticker === draft.ticker &&
+    saved.incomeType === draft.incomeType &&
+    saved.amount === draft.amount &&
+    (saved.brokerId === null || saved.brokerId === draft.brokerId)
+  );
+}
+
+/** Removes the first match, so that each typed record covers one row. */
+function takeMatch<Saved>(unmatched: Saved[], isMatch: (saved: Saved) => boolean): boolean {
+  const matchIndex = unmatched.findIndex(isMatch);
+  if (matchIndex !== -1) {
+    unmatched.splice(matchIndex, 1);
+  }
+  return matchIndex !== -1;
+}
+
+/**
+ * Returns a function that tells whether a draft is already saved. An imported record has the draft's
+ * id, even after an edit; a typed one is compared by its values.
+ */
+export function createDuplicateMatcher(records: RecordSet): (draft: ProposalDraft) => boolean {
+  const exercises = records.trade.filter((trade) => trade.tradeType === 'exercise');
+  const savedIds = new Set(
+    [...records.corporateAction, ...records.income, ...exercises].map((record) => record.id),
+  );
+  const isTyped = (record: ProposalDraft): boolean => record.importId === null;
+  const typedActions = records.corporateAction.filter(isTyped);
+  const typedTrades = records.trade.filter(isTyped);
+  const typedIncome = records.income.filter(isTyped);
+
+  return (draft) => {
+    if (savedIds.has(draft.id)) {
+      return true;
+    }
+    switch (draft.recordType) {
+      case 'corporateAction':
+        return takeMatch(typedActions, (saved) => isSameAction(saved, draft));
+      case 'trade':
+        return takeMatch(typedTrades, (saved) => isSameSubscription(saved, draft));
+      case 'income':
+        return takeMatch(typedIncome, (saved) => isSameIncome(saved, draft));
+    }
+  };
+}

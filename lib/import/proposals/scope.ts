@@ -1,0 +1,42 @@
+import type { IsoDate } from '@/lib/domain/dates';
+import { createAssetClassResolver } from '@/lib/domain/instruments/assetClass';
+import { normalizeTicker } from '@/lib/domain/instruments/ticker';
+import { createRowIdGenerator } from '@/lib/domain/recordIds';
+import type { AssetClass } from '@/lib/domain/records';
+import { createSequenceAllocator } from '@/lib/domain/sequence';
+import type { SkipReason } from '@/lib/import/sheets/types';
+
+import { createDuplicateMatcher } from './duplicates';
+import { createHoldings, type Holdings } from './holdings';
+import type { Proposal, ProposalContext, ProposalDraft, ProposalEdit } from './types';
+
+/** A proposal before the checks that all kinds share, or the reason why none is needed. */
+export type Candidate =
+  Pick<Proposal, 'draft' | 'editableFields' | 'assumedFields' | 'heldQuantity'> | SkipReason;
+
+/** The state that one file's proposals share. */
+export interface ProposalScope extends Pick<ProposalContext, 'importId' | 'portfolioId'> {
+  holdings: Holdings;
+  createRowId: ReturnType<typeof createRowIdGenerator>;
+  allocateSequence(date: IsoDate): number;
+  getAssetClass(ticker: string): AssetClass | null;
+  getEdit(proposalId: string): ProposalEdit;
+  matchDuplicate(draft: ProposalDraft): boolean;
+}
+
+export function createScope(context: ProposalContext): ProposalScope {
+  const { records, importId, portfolioId, edits } = context;
+  return {
+    importId,
+    portfolioId,
+    holdings: createHoldings(records),
+    createRowId: createRowIdGenerator(),
+    allocateSequence: createSequenceAllocator(records.trade),
+    getAssetClass: createAssetClassResolver(records.instrument),
+    matchDuplicate: createDuplicateMatcher(records),
+    getEdit(proposalId) {
+      const edit = edits[proposalId] ?? {};
+      return edit.ticker === undefined ? edit : { ...edit, ticker: normalizeTicker(edit.ticker) };
+    },
+  };
+}
