@@ -48,9 +48,15 @@ const KNOWN_BROKERS: readonly KnownBroker[] = [
   { id: 'xp', name: 'XP', cnpjs: ['02332886000104'] },
 ];
 
-/** Words of a legal form, which notes spell out and B3's spreadsheets abbreviate. */
-const LEGAL_FORM_WORD =
-  /^(banco|bco|corretora|corret|corr|distribuidora|distrib|invest|investimentos?|c?[cd]t?vmc?|cct|ctv|cvc?|sa|ltda|\d+)$/;
+/**
+ * Words of a legal form, which notes spell out and B3's spreadsheets abbreviate, and the numeric
+ * code that InfoCEI puts first. Accented letters are optional because a lenient decode loses them.
+ */
+const LEGAL_FORM_PATTERNS = [
+  /^(banco|bco|corretora|corret|corr|distribuidora|distrib|invest|investimentos?)$/,
+  /^(de|e|ca?mbio|ti?tulos|valores|mobilia?rios)$/,
+  /^(c?[cd]t?vmc?|cct|ctv|cvc?|sa|ltda|\d+)$/,
+];
 
 /** In alphabetical order. */
 export const BROKERS: readonly Broker[] = KNOWN_BROKERS.map(toBroker);
@@ -114,9 +120,13 @@ function splitWords(name: string): string[] {
 
 /** Returns the first run of words outside the legal form, or all `words` when there is none. */
 function selectBrandWords(words: readonly string[]): readonly string[] {
-  const startIndex = words.findIndex((word) => !LEGAL_FORM_WORD.test(word));
+  const startIndex = words.findIndex((word) => !isLegalFormWord(word));
   if (startIndex < 0) return words;
   const remainingWords = words.slice(startIndex);
-  const endIndex = remainingWords.findIndex((word) => LEGAL_FORM_WORD.test(word));
+  const endIndex = remainingWords.findIndex(isLegalFormWord);
   return endIndex < 0 ? remainingWords : remainingWords.slice(0, endIndex);
+}
+
+function isLegalFormWord(word: string): boolean {
+  return LEGAL_FORM_PATTERNS.some((pattern) => pattern.test(word));
 }

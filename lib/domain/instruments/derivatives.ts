@@ -33,8 +33,8 @@ const MONTHLY_EXPIRY_WEEK = 3;
 /** Before this month, monthly options expired on Mondays. */
 const FIRST_FRIDAY_EXPIRY_MONTH = '2021-05';
 
-/** Root, month letter and year. The year 11 is excluded because `BITH11` and `DOLX11` are funds. */
-const FUTURE_PATTERN = /^([A-Z0-9]{3})([FGHJKMNQUVXZ])(?!11)(\d{2})$/;
+/** Root, month letter and year. 11 and 39 are not years: `BITH11` is a fund and `ETHV39` a BDR. */
+const FUTURE_PATTERN = /^([A-Z0-9]{3})([FGHJKMNQUVXZ])(?!11|39)(\d{2})$/;
 const FUTURE_MONTH_LETTERS = 'FGHJKMNQUVXZ';
 const FUTURE_BASE_YEAR = 2000;
 
@@ -52,7 +52,7 @@ const FUTURE_CONTRACTS: Readonly<Record<string, FutureContract>> = {
 
 /** Contracts quoted in dollars or as a rate, or whose point value is not in `FUTURE_CONTRACTS`. */
 const UNSUPPORTED_FUTURE_ROOT =
-  /^(DI1|DAP|DDI|FRC|ISP|WSP|ICF|SJC|SOY|ETH|BIT|ETR|SOL|GLD|EUR|WEU|GBP|JPY|MBR|SML|BRI|XFI)$/;
+  /^(DI1|DAP|DDI|FRC|ISP|WSP|ICF|SJC|SOY|ETH|BIT|ETR|SOL|GLD|EUR|WEU|GBP|JPY|MBR|SML|XFI)$/;
 
 export function isOptionTicker(ticker: string): boolean {
   return OPTION_PATTERN.test(ticker);

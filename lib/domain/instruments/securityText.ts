@@ -1,6 +1,7 @@
 /** The grammar of a note's security text: trading name, specification, event marker, segment. */
 
-const SPECIFICATION = '(?:(?:ON|PN[A-F]?)(?: ?REC)?|DRN(?: ?[AC])?|DR[E123]|UNT|CI|DIR|FIDC|TPR)';
+const SPECIFICATION =
+  '(?:(?:ON|PN[A-F]?)(?: ?REC)?|DRN(?: [AC]\\b|[AC])?|DR[E123]|UNT|CI|DIR|FIDC|TPR)';
 
 /** "Ex" an event (dividend, interest, income, bonus, subscription...), or "updated". */
 const EVENT_MARKER = '(?:E[ABCDGJRSX]{1,3}|ATZ)';
@@ -32,18 +33,13 @@ export function splitSecurityWords(securityText: string): string[] {
 
 /** Returns the key under which `securityText` is stored in `Instrument.tradingNames`. */
 export function getTradingNameKey(securityText: string): string {
-  const compactText = compactSecurityText(securityText);
+  const [compactText] = listCompactTexts(securityText);
   return KEY_PATTERN.exec(compactText)?.[1] ?? compactText;
 }
 
 /** Returns, longest first, each prefix of the compact text that only qualifiers follow. */
 export function listTradingNameKeys(securityText: string): string[] {
-  const compactText = compactSecurityText(securityText);
-  const keys: string[] = [];
-  for (let length = compactText.length; length > 0; length -= 1) {
-    if (QUALIFIERS_PATTERN.test(compactText.slice(length))) keys.push(compactText.slice(0, length));
-  }
-  return keys;
+  return [...new Set(listCompactTexts(securityText))].flatMap(listQualifiedPrefixes);
 }
 
 /** Returns the ticker suffix that the printed specification implies: `4` for `PN`. */
@@ -54,10 +50,22 @@ export function getImpliedSuffix(securityText: string): string | null {
   return SUFFIX_BY_SPECIFICATION[specifications[specifications.length - 1] ?? ''] ?? null;
 }
 
-/** Removes the spaces and puts the name first, because Inter prints the specification first. */
-function compactSecurityText(securityText: string): string {
+/**
+ * Returns the text without spaces and with the name first, most probable reading first. Inter
+ * prints the specification first, and a name can start or end like one (`ON SEMICONDU`, `COGNA ON`).
+ */
+function listCompactTexts(securityText: string): [string, ...string[]] {
   const text = splitSecurityWords(securityText).join(' ');
-  const isNameFirst = TRAILING_SPECIFICATION_PATTERN.test(text);
-  const orderedText = isNameFirst ? text : text.replace(LEADING_SPECIFICATION_PATTERN, '$2$1');
-  return orderedText.replace(/ /g, '');
+  const printedText = text.replace(/ /g, '');
+  const swappedText = text.replace(LEADING_SPECIFICATION_PATTERN, '$2$1').replace(/ /g, '');
+  return TRAILING_SPECIFICATION_PATTERN.test(text) ? [printedText, swappedText] : [swappedText];
+}
+
+function listQualifiedPrefixes(compactText: string): string[] {
+  const prefixes: string[] = [];
+  for (let length = compactText.length; length > 0; length -= 1) {
+    const remainder = compactText.slice(length);
+    if (QUALIFIERS_PATTERN.test(remainder)) prefixes.push(compactText.slice(0, length));
+  }
+  return prefixes;
 }

@@ -23,3 +23,9 @@ export function getTickerRoot(ticker: string): string {
 export function getTickerSuffix(ticker: string): string | null {
   return /^[A-Z]*(\d*)B?$/.exec(ticker.slice(ROOT_LENGTH))?.[1] ?? null;
 }
+
+/** Orders by code unit, which is alphabetical for tickers and faster than `localeCompare`. */
+export function compareTickers(left: { ticker: string }, right: { ticker: string }): number {
+  if (left.ticker === right.ticker) return 0;
+  return left.ticker < right.ticker ? -1 : 1;
+}
