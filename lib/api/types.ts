@@ -35,15 +35,15 @@ export interface Authorization {
 export interface PullPage {
   records: SyncRecord[];
   /** An opaque cursor: the `since` of the next pull. */
-  nextSince: string | null;
+  nextSince: string;
   hasMore: boolean;
   dataGeneration: number;
 }
 
 export interface ChangeListener {
-  /** Called once the subscription is active, then after each write by another device. */
+  /** A pull is due: the subscription began, another device wrote, or the session ended. */
   onChange(): void;
-  /** Called when the connection fails or the server closes it, but not after unsubscribing. */
+  /** The connection was lost, and subscribing again may succeed. */
   onClose(): void;
 }
 

@@ -1,34 +1,39 @@
 import * as v from 'valibot';
 
+import { isValidDate } from './dates';
 import {
+  DECIMAL_PATTERN,
   MAX_AMOUNT,
   MAX_DATE,
-  MAX_IDENTIFIER_LENGTH,
   MAX_NAME_LENGTH,
   MAX_QUANTITY,
+  MAX_RATIO_TERM,
   MIN_DATE,
   TICKER_PATTERN,
 } from './recordLimits';
 
 const UUID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
-const DATE_PATTERN = /^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/;
-const MONTH_ID_PATTERN = /^\d{4}-(0[1-9]|1[0-2])$/;
+/** Days 1 to 28 exist in every month, so they need no calendar look-up. */
+const ALWAYS_VALID_DATE_PATTERN = /^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|1\d|2[0-8])$/;
 const TIME_PATTERN = /^T([01]\d|2[0-3]):[0-5]\d:[0-5]\d\.\d{3}Z$/;
-const DECIMAL_PATTERN = /^\d{1,12}(\.\d{1,12})?$/;
+const BROKER_ID_PATTERN = /^[A-Za-z0-9_-]{1,64}$/;
 /** PostgreSQL can store neither NUL nor an unpaired surrogate. */
 const UNSTORABLE_CHARACTER_PATTERN = /[\0\uD800-\uDFFF]/u;
 
 const DATE_LENGTH = 'YYYY-MM-DD'.length;
-const SHORTEST_MONTH_DAY_COUNT = 28;
+const MIN_TIMESTAMP_DATE = '1970-01-01';
+const MAX_TIMESTAMP_DATE = '2999-12-31';
 
-function isCalendarDate(text: string): boolean {
-  if (!DATE_PATTERN.test(text) || text < MIN_DATE || text > MAX_DATE) return false;
-  const day = Number(text.slice('YYYY-MM-'.length));
-  return day <= SHORTEST_MONTH_DAY_COUNT || new Date(text).getUTCDate() === day;
+function isDateInRange(text: string, minDate: string, maxDate: string): boolean {
+  const isValid = ALWAYS_VALID_DATE_PATTERN.test(text) || isValidDate(text);
+  return isValid && text >= minDate && text <= maxDate;
 }
 
 function isTimestamp(text: string): boolean {
-  return isCalendarDate(text.slice(0, DATE_LENGTH)) && TIME_PATTERN.test(text.slice(DATE_LENGTH));
+  return (
+    isDateInRange(text.slice(0, DATE_LENGTH), MIN_TIMESTAMP_DATE, MAX_TIMESTAMP_DATE) &&
+    TIME_PATTERN.test(text.slice(DATE_LENGTH))
+  );
 }
 
 // Each field is one `custom` predicate: a `pipe` costs several calls and allocations per field,
@@ -42,10 +47,10 @@ export function createPatternSchema(pattern: RegExp): v.GenericSchema<string> {
 }
 
 /** `maxLength` counts code points, as the server does. */
-export function createTextSchema(maxLength: number): v.GenericSchema<string> {
+export function createTextSchema(minLength: number, maxLength: number): v.GenericSchema<string> {
   return createStringSchema(
     (text) =>
-      text.length > 0 &&
+      text.length >= minLength &&
       (text.length <= maxLength || [...text].length <= maxLength) &&
       !UNSTORABLE_CHARACTER_PATTERN.test(text),
   );
@@ -60,12 +65,13 @@ export function createIntegerSchema(min: number, max: number): v.GenericSchema<n
 export const uuid = createPatternSchema(UUID_PATTERN);
 export const ticker = createPatternSchema(TICKER_PATTERN);
 export const decimal = createPatternSchema(DECIMAL_PATTERN);
-export const date = createStringSchema(isCalendarDate);
+export const date = createStringSchema((text) => isDateInRange(text, MIN_DATE, MAX_DATE));
 export const timestamp = createStringSchema(isTimestamp);
-export const monthId = createStringSchema(
-  (text) => MONTH_ID_PATTERN.test(text) && isCalendarDate(`${text}-01`),
+export const monthId = createStringSchema((text) =>
+  isDateInRange(`${text}-01`, MIN_DATE, MAX_DATE),
 );
 export const amount = createIntegerSchema(0, MAX_AMOUNT);
 export const quantity = createIntegerSchema(1, MAX_QUANTITY);
-export const name = createTextSchema(MAX_NAME_LENGTH);
-export const identifier = createTextSchema(MAX_IDENTIFIER_LENGTH);
+export const name = createTextSchema(0, MAX_NAME_LENGTH);
+export const brokerId = createPatternSchema(BROKER_ID_PATTERN);
+export const ratioTerm = createIntegerSchema(0, MAX_RATIO_TERM);

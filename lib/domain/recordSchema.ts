@@ -2,6 +2,7 @@ import * as v from 'valibot';
 
 import * as field from './recordFields';
 import {
+  MAX_NOTE_NUMBER_LENGTH,
   MAX_PHONE_LENGTH,
   MAX_PORTFOLIO_NAME_LENGTH,
   MAX_SEQUENCE,
@@ -40,7 +41,7 @@ function createRecordSchema<Type extends RecordType, Entries extends v.ObjectEnt
 
 const RECORD_SCHEMAS: { [Type in RecordType]: v.GenericSchema<unknown, RecordOfType<Type>> } = {
   portfolio: createRecordSchema('portfolio', field.uuid, {
-    name: field.createTextSchema(MAX_PORTFOLIO_NAME_LENGTH),
+    name: field.createTextSchema(1, MAX_PORTFOLIO_NAME_LENGTH),
     isDefault: v.boolean(),
     createdAt: field.timestamp,
   }),
@@ -51,9 +52,9 @@ const RECORD_SCHEMAS: { [Type in RecordType]: v.GenericSchema<unknown, RecordOfT
     lastPriceAt: v.nullable(field.timestamp),
   }),
   note: createRecordSchema('note', field.uuid, {
-    brokerId: field.identifier,
+    brokerId: field.brokerId,
     brokerName: field.name,
-    noteNumber: v.nullable(field.identifier),
+    noteNumber: v.nullable(field.createTextSchema(0, MAX_NOTE_NUMBER_LENGTH)),
     tradeDate: field.date,
     settlementDate: v.nullable(field.date),
     fees: field.amount,
@@ -68,7 +69,7 @@ const RECORD_SCHEMAS: { [Type in RecordType]: v.GenericSchema<unknown, RecordOfT
     noteId: v.nullable(field.uuid),
     importId: v.nullable(field.uuid),
     replacedByNoteId: v.nullable(field.uuid),
-    brokerId: v.nullable(field.identifier),
+    brokerId: v.nullable(field.brokerId),
     date: field.date,
     sequence: field.createIntegerSchema(0, MAX_SEQUENCE),
     ticker: field.ticker,
@@ -107,7 +108,7 @@ const RECORD_SCHEMAS: { [Type in RecordType]: v.GenericSchema<unknown, RecordOfT
   taxpayer: createRecordSchema('taxpayer', v.pipe(v.string(), v.value(TAXPAYER_ID)), {
     name: v.nullable(field.name),
     cpf: v.nullable(field.createPatternSchema(CPF_PATTERN)),
-    phone: v.nullable(field.createTextSchema(MAX_PHONE_LENGTH)),
+    phone: v.nullable(field.createTextSchema(0, MAX_PHONE_LENGTH)),
     countsDayTradeSales: v.boolean(),
     openingLosses: v.object({
       swing: field.amount,
@@ -125,8 +126,8 @@ const RECORD_SCHEMAS: { [Type in RecordType]: v.GenericSchema<unknown, RecordOfT
     date: field.date,
     ticker: field.ticker,
     actionType: v.picklist(ACTION_TYPES),
-    ratioFrom: v.nullable(field.quantity),
-    ratioTo: v.nullable(field.quantity),
+    ratioFrom: v.nullable(field.ratioTerm),
+    ratioTo: v.nullable(field.ratioTerm),
     targetTicker: v.nullable(field.ticker),
     unitAmount: v.nullable(field.decimal),
     costPercent: v.nullable(field.decimal),
@@ -138,7 +139,7 @@ const RECORD_SCHEMAS: { [Type in RecordType]: v.GenericSchema<unknown, RecordOfT
     ticker: field.ticker,
     incomeType: v.picklist(INCOME_TYPES),
     amount: field.amount,
-    brokerId: v.nullable(field.identifier),
+    brokerId: v.nullable(field.brokerId),
     importId: v.nullable(field.uuid),
   }),
 };

@@ -1,4 +1,9 @@
-import { configureStore, type EnhancedStore, type Reducer } from '@reduxjs/toolkit';
+import {
+  combineReducers,
+  configureStore,
+  type EnhancedStore,
+  type Reducer,
+} from '@reduxjs/toolkit';
 import { persistReducer, type Storage } from 'redux-persist';
 
 import type { SyncStatus } from '@/lib/sync/syncStatus';
@@ -31,12 +36,12 @@ export function createAppStore(storage: Storage, initialSettings?: Partial<Setti
   }
 
   return configureStore({
-    reducer: {
+    reducer: combineReducers({
       session: sessionSlice.reducer,
       settings: persistSlice(settingsSlice),
       filters: persistSlice(filtersSlice, ['selectedPortfolioId', 'positionSort']),
       sync: persistSlice(syncSlice, ['pendingCount']),
-    },
+    }),
     preloadedState: { settings: { ...DEFAULT_SETTINGS, ...initialSettings } },
     // redux-persist's actions carry functions.
     middleware: (getDefaultMiddleware) => getDefaultMiddleware({ serializableCheck: false }),
