@@ -65,6 +65,8 @@ export interface ActionEntry extends EntryBase<'corporateAction'> {
   refusal: ActionRefusal | null;
   /** Attributed cost of bonus shares. */
   exemptIncome: Centavos;
+  /** Cost of the ticker's share fraction that awaits its auction; null when there is none. */
+  fractionCost: Centavos | null;
 }
 
 /** The option's or right's side of an exercise. `trade` is the trade in the underlying asset. */

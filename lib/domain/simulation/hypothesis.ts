@@ -1,0 +1,94 @@
+import { buildLedgerOfTrades, calculate, getTradePortfolioId } from '../calculation';
+import type { Calculation } from '../calculation';
+import { selectCountedTrades } from '../countedTrades';
+import { getMonthId, type IsoDate, type MonthId } from '../dates';
+import type { Ledger } from '../ledger/types';
+import type { Centavos } from '../money';
+import type { RecordDraft, RecordSet, SyncRecord } from '../records';
+import { applyRecords } from '../recordSet';
+
+/** A paid month whose tax the hypothetical record would change. */
+export interface PaidMonthChange {
+  monthId: MonthId;
+  totalTaxBefore: Centavos;
+  totalTaxAfter: Centavos;
+}
+
+/** Returns `records` as they would be after saving `drafts`. No figure depends on `updatedAt`. */
+export function applyDrafts(records: RecordSet, drafts: readonly RecordDraft[]): RecordSet {
+  return applyRecords(
+    records,
+    drafts.map((draft): SyncRecord => ({ ...draft, updatedAt: '' })),
+  );
+}
+
+/**
+ * Runs the ledger on only the trades that can affect `tickers`, which gives those tickers the same
+ * entries as the full ledger. A null `portfolioId` selects every portfolio.
+ */
+export function buildTickerLedger(
+  records: RecordSet,
+  tickers: readonly string[],
+  portfolioId: string | null,
+  today: IsoDate,
+): Ledger {
+  const relatedTickers = findRelatedTickers(records, tickers);
+  const relatedTrades = records.trade.filter((trade) => relatedTickers.has(trade.ticker));
+  const trades = selectCountedTrades(relatedTrades, records.note).filter(
+    (trade) => portfolioId === null || getTradePortfolioId(records, trade) === portfolioId,
+  );
+  return buildLedgerOfTrades(trades, records, today);
+}
+
+/** Returns `tickers` and all that corporate actions or exercises link to them, at any distance. */
+function findRelatedTickers(records: RecordSet, tickers: readonly string[]): Set<string> {
+  const linkedTickers = new Map<string, string[]>();
+  function addLink(first: string, second: string | null): void {
+    if (second !== null) {
+      linkedTickers.set(first, [...(linkedTickers.get(first) ?? []), second]);
+      linkedTickers.set(second, [...(linkedTickers.get(second) ?? []), first]);
+    }
+  }
+  records.corporateAction.forEach((action) => addLink(action.ticker, action.targetTicker));
+  records.trade.forEach((trade) => addLink(trade.ticker, trade.exercisedTicker));
+
+  // Iterating a Set also visits the values that are added on the way.
+  const relatedTickers = new Set(tickers);
+  for (const ticker of relatedTickers) {
+    linkedTickers.get(ticker)?.forEach((linkedTicker) => relatedTickers.add(linkedTicker));
+  }
+  return relatedTickers;
+}
+
+/** `firstChangedDate` is the earliest date at which `changedRecords` can alter a figure. */
+export function findPaidMonthChanges(
+  calculation: Calculation,
+  changedRecords: RecordSet,
+  firstChangedDate: IsoDate,
+): PaidMonthChange[] {
+  const firstMonthId = getMonthId(firstChangedDate);
+  const paidMonths = calculation.taxMonths.filter(
+    (month) => month.status === 'paid' && month.id >= firstMonthId,
+  );
+  if (paidMonths.length === 0) {
+    return [];
+  }
+  const { taxMonths } = calculate(changedRecords, calculation.today);
+  const totalTaxes = new Map(taxMonths.map((month) => [month.id, month.totalTax]));
+  return paidMonths
+    .map(({ id, totalTax }) => ({
+      monthId: id,
+      totalTaxBefore: totalTax,
+      totalTaxAfter: totalTaxes.get(id) ?? 0,
+    }))
+    .filter((change) => change.totalTaxAfter !== change.totalTaxBefore);
+}
+
+/** Returns the earlier of a draft's date and the date of the stored record that it edits. */
+export function getFirstChangedDate(
+  draft: { id: string; date: IsoDate },
+  storedRecords: readonly { id: string; date: IsoDate }[],
+): IsoDate {
+  const storedDate = storedRecords.find((record) => record.id === draft.id)?.date ?? draft.date;
+  return storedDate < draft.date ? storedDate : draft.date;
+}

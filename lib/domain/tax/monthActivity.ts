@@ -1,0 +1,125 @@
+import { getMonthId, type IsoDate, type MonthId } from '../dates';
+import { getMarket } from '../ledger/positionState';
+import type { ActionEntry, ClosedTrade, Ledger, LedgerWarning, TradeEntry } from '../ledger/types';
+import type { Centavos } from '../money';
+import type { AssetClass, LossPool, Note } from '../records';
+import { getLossPool } from './rules';
+
+export type BrokerAmounts = Map<string | null, Centavos>;
+
+/** What happened in one month, before any rule that depends on another month. */
+export interface MonthActivity {
+  salesVolume: Record<LossPool, Centavos>;
+  closedTrades: Record<LossPool, ClosedTrade[]>;
+  swingStockSales: Centavos;
+  dayTradeStockSales: Centavos;
+  /** Spot sales that are not day trades and have no note to state their withheld tax. */
+  salesWithoutNote: BrokerAmounts;
+  /** Day-trade results that have no note to state their withheld tax, by day. */
+  dayTradeResultsWithoutNote: Map<IsoDate, BrokerAmounts>;
+  notes: Note[];
+  warnings: LedgerWarning[];
+}
+
+export function createMonthActivity(): MonthActivity {
+  return {
+    salesVolume: { swing: 0, dayTrade: 0, realEstateFund: 0 },
+    closedTrades: { swing: [], dayTrade: [], realEstateFund: [] },
+    swingStockSales: 0,
+    dayTradeStockSales: 0,
+    salesWithoutNote: new Map(),
+    dayTradeResultsWithoutNote: new Map(),
+    notes: [],
+    warnings: [],
+  };
+}
+
+export function addAmount<Key>(amounts: Map<Key, Centavos>, key: Key, amount: Centavos): void {
+  amounts.set(key, (amounts.get(key) ?? 0) + amount);
+}
+
+export function collectMonthActivity(
+  ledger: Ledger,
+  notes: readonly Note[],
+): Map<MonthId, MonthActivity> {
+  const activityByMonth = new Map<MonthId, MonthActivity>();
+  const activityByDate = new Map<IsoDate, MonthActivity>();
+
+  function getActivity(date: IsoDate): MonthActivity {
+    let activity = activityByDate.get(date);
+    if (activity === undefined) {
+      const monthId = getMonthId(date);
+      activity = activityByMonth.get(monthId) ?? createMonthActivity();
+      activityByMonth.set(monthId, activity);
+      activityByDate.set(date, activity);
+    }
+    return activity;
+  }
+
+  for (const entry of ledger.entries) {
+    if (entry.entryType === 'trade') {
+      addTradeSales(getActivity(entry.date), entry);
+    } else if (entry.entryType === 'corporateAction' && entry.result !== null) {
+      addFractionSale(getActivity(entry.date), entry);
+    }
+  }
+  for (const closedTrade of ledger.closedTrades) {
+    addResult(getActivity(closedTrade.date), closedTrade);
+  }
+  for (const note of notes) {
+    getActivity(note.tradeDate).notes.push(note);
+  }
+  for (const warning of ledger.warnings) {
+    // A warning about an action that precedes every trade must not open a tax month.
+    activityByMonth.get(getMonthId(warning.date))?.warnings.push(warning);
+  }
+  return activityByMonth;
+}
+
+function addTradeSales(activity: MonthActivity, entry: TradeEntry): void {
+  const { trade, assetClass, dayTradeAmount } = entry;
+  const dayTradePool = getLossPool(assetClass, 'dayTrade');
+  if (trade.side === 'buy' || trade.tradeType === 'openingBalance' || dayTradePool === null) {
+    return;
+  }
+  const swingAmount = trade.amount - dayTradeAmount;
+  addSwingSale(activity, assetClass, swingAmount);
+  activity.salesVolume[dayTradePool] += dayTradeAmount;
+  if (assetClass === 'stock') {
+    activity.dayTradeStockSales += dayTradeAmount;
+  }
+  if (trade.source !== 'pdf' && getMarket(assetClass) === 'spot') {
+    addAmount(activity.salesWithoutNote, trade.brokerId, swingAmount);
+  }
+}
+
+function addFractionSale(activity: MonthActivity, { action, assetClass }: ActionEntry): void {
+  addSwingSale(activity, assetClass, action.amount ?? 0);
+}
+
+function addSwingSale(
+  activity: MonthActivity,
+  assetClass: AssetClass | null,
+  amount: Centavos,
+): void {
+  const pool = getLossPool(assetClass, 'swing');
+  if (pool !== null) {
+    activity.salesVolume[pool] += amount;
+  }
+  if (assetClass === 'stock') {
+    activity.swingStockSales += amount;
+  }
+}
+
+function addResult(activity: MonthActivity, closedTrade: ClosedTrade): void {
+  const { pool, kind, trade, date, result } = closedTrade;
+  if (pool === null) {
+    return;
+  }
+  activity.closedTrades[pool].push(closedTrade);
+  if (kind === 'dayTrade' && trade !== null && trade.source !== 'pdf') {
+    const dayResults: BrokerAmounts = activity.dayTradeResultsWithoutNote.get(date) ?? new Map();
+    addAmount(dayResults, trade.brokerId, result);
+    activity.dayTradeResultsWithoutNote.set(date, dayResults);
+  }
+}
