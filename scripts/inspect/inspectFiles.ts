@@ -1,4 +1,5 @@
 import { openRecordStore, type RecordStore } from '@/lib/db/recordStore';
+import { loadAnnualReport } from '@/lib/domain/annualReport/annualReport';
 import { calculate } from '@/lib/domain/calculation';
 import type { IsoDate } from '@/lib/domain/dates';
 import { loadTickerResolver } from '@/lib/domain/instruments/tickerResolver';
@@ -33,7 +34,9 @@ export async function inspectFiles(
     return { calculationMs: measureCalculation(records, options.today) };
   }
   const calculation = calculate(records, options.today);
-  return { files: previews.map(formatFile), ...formatCalculation(calculation) };
+  const output = { files: previews.map(formatFile), ...formatCalculation(calculation) };
+  if (options.year === null) return output;
+  return { ...output, annualReport: await loadAnnualReport(calculation, options.year) };
 }
 
 async function importFile(
