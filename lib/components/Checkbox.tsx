@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+
+import { CheckMark } from './CheckMark';
+import { ListRow } from './ListRow';
+
+interface CheckboxProps {
+  label: string;
+  hint?: string;
+  value: boolean;
+  onChange: (value: boolean) => void;
+  isDisabled?: boolean;
+}
+
+export function Checkbox({
+  label,
+  hint,
+  value,
+  onChange,
+  isDisabled,
+}: CheckboxProps): ReactElement {
+  return (
+    <ListRow
+      role="checkbox"
+      isChecked={value}
+      isDisabled={isDisabled}
+      isFlush
+      title={label}
+      subtitle={hint}
+      leading={<CheckMark isChecked={value} />}
+      onPress={() => onChange(!value)}
+    />
+  );
+}

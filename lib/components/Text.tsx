@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import {
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from 'react-native';
+
+import type { ColorName } from '@/lib/theme/colors';
+import { useTheme } from '@/lib/theme/ThemeProvider';
+import {
+  maxFontScales,
+  tabularFigures,
+  typography,
+  type TextVariant,
+} from '@/lib/theme/typography';
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  align?: TextStyle['textAlign'];
+  isTabular?: boolean;
+}
+
+export function Text({
+  variant = 'body',
+  color = 'textPrimary',
+  align,
+  isTabular = false,
+  style,
+  ...textProps
+}: TextProps): ReactElement {
+  const { colors } = useTheme();
+  const variantStyle = typography[variant];
+  const isTitle = variantStyle.fontSize >= typography.heading.fontSize;
+  return (
+    <NativeText
+      maxFontSizeMultiplier={isTitle ? maxFontScales.compact : maxFontScales.regular}
+      style={[
+        variantStyle,
+        { color: colors[color], textAlign: align },
+        isTabular && tabularFigures,
+        style,
+      ]}
+      {...textProps}
+    />
+  );
+}

@@ -1,0 +1,90 @@
+import { Children, type ReactElement, type ReactNode } from 'react';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+
+import { Text } from '@/lib/components/Text';
+import { borderWidths, radii, sizes, spacing } from '@/lib/theme/metrics';
+import { useTheme } from '@/lib/theme/ThemeProvider';
+import { maxFontScales } from '@/lib/theme/typography';
+
+export interface FieldProps {
+  label: string;
+  error?: string;
+  hint?: string;
+  isDisabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+interface FieldFrameProps extends Omit<FieldProps, 'label'> {
+  isFocused: boolean;
+  children: ReactNode;
+}
+
+/** The box of a field, with its error or hint beneath. */
+export function FieldFrame({
+  error,
+  hint,
+  isDisabled,
+  isFocused,
+  style,
+  children,
+}: FieldFrameProps): ReactElement {
+  const { colors } = useTheme();
+  const validColor = isFocused ? colors.textPrimary : colors.controlOutline;
+  const border = {
+    borderColor: error ? colors.loss : validColor,
+    borderWidth: isFocused || error ? borderWidths.thick : borderWidths.thin,
+  };
+  return (
+    <View style={style}>
+      <View style={[styles.box, isDisabled && { backgroundColor: colors.surfaceSecondary }]}>
+        {children}
+        <View style={[StyleSheet.absoluteFill, styles.border, border]} />
+      </View>
+      {error ? (
+        <Text role="alert" variant="caption" color="loss" style={styles.message}>
+          {error}
+        </Text>
+      ) : null}
+      {hint && !error ? (
+        <Text variant="caption" color="textSubtle" style={styles.message}>
+          {hint}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+/** Puts fields side by side, or stacks them at large font scales. */
+export function FieldRow({ children }: { children: ReactNode }): ReactElement {
+  const isStacked = useWindowDimensions().fontScale > maxFontScales.compact;
+  return (
+    <View style={[styles.fields, !isStacked && styles.row]}>
+      {Children.map(
+        children,
+        (child) => child && <View style={!isStacked && styles.column}>{child}</View>,
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: {
+    minHeight: sizes.field,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: radii.card,
+    borderCurve: 'continuous',
+  },
+  // An overlay, so that a thicker border does not move the content.
+  border: { borderRadius: radii.card, borderCurve: 'continuous', pointerEvents: 'none' },
+  message: { marginTop: spacing.xs, marginHorizontal: spacing.xs },
+  fields: { gap: spacing.md },
+  row: { flexDirection: 'row' },
+  column: { flex: 1 },
+});

@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/lib/components/Button';
+import { Text } from '@/lib/components/Text';
+
+import { Sheet, type SheetProps } from './Sheet';
+
+interface ConfirmSheetProps extends Omit<SheetProps, 'footer'> {
+  message?: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  /** Does not close the sheet, so that it can show progress or an error. */
+  onConfirm: () => void;
+  isDestructive?: boolean;
+  isLoading?: boolean;
+  isConfirmDisabled?: boolean;
+}
+
+export function ConfirmSheet({
+  message,
+  confirmLabel,
+  cancelLabel,
+  onConfirm,
+  isDestructive = true,
+  isLoading,
+  isConfirmDisabled,
+  children,
+  ...sheetProps
+}: ConfirmSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const buttons = (
+    <>
+      <Button
+        label={confirmLabel}
+        variant={isDestructive ? 'destructive' : 'primary'}
+        isLoading={isLoading}
+        isDisabled={isConfirmDisabled}
+        onPress={onConfirm}
+      />
+      <Button
+        label={cancelLabel ?? t('actions.cancel')}
+        variant="ghost"
+        onPress={sheetProps.onClose}
+      />
+    </>
+  );
+  return (
+    <Sheet {...sheetProps} footer={buttons}>
+      {message ? <Text color="textSupporting">{message}</Text> : null}
+      {children}
+    </Sheet>
+  );
+}

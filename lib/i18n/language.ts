@@ -1,0 +1,2 @@
+export type Language = 'pt-BR' | 'en';
+export type LanguageSetting = Language | 'system';

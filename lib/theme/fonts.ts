@@ -1,0 +1,20 @@
+import { JetBrainsMono_500Medium } from '@expo-google-fonts/jetbrains-mono/500Medium';
+import { JetBrainsMono_700Bold } from '@expo-google-fonts/jetbrains-mono/700Bold';
+import { PlusJakartaSans_500Medium } from '@expo-google-fonts/plus-jakarta-sans/500Medium';
+import { PlusJakartaSans_600SemiBold } from '@expo-google-fonts/plus-jakarta-sans/600SemiBold';
+import { PlusJakartaSans_700Bold } from '@expo-google-fonts/plus-jakarta-sans/700Bold';
+import { PlusJakartaSans_800ExtraBold } from '@expo-google-fonts/plus-jakarta-sans/800ExtraBold';
+import Feather from '@expo/vector-icons/Feather';
+import type { FontSource } from 'expo-font';
+
+import { fontFamilies } from './typography';
+
+export const fontAssets: Record<string, FontSource> = {
+  [fontFamilies.medium]: PlusJakartaSans_500Medium,
+  [fontFamilies.semiBold]: PlusJakartaSans_600SemiBold,
+  [fontFamilies.bold]: PlusJakartaSans_700Bold,
+  [fontFamilies.extraBold]: PlusJakartaSans_800ExtraBold,
+  [fontFamilies.mono]: JetBrainsMono_500Medium,
+  [fontFamilies.monoBold]: JetBrainsMono_700Bold,
+  ...Feather.font,
+};

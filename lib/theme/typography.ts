@@ -1,0 +1,61 @@
+import type { TextStyle } from 'react-native';
+
+export const fontFamilies = {
+  medium: 'PlusJakartaSans_500Medium',
+  semiBold: 'PlusJakartaSans_600SemiBold',
+  bold: 'PlusJakartaSans_700Bold',
+  extraBold: 'PlusJakartaSans_800ExtraBold',
+  mono: 'JetBrainsMono_500Medium',
+  monoBold: 'JetBrainsMono_700Bold',
+} as const;
+
+const { medium, semiBold, bold, extraBold, mono, monoBold } = fontFamilies;
+
+export const typography = {
+  hero: { fontFamily: bold, fontSize: 44, lineHeight: 54, letterSpacing: -1.8 },
+  headline: { fontFamily: bold, fontSize: 36, lineHeight: 44, letterSpacing: -1.4 },
+  title: { fontFamily: bold, fontSize: 32, lineHeight: 40, letterSpacing: -1.1 },
+  sheetTitle: { fontFamily: extraBold, fontSize: 24, lineHeight: 30, letterSpacing: -0.6 },
+  heading: { fontFamily: bold, fontSize: 22, lineHeight: 28, letterSpacing: -0.5 },
+  subheading: { fontFamily: bold, fontSize: 19, lineHeight: 24, letterSpacing: -0.4 },
+  rowTitle: { fontFamily: extraBold, fontSize: 17, lineHeight: 22, letterSpacing: -0.3 },
+  bodyLarge: { fontFamily: medium, fontSize: 17, lineHeight: 24, letterSpacing: -0.1 },
+  headerTitle: { fontFamily: bold, fontSize: 16, lineHeight: 22, letterSpacing: -0.2 },
+  button: { fontFamily: semiBold, fontSize: 16, lineHeight: 22, letterSpacing: -0.1 },
+  input: { fontFamily: medium, fontSize: 16, lineHeight: 22, letterSpacing: 0 },
+  body: { fontFamily: medium, fontSize: 15, lineHeight: 22, letterSpacing: -0.05 },
+  bodyStrong: { fontFamily: semiBold, fontSize: 15, lineHeight: 22, letterSpacing: -0.1 },
+  value: { fontFamily: bold, fontSize: 15, lineHeight: 22, letterSpacing: -0.15 },
+  label: { fontFamily: medium, fontSize: 14, lineHeight: 20, letterSpacing: 0 },
+  labelStrong: { fontFamily: semiBold, fontSize: 14, lineHeight: 20, letterSpacing: 0 },
+  caption: { fontFamily: medium, fontSize: 13, lineHeight: 18, letterSpacing: 0 },
+  captionStrong: { fontFamily: bold, fontSize: 13, lineHeight: 18, letterSpacing: 0 },
+  footnote: { fontFamily: medium, fontSize: 12, lineHeight: 16, letterSpacing: 0 },
+  footnoteStrong: { fontFamily: bold, fontSize: 12, lineHeight: 16, letterSpacing: 0 },
+  micro: { fontFamily: bold, fontSize: 11, lineHeight: 14, letterSpacing: -0.1 },
+  overline: {
+    fontFamily: bold,
+    fontSize: 11,
+    lineHeight: 16,
+    letterSpacing: 0.7,
+    textTransform: 'uppercase',
+  },
+  mono: { fontFamily: mono, fontSize: 13, lineHeight: 18, letterSpacing: 0 },
+  monoStrong: { fontFamily: monoBold, fontSize: 16, lineHeight: 22, letterSpacing: 0 },
+  monoSmall: { fontFamily: mono, fontSize: 11, lineHeight: 16, letterSpacing: 0 },
+  monoOverline: {
+    fontFamily: monoBold,
+    fontSize: 11,
+    lineHeight: 16,
+    letterSpacing: 1.4,
+    textTransform: 'uppercase',
+  },
+} as const satisfies Record<string, TextStyle>;
+
+export type TextVariant = keyof typeof typography;
+
+/** Proportional digits are 403 to 708 units wide, so columns and changing numbers would shift. */
+export const tabularFigures: TextStyle = { fontVariant: ['tabular-nums'] };
+
+/** Upper bounds for the system font scale. `compact` is for titles and fixed-width controls. */
+export const maxFontScales = { regular: 2, compact: 1.3 } as const;
