@@ -1,9 +1,10 @@
-import type { IsoDate } from '@/lib/domain/dates';
+import type { IsoDate, MonthId } from '@/lib/domain/dates';
 import type { Centavos } from '@/lib/domain/money';
 import type { Side } from '@/lib/domain/records';
 
 /** `spot` includes odd lots and auctions. */
-export type NoteMarket = 'spot' | 'callOption' | 'putOption' | 'callExercise' | 'putExercise' | 'future';
+export type NoteMarket =
+  'spot' | 'callOption' | 'putOption' | 'callExercise' | 'putExercise' | 'future';
 
 export interface NoteLine {
   /** 1-based page of the PDF. */
@@ -17,10 +18,8 @@ export interface NoteLine {
   unitPrice: Centavos;
   /** The printed gross value. Null for a future, whose note prints the daily settlement instead. */
   amount: Centavos | null;
-  /** The price as printed, with a dot separator and no rounding: `"5432.5000"`. */
-  printedPrice: string;
-  /** An option's printed expiry month as `YYYY-MM`. */
-  expiryMonthId: string | null;
+  /** An option's printed expiry month. */
+  expiryMonthId: MonthId | null;
   /** A future's printed expiry date. */
   expiryDate: IsoDate | null;
   isMarkedDayTrade: boolean;
@@ -58,4 +57,20 @@ export interface ParsedNote {
   dayTradeWithheldTax: Centavos;
   /** Positive when credited to the investor. */
   netAmount: Centavos;
+}
+
+/** `spot` is the B3 equities note, which includes options; `futures` is the BM&F note. */
+export type NoteLayout = 'spot' | 'futures';
+
+/** A line before it is filed under `lines` or `skippedLines`. */
+export interface PrintedLine extends NoteLine {
+  skipReason: SkippedLineReason | null;
+}
+
+/** The part of a note that depends on its layout. */
+export interface NoteBody extends Pick<
+  ParsedNote,
+  'settlementDate' | 'fees' | 'withheldTax' | 'dayTradeWithheldTax' | 'netAmount'
+> {
+  lines: PrintedLine[];
 }

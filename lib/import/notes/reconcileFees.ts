@@ -1,0 +1,65 @@
+import { sumBy, type Centavos } from '@/lib/domain/money';
+
+import { NoteError } from './NoteError';
+import { listSignedValues, type SignedAmount } from './printedValues';
+
+/** Brokers round each fee and its subtotal separately. */
+const FEE_ROUNDING_TOLERANCE: Centavos = 5;
+
+export interface FeeEvidence {
+  /** Credits minus debits of the note's lines. */
+  netOperations: Centavos;
+  netAmount: SignedAmount;
+  feeItems: readonly Centavos[];
+  /** The values that the printed subtotals can add up to as charges; empty without subtotals. */
+  subtotalCharges: readonly Centavos[];
+  withheldTax: Centavos;
+  dayTradeWithheldTax: Centavos;
+}
+
+interface ReconciledFees {
+  fees: Centavos;
+  netAmount: Centavos;
+}
+
+/**
+ * Determines the fees from three printed sources: the fee rows, the subtotals and the net amount.
+ * Two of them must agree, so that one wrong figure cannot become a wrong fee. Each withheld tax
+ * can be inside or outside the net amount, and only this arithmetic tells which.
+ */
+export function reconcileFees(evidence: FeeEvidence): ReconciledFees {
+  const { netOperations, feeItems, subtotalCharges, withheldTax, dayTradeWithheldTax } = evidence;
+  const itemizedFees = sumBy(feeItems, (fee) => fee);
+  const totalTax = withheldTax + dayTradeWithheldTax;
+  const taxDeductions = [0, withheldTax, dayTradeWithheldTax, totalTax];
+  const getDifference = ({ fees }: ReconciledFees) => Math.abs(fees - itemizedFees);
+  const matchesSubtotals = (fees: Centavos) =>
+    taxDeductions.some((deduction) => subtotalCharges.includes(fees + deduction));
+
+  const [derived] = listSignedValues(evidence.netAmount)
+    .flatMap((netAmount) =>
+      taxDeductions.map((deduction) => ({
+        fees: netOperations - netAmount - deduction,
+        netAmount,
+      })),
+    )
+    .filter(({ fees }) => fees >= 0)
+    .sort((first, second) => getDifference(first) - getDifference(second));
+
+  if (derived) {
+    if (derived.fees === itemizedFees) return derived;
+
+    const isRoundingDifference = getDifference(derived) <= FEE_ROUNDING_TOLERANCE;
+    // An ISS that is already part of the brokerage fee is printed but not charged.
+    const isUnchargedRow = feeItems.includes(itemizedFees - derived.fees);
+    const isUnambiguous = totalTax === 0 || isRoundingDifference || isUnchargedRow;
+    if (isUnambiguous && matchesSubtotals(derived.fees)) return derived;
+    if (isRoundingDifference && itemizedFees >= 0 && matchesSubtotals(itemizedFees)) {
+      return { fees: itemizedFees, netAmount: derived.netAmount };
+    }
+  }
+  throw new NoteError(
+    'totalsMismatch',
+    `Net operations ${netOperations} less fees ${itemizedFees} is not the net amount ${evidence.netAmount.magnitude}`,
+  );
+}
