@@ -34,15 +34,19 @@ class Session:
     user_id: UUID
 
 
+def load_signing_key(secret: SecretStr) -> jwt.Key:
+    return jwt.Key.load(secret.get_secret_value(), JWT_ALGORITHM)
+
+
 def encode_token(session: Session, secret: SecretStr) -> str:
     claims = {"sub": str(session.user_id), "sid": str(session.id)}
-    return jwt.encode(claims, secret.get_secret_value(), JWT_ALGORITHM)
+    return jwt.encode(claims, load_signing_key(secret), JWT_ALGORITHM)
 
 
 def decode_token(token: str, secret: SecretStr) -> Session:
     try:
         claims = jwt.decode(
-            token, secret.get_secret_value(), [JWT_ALGORITHM], {"require": ["sub", "sid"]}
+            token, load_signing_key(secret), [JWT_ALGORITHM], {"require": ["sub", "sid"]}
         )
     except jwt.InvalidTokenError as error:
         raise InvalidTokenError from error

@@ -10,17 +10,19 @@ MAX_CENTAVOS = 10**11
 MAX_COUNT = 10**9
 MAX_NAME_LENGTH = 200
 
-ISO_DATE_PATTERN = re.compile(r"\d{4}-\d\d-\d\d")
+# The years 1900 to 2199. The app lists every month from the first trade on.
+MONTH_PATTERN = "(19|20|21)[0-9]{2}-(0[1-9]|1[0-2])"
+ISO_DATE_PATTERN = re.compile(MONTH_PATTERN + "-[0-9]{2}")
 
 
 def parse_date(value: object) -> date:
     if not isinstance(value, str) or not ISO_DATE_PATTERN.fullmatch(value):
-        raise ValueError("expected a date in the format YYYY-MM-DD")
+        raise ValueError("expected a YYYY-MM-DD date in the years 1900 to 2199")
     return date.fromisoformat(value)
 
 
 IsoDate = Annotated[date, BeforeValidator(parse_date)]
-MonthId = Annotated[str, Field(pattern=r"^[0-9]{4}-(0[1-9]|1[0-2])$")]
+MonthId = Annotated[str, Field(pattern=f"^{MONTH_PATTERN}$")]
 
 # Lowercase only: PostgreSQL returns that form, and a client compares ids as strings.
 RecordId = Annotated[str, Field(pattern=r"^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$")]
