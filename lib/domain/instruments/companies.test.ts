@@ -14,10 +14,10 @@ it("gives an option its root's company", async () => {
   expect(getCompany('PETRA300').cnpj).toBe('33000167000101');
 });
 
-it('has no company for an unknown root', async () => {
+it('has no company for an unlisted fund, even with a known root', async () => {
   const getCompany = await loadCompanyResolver([]);
 
-  expect(getCompany('ZZZZ3')).toEqual({ companyName: null, cnpj: null });
+  expect(getCompany('PETR11')).toEqual({ companyName: null, cnpj: null });
 });
 
 it('combines a typed CNPJ with the bundled name', async () => {

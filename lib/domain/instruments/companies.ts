@@ -1,6 +1,5 @@
 import type { Instrument } from '../records';
-import { findListedTickers } from './assetClass';
-import { isFutureTicker } from './derivatives';
+import { getDefaultAssetClass } from './assetClass';
 import { getTickerRoot } from './ticker';
 
 export interface Company {
@@ -13,7 +12,8 @@ export type CompanyResolver = (ticker: string) => Company;
 
 /**
  * Loads the bundled companies on first use. The user's `instruments` take precedence, field by
- * field. An unlisted ticker, such as an option or a right, takes the issuer of its root.
+ * field. An unlisted option or right takes the company of its root. Other tickers do not, because
+ * B3 reassigns roots.
  */
 export async function loadCompanyResolver(
   instruments: readonly Instrument[],
@@ -21,12 +21,17 @@ export async function loadCompanyResolver(
   const { COMPANY_BY_TICKER } = await import('./companies.generated');
   const instrumentsByTicker = new Map(instruments.map((instrument) => [instrument.id, instrument]));
 
+  const companiesByRoot = new Map(
+    Object.entries(COMPANY_BY_TICKER)
+      .filter(([, company]) => company.cnpj !== null)
+      .map(([ticker, company]) => [getTickerRoot(ticker), company]),
+  );
+
   function findListedCompany(ticker: string): Company | undefined {
     const company = COMPANY_BY_TICKER[ticker];
-    if (company || isFutureTicker(ticker)) return company;
-    return findListedTickers(getTickerRoot(ticker))
-      .map((listedTicker) => COMPANY_BY_TICKER[listedTicker])
-      .find((rootCompany) => rootCompany?.cnpj);
+    const assetClass = getDefaultAssetClass(ticker);
+    const isIssuedOnRoot = assetClass === 'option' || assetClass === 'subscriptionRight';
+    return company ?? (isIssuedOnRoot ? companiesByRoot.get(getTickerRoot(ticker)) : undefined);
   }
 
   return (ticker) => {
