@@ -1,14 +1,14 @@
 import { sumBy, type Centavos } from '@/lib/domain/money';
 import type { MovementKind, MovementRow } from '@/lib/import/sheets/types';
 
-/** The order in which one day's events apply. */
+/** The order in which the ledger applies one day's events. */
 const EVENT_KINDS = [
-  'split',
-  'bonus',
+  'capitalReturn',
   'spinOff',
+  'bonus',
+  'split',
   'merger',
   'positionUpdate',
-  'capitalReturn',
   'fractionAuction',
   'subscriptionExercise',
   'dividend',

@@ -1,5 +1,7 @@
-import { calculate } from '@/lib/domain/calculation';
+import { selectCountedTrades } from '@/lib/domain/countedTrades';
 import type { IsoDate } from '@/lib/domain/dates';
+import { createAssetClassResolver } from '@/lib/domain/instruments/assetClass';
+import { buildLedger } from '@/lib/domain/ledger/buildLedger';
 import { getPosition } from '@/lib/domain/ledger/queries';
 import type { ActionRefusal, Ledger } from '@/lib/domain/ledger/types';
 import type { CorporateAction, RecordDraft, RecordSet, Trade } from '@/lib/domain/records';
@@ -31,8 +33,16 @@ function findSourceTickers(ticker: string, actions: readonly CorporateAction[]):
 }
 
 export function createHoldings(records: RecordSet): Holdings {
-  const trades: Trade[] = [...records.trade];
+  const getAssetClass = createAssetClassResolver(records.instrument);
+  const tradesByTicker = new Map<string, Trade[]>();
   const actions: CorporateAction[] = [...records.corporateAction];
+
+  const addTrade = (trade: Trade): void => {
+    const trades = tradesByTicker.get(trade.ticker) ?? [];
+    trades.push(trade);
+    tradesByTicker.set(trade.ticker, trades);
+  };
+  selectCountedTrades(records.trade, records.note).forEach(addTrade);
 
   // Only the records that can affect `ticker` are replayed, because this runs for every action.
   const buildOpeningLedger = (
@@ -41,13 +51,13 @@ export function createHoldings(records: RecordSet): Holdings {
     allActions: readonly CorporateAction[],
   ): Ledger => {
     const tickers = findSourceTickers(ticker, allActions);
-    const isRelevant = (trade: Trade): boolean => trade.date < date && tickers.has(trade.ticker);
-    const relevantRecords: RecordSet = {
-      ...records,
-      trade: trades.filter(isRelevant).sort(compareTrades),
-      corporateAction: allActions.filter((action) => tickers.has(action.ticker)),
-    };
-    return calculate(relevantRecords, date).ledger;
+    const relevantTrades = [...tickers].flatMap((source) => tradesByTicker.get(source) ?? []);
+    return buildLedger({
+      trades: relevantTrades.filter((trade) => trade.date < date).sort(compareTrades),
+      actions: allActions.filter((action) => tickers.has(action.ticker)),
+      getAssetClass,
+      today: date,
+    });
   };
 
   return {
@@ -65,7 +75,7 @@ export function createHoldings(records: RecordSet): Holdings {
       if (draft.recordType === 'corporateAction') {
         actions.push({ ...draft, ...UNSAVED });
       } else if (draft.recordType === 'trade') {
-        trades.push({ ...draft, ...UNSAVED });
+        addTrade({ ...draft, ...UNSAVED });
       }
     },
   };

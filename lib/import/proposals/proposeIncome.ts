@@ -1,4 +1,3 @@
-import { resolveBroker } from '@/lib/domain/brokers';
 import type { AssetClass, IncomeType } from '@/lib/domain/records';
 
 import type { MovementEvent } from './events';
@@ -25,7 +24,7 @@ export function proposeIncome(
   if (amount === 0) {
     return 'noAmount';
   }
-  const brokerId = resolveBroker(event.institution ?? '')?.id ?? null;
+  const brokerId = scope.getBrokerId(event.institution);
   return {
     draft: {
       recordType: 'income',

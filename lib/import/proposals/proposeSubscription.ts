@@ -1,4 +1,3 @@
-import { resolveBroker } from '@/lib/domain/brokers';
 import { getTickerRoot, getTickerSuffix } from '@/lib/domain/instruments/ticker';
 import { toCentavos } from '@/lib/import/sheets/numberCells';
 
@@ -19,7 +18,7 @@ export function proposeSubscription(event: MovementEvent, scope: ProposalScope):
   if (quantity === 0) {
     return 'noAmount';
   }
-  const brokerId = resolveBroker(event.institution ?? '')?.id ?? null;
+  const brokerId = scope.getBrokerId(event.institution);
   const id = scope.createRowId('trade', [event.date, event.kind, event.ticker, quantity, brokerId]);
   const edit = scope.getEdit(id);
   const date = edit.date ?? event.date;

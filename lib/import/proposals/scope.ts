@@ -1,3 +1,4 @@
+import { resolveBroker } from '@/lib/domain/brokers';
 import type { IsoDate } from '@/lib/domain/dates';
 import { createAssetClassResolver } from '@/lib/domain/instruments/assetClass';
 import { normalizeTicker } from '@/lib/domain/instruments/ticker';
@@ -20,12 +21,14 @@ export interface ProposalScope extends Pick<ProposalContext, 'importId' | 'portf
   createRowId: ReturnType<typeof createRowIdGenerator>;
   allocateSequence(date: IsoDate): number;
   getAssetClass(ticker: string): AssetClass | null;
+  getBrokerId(institution: string | null): string | null;
   getEdit(proposalId: string): ProposalEdit;
   matchDuplicate(draft: ProposalDraft): boolean;
 }
 
 export function createScope(context: ProposalContext): ProposalScope {
   const { records, importId, portfolioId, edits } = context;
+  const brokerIds = new Map<string | null, string | null>();
   return {
     importId,
     portfolioId,
@@ -34,6 +37,12 @@ export function createScope(context: ProposalContext): ProposalScope {
     allocateSequence: createSequenceAllocator(records.trade),
     getAssetClass: createAssetClassResolver(records.instrument),
     matchDuplicate: createDuplicateMatcher(records),
+    getBrokerId(institution) {
+      if (!brokerIds.has(institution)) {
+        brokerIds.set(institution, resolveBroker(institution ?? '')?.id ?? null);
+      }
+      return brokerIds.get(institution) ?? null;
+    },
     getEdit(proposalId) {
       const edit = edits[proposalId] ?? {};
       return edit.ticker === undefined ? edit : { ...edit, ticker: normalizeTicker(edit.ticker) };

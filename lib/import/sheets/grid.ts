@@ -23,9 +23,9 @@ export interface Grid {
   uses1904Epoch: boolean;
 }
 
-/** B3 writes `-` for an empty value. */
+/** B3 writes `-` for an empty value. A final U+FFFD is a Windows-1252 no-break space. */
 export function toTextCell(text: string): Cell {
-  const trimmedText = text.trim();
+  const trimmedText = text.trim().replace(/\uFFFD$/, '');
   return trimmedText === '' || trimmedText === '-' ? null : trimmedText;
 }
 

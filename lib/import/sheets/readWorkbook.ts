@@ -1,4 +1,4 @@
-import { read, type CellObject, type WorkBook, type WorkSheet } from 'xlsx';
+import { CFB, read, type CellObject, type WorkBook, type WorkSheet } from 'xlsx';
 
 import { ImportError } from '@/lib/import/errors';
 
@@ -24,9 +24,22 @@ function readRows(worksheet: WorkSheet): GridRow[] {
     .filter(hasValue);
 }
 
+/** Leaves out the document properties, on which xlsx does not terminate when they are damaged. */
+function extractWorkbookStream(bytes: Uint8Array): Uint8Array {
+  const container: unknown = CFB.read(bytes, { type: 'array' });
+  if (CFB.find(container, 'EncryptedPackage') !== null) {
+    throw new ImportError('protectedSheet');
+  }
+  const stream = CFB.find(container, 'Workbook') ?? CFB.find(container, 'Book');
+  if (stream === null) {
+    throw new ImportError('unknownSheet', {}, 'the compound file has no Workbook stream');
+  }
+  return Uint8Array.from(stream.content);
+}
+
 function parseWorkbook(bytes: Uint8Array, container: 'zip' | 'compoundFile'): WorkBook {
   try {
-    return read(container === 'zip' ? inflateWorkbook(bytes) : bytes, {
+    return read(container === 'zip' ? inflateWorkbook(bytes) : extractWorkbookStream(bytes), {
       type: 'array',
       dense: true,
       cellText: false,
@@ -44,7 +57,12 @@ function parseWorkbook(bytes: Uint8Array, container: 'zip' | 'compoundFile'): Wo
 
 export function readWorkbook(bytes: Uint8Array, container: 'zip' | 'compoundFile'): Grid[] {
   const workbook = parseWorkbook(bytes, container);
-  return Object.values(workbook.Sheets).map((worksheet) => ({
+  // xlsx leaves out a worksheet that it cannot parse.
+  const worksheets = Object.values(workbook.Sheets);
+  if (worksheets.length === 0) {
+    throw new ImportError('corruptFile', {}, 'the workbook has no readable worksheet');
+  }
+  return worksheets.map((worksheet) => ({
     rows: readRows(worksheet),
     isCsv: false,
     uses1904Epoch: workbook.Workbook?.WBProps?.date1904 === true,
