@@ -38,11 +38,12 @@ export function LineChart({
   const { points, markers, referenceValues, color = 'chartGain' } = series;
   const scale = useMemo(() => {
     const includedValues = (markers ?? []).map(({ y }) => y).concat(referenceValues ?? []);
-    const horizontalInset = markers ? spacing.gutter : 0;
+    // A line starts at the screen's edge, but a marker there would be clipped.
+    const leftInset = markers ? spacing.gutter : 0;
     return createChartScale(points, includedValues, {
-      width: markers ? width : width - spacing.md,
+      left: leftInset,
+      right: width - spacing.gutter,
       height,
-      horizontalInset,
     });
   }, [height, markers, points, referenceValues, width]);
   const { gesture, activeIndex } = useScrubGesture(
@@ -52,13 +53,14 @@ export function LineChart({
   const activePoint = activeIndex === null ? undefined : points[activeIndex];
 
   return (
-    <View accessible role="img" aria-label={accessibilityLabel}>
+    <View
+      accessible
+      role="img"
+      aria-label={accessibilityLabel}
+      onLayout={(event) => setWidth(event.nativeEvent.layout.width + 2 * spacing.gutter)}
+    >
       <GestureDetector gesture={gesture} touchAction="pan-y">
-        <View
-          collapsable={false}
-          onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
-          style={[styles.plot, { height }]}
-        >
+        <View collapsable={false} style={[styles.plot, { height }]}>
           {width > 0 && (
             <Svg width={width} height={height}>
               <ChartPlot {...series} scale={scale} width={width} height={height} />

@@ -9,10 +9,10 @@ export interface ChartScale {
   scaleY: (y: number) => number;
 }
 
-interface ChartSize {
-  width: number;
+interface PlotArea {
+  left: number;
+  right: number;
   height: number;
-  horizontalInset: number;
 }
 
 const VERTICAL_PADDING = 0.11;
@@ -38,15 +38,11 @@ function getExtent(values: readonly number[]): [number, number] {
 export function createChartScale(
   points: readonly ChartPoint[],
   includedValues: readonly number[],
-  { width, height, horizontalInset }: ChartSize,
+  { left, right, height }: PlotArea,
 ): ChartScale {
   const yValues = points.map(({ y }) => y).concat(includedValues);
   return {
-    scaleX: createLinearScale(
-      getExtent(points.map(({ x }) => x)),
-      horizontalInset,
-      width - horizontalInset,
-    ),
+    scaleX: createLinearScale(getExtent(points.map(({ x }) => x)), left, right),
     scaleY: createLinearScale(
       getExtent(yValues),
       height * (1 - VERTICAL_PADDING),
