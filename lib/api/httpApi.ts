@@ -5,10 +5,7 @@ import { sendRequest } from './request';
 import type { paths } from './schema.generated';
 import type { Api, Authorization } from './types';
 
-interface AuthorizedOptions {
-  signal: AbortSignal;
-  headers: { Authorization: string };
-}
+type AuthorizedOptions = { signal: AbortSignal; headers: { Authorization: string } };
 
 function authorize({ token }: Authorization, signal: AbortSignal): AuthorizedOptions {
   return { signal, headers: { Authorization: `Bearer ${token}` } };

@@ -1,3 +1,4 @@
+import { compareStrings } from './ordering';
 import {
   DEFAULT_PORTFOLIO_ID,
   type Portfolio,
@@ -49,11 +50,6 @@ export function getRecordKey({ recordType, id }: RecordReference): string {
 
 export function toTombstone(record: SyncRecord): RecordDraft {
   return { ...record, deleted: true };
-}
-
-function compareStrings(first: string, second: string): number {
-  if (first === second) return 0;
-  return first < second ? -1 : 1;
 }
 
 export function compareTrades(first: Trade, second: Trade): number {

@@ -1,0 +1,198 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Api, Session } from '@/lib/api/types';
+import type { SyncRecord } from '@/lib/domain/records';
+
+import { BOUNDARY_CASES, buildRecordOfEachType } from './boundaryRecords';
+import { buildTrade } from './builders';
+
+const PASSWORD = 'correct horse';
+const LATER = '2026-06-01T00:00:00.000Z';
+
+const createEmail = () => `${randomUUID()}@example.test`;
+const buildTrades = (count: number) => Array.from({ length: count }, () => buildTrade());
+const expectFailure = (request: Promise<unknown>, code: string) =>
+  expect(request).rejects.toMatchObject({ code });
+
+function describeAccounts(api: Api) {
+  const register = () => api.register({ email: createEmail(), password: PASSWORD });
+
+  test('an e-mail signs in in any letter case', async () => {
+    const { user } = await register();
+
+    const session = await api.login({ email: user.email.toUpperCase(), password: PASSWORD });
+
+    expect(session).toMatchObject({ user, dataGeneration: 1 });
+  });
+
+  test('an e-mail registers once', async () => {
+    const { user } = await register();
+
+    await expectFailure(api.register({ email: user.email, password: PASSWORD }), 'accountExists');
+  });
+
+  test.each([7, 129])('a password of %i characters is refused', async (length) => {
+    const credentials = { email: createEmail(), password: 'a'.repeat(length) };
+
+    await expectFailure(api.register(credentials), 'invalidRequest');
+  });
+
+  test('a wrong password is refused', async () => {
+    const { user } = await register();
+
+    await expectFailure(api.login({ email: user.email, password: 'wrong' }), 'wrongCredentials');
+  });
+
+  test('a reset request for an unknown e-mail succeeds', async () => {
+    await expect(api.requestReset(createEmail())).resolves.toBeUndefined();
+  });
+
+  test('a reset code that was never sent is refused', async () => {
+    const { user } = await register();
+    const confirmation = { email: user.email, code: '000000', password: PASSWORD };
+
+    await expectFailure(api.confirmReset(confirmation), 'invalidCode');
+  });
+
+  test('logging out revokes the token', async () => {
+    const session = await register();
+
+    await api.logout(session);
+
+    await expectFailure(api.pull(session, null), 'unauthorized');
+  });
+
+  test("a deleted account's token says so", async () => {
+    const session = await register();
+
+    await api.deleteAccount(session);
+
+    await expectFailure(api.pull(session, null), 'accountDeleted');
+  });
+}
+
+function describeSync(api: Api) {
+  let session: Session;
+  const push = (records: SyncRecord[]) => api.push(session, records, session.dataGeneration);
+  const pullRecords = async () => (await api.pull(session, null)).records;
+
+  beforeEach(async () => {
+    session = await api.register({ email: createEmail(), password: PASSWORD });
+  });
+
+  test('every record type comes back unchanged', async () => {
+    const records = buildRecordOfEachType();
+
+    await push(records);
+
+    expect(await pullRecords()).toEqual(records);
+  });
+
+  test.each([
+    { age: 'earlier', updatedAt: '2026-05-31T23:59:59.999Z', quantity: 1 },
+    { age: 'equal', updatedAt: LATER, quantity: 1 },
+    { age: 'later', updatedAt: '2026-06-01T00:00:00.001Z', quantity: 2 },
+  ])(
+    'a push whose updatedAt is $age leaves quantity $quantity',
+    async ({ updatedAt, quantity }) => {
+      const trade = buildTrade({ quantity: 1, updatedAt: LATER });
+      await push([trade]);
+      const { nextSince } = await api.pull(session, null);
+
+      await push([{ ...trade, quantity: 2, updatedAt }]);
+
+      expect((await api.pull(session, nextSince)).records).toMatchObject([{ quantity }]);
+    },
+  );
+
+  test('a replayed push changes nothing', async () => {
+    const trades = buildTrades(2);
+    await push(trades);
+    const { nextSince } = await api.pull(session, null);
+
+    await push(trades);
+
+    expect(await api.pull(session, nextSince)).toMatchObject({ records: [], nextSince });
+  });
+
+  test('two pushes at once store every record once', async () => {
+    const trades = buildTrades(30);
+
+    await Promise.all([push(trades.slice(0, 20)), push(trades.slice(10))]);
+
+    expect(await pullRecords()).toHaveLength(30);
+  });
+
+  test('a pull continues from nextSince in pages of 1,000', async () => {
+    for (const count of [500, 500, 1]) await push(buildTrades(count));
+
+    const firstPage = await api.pull(session, null);
+    const lastPage = await api.pull(session, firstPage.nextSince);
+
+    expect([firstPage.records.length, firstPage.hasMore]).toEqual([1000, true]);
+    expect([lastPage.records.length, lastPage.hasMore]).toEqual([1, false]);
+  });
+
+  test('a push of 501 records is refused', async () => {
+    await expectFailure(push(buildTrades(501)), 'invalidRequest');
+  });
+
+  test('a push with an invalid record stores nothing', async () => {
+    await expectFailure(push([buildTrade(), buildTrade({ quantity: 0 })]), 'invalidRecords');
+
+    expect(await pullRecords()).toEqual([]);
+  });
+
+  test('accepts and refuses the same boundary values as the app', async () => {
+    const error = await push(BOUNDARY_CASES.map(({ record }) => record)).catch((reason) => reason);
+
+    const refusedCases = BOUNDARY_CASES.filter((_, index) => error.invalidIndexes.includes(index));
+    expect(refusedCases.map(({ title }) => title)).toEqual(
+      BOUNDARY_CASES.filter(({ isValid }) => !isValid).map(({ title }) => title),
+    );
+  });
+
+  test('users with the same record ids keep separate records', async () => {
+    const otherSession = await api.register({ email: createEmail(), password: PASSWORD });
+    const trade = buildTrade({ quantity: 1 });
+    await push([trade]);
+
+    await api.push(otherSession, [{ ...trade, quantity: 2, updatedAt: LATER }], 1);
+
+    expect(await pullRecords()).toEqual([trade]);
+  });
+
+  test('deleting the data starts an empty generation', async () => {
+    await push([buildTrade()]);
+
+    expect(await api.deleteData(session)).toEqual({ dataGeneration: 2 });
+    expect(await api.pull(session, null)).toMatchObject({ records: [], dataGeneration: 2 });
+  });
+
+  test('a push from an earlier generation is refused', async () => {
+    await api.deleteData(session);
+
+    await expectFailure(push([buildTrade()]), 'staleGeneration');
+  });
+
+  test("a subscriber is told of another session's push", async () => {
+    const { token } = await api.login({ email: session.user.email, password: PASSWORD });
+    const listener = { onChange: jest.fn(), onClose: jest.fn() };
+    const waitForChange = () =>
+      new Promise((resolve) => listener.onChange.mockImplementationOnce(resolve));
+    const subscribed = waitForChange();
+    const unsubscribe = api.subscribeToChanges(token, listener);
+    await subscribed;
+
+    await Promise.all([waitForChange(), push([buildTrade()])]);
+    unsubscribe();
+
+    expect(listener.onChange).toHaveBeenCalledTimes(2);
+  });
+}
+
+/** The behaviour that the fake API and the real server must share. */
+export function describeApiContract(api: Api) {
+  describe('accounts', () => describeAccounts(api));
+  describe('sync', () => describeSync(api));
+}

@@ -1,0 +1,4 @@
+import { describeApiContract } from './apiContract';
+import { createFakeApi } from './fakeApi';
+
+describeApiContract(createFakeApi());
