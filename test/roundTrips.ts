@@ -1,0 +1,23 @@
+import type { Trade } from '@/lib/domain/records';
+
+import { buildPurchase, buildSale } from './builders';
+
+/** A purchase on the 5th and a sale on the 6th of `monthId`, with the given totals in centavos. */
+export function buildSwingTrade(
+  monthId: string,
+  { sales, result, ...overrides }: { sales: number; result: number } & Partial<Trade>,
+): Trade[] {
+  return [
+    buildPurchase(`${monthId}-05`, 1, sales - result, overrides),
+    buildSale(`${monthId}-06`, 1, sales, overrides),
+  ];
+}
+
+/** A purchase and a sale on the 10th of `monthId`, with the given totals in centavos. */
+export function buildDayTrade(
+  monthId: string,
+  totals: { sales: number; result: number } & Partial<Trade>,
+): Trade[] {
+  const date = totals.date ?? `${monthId}-10`;
+  return buildSwingTrade(monthId, { ...totals, date });
+}
