@@ -8,25 +8,44 @@ import type { SheetTradeRow } from '@/lib/import/sheets/types';
 import { resolveExercise, resolveTicker, type SecurityContext } from './securities';
 import type { TradeRow } from './tradeRows';
 
+interface IdentifiedRow {
+  row: SheetTradeRow;
+  id: string;
+  brokerId: string | null;
+}
+
+/** Hashing the ids is the preview's largest cost, and the preview is rebuilt on every answer. */
+const identifiedRowsCache = new WeakMap<readonly SheetTradeRow[], IdentifiedRow[]>();
+
+function identifyRows(sheetRows: readonly SheetTradeRow[]): IdentifiedRow[] {
+  const institutions = [...new Set(sheetRows.map(({ institution }) => institution))];
+  const brokerIds = new Map(institutions.map((name) => [name, resolveBroker(name ?? '')?.id]));
+  const createRowId = createRowIdGenerator();
+  return sheetRows.map((row) => {
+    const { date, ticker, side, quantity, unitPrice } = row;
+    const brokerId = brokerIds.get(row.institution) ?? null;
+    const id = createRowId('trade', [brokerId, date, ticker, side, quantity, unitPrice]);
+    return { row, id, brokerId };
+  });
+}
+
 /** Returns one row for each of `sheetRows`. Their `sequence` is not assigned yet. */
 export function buildSheetRows(
   sheetRows: readonly SheetTradeRow[],
   context: SecurityContext,
 ): TradeRow[] {
-  const institutions = [...new Set(sheetRows.map(({ institution }) => institution))];
-  const brokerIds = new Map(institutions.map((name) => [name, resolveBroker(name ?? '')?.id]));
-  const createRowId = createRowIdGenerator();
+  const identifiedRows = identifiedRowsCache.get(sheetRows) ?? identifyRows(sheetRows);
+  identifiedRowsCache.set(sheetRows, identifiedRows);
 
-  return sheetRows.map((row) => {
+  return identifiedRows.map(({ row, id, brokerId }) => {
     const { date, side, quantity, unitPrice } = row;
-    const brokerId = brokerIds.get(row.institution) ?? null;
     const security =
       row.market === 'exercise'
         ? resolveExercise(row.ticker, date, context)
         : resolveTicker(row.ticker, context);
     const draft: RecordDraft<'trade'> = {
       recordType: 'trade',
-      id: createRowId('trade', [brokerId, date, row.ticker, side, quantity, unitPrice]),
+      id,
       deleted: false,
       portfolioId: context.portfolioId,
       source: 'b3sheet',
