@@ -141,6 +141,14 @@ describe('duplicates', () => {
     expect(listDuplicateFlags(result)).toEqual([true, true, true, true, true]);
   });
 
+  it('shows the saved ratio of a split that was imported before', async () => {
+    const saved = saveProposals(await proposeRows([SPLIT], HOLDING));
+
+    const { proposals } = await proposeRows([SPLIT], [...HOLDING, ...saved]);
+
+    expect(proposals[0].draft).toMatchObject({ ratioFrom: 1, ratioTo: 2 });
+  });
+
   it('marks a split that was typed with its earlier ex-date', async () => {
     const typed = buildCorporateAction({
       date: '2025-02-06',

@@ -37,19 +37,37 @@ function checkCandidate(
   scope: ProposalScope,
 ): Proposal {
   const { draft, editableFields } = candidate;
-  const isDuplicate = scope.matchDuplicate(draft);
-  const missingFields = isDuplicate ? [] : listMissingFields(draft, editableFields);
-  const isComplete = !isDuplicate && missingFields.length === 0;
-  const refusal =
-    isComplete && draft.recordType === 'corporateAction' ? scope.holdings.findRefusal(draft) : null;
-  return {
-    ...candidate,
+  const source = {
     id: draft.id,
     rowNumbers: event.rows.map((row) => row.rowNumber),
     reportedQuantity: event.quantity,
+  };
+  // The holding already includes a saved action, so a ratio derived from it would be wrong.
+  const savedRecord = scope.matchDuplicate(draft);
+  if (savedRecord !== undefined) {
+    return {
+      ...source,
+      draft: savedRecord,
+      editableFields: [],
+      missingFields: [],
+      assumedFields: [],
+      heldQuantity: null,
+      refusal: null,
+      isDuplicate: true,
+      isAccepted: false,
+    };
+  }
+
+  const missingFields = listMissingFields(draft, editableFields);
+  const isComplete = missingFields.length === 0;
+  const refusal =
+    isComplete && draft.recordType === 'corporateAction' ? scope.holdings.findRefusal(draft) : null;
+  return {
+    ...source,
+    ...candidate,
     missingFields,
     refusal,
-    isDuplicate,
+    isDuplicate: false,
     isAccepted: isComplete && refusal === null && scope.getEdit(draft.id).isAccepted !== false,
   };
 }

@@ -46,22 +46,27 @@ function isSameIncome(saved: RecordDraft<'income'>, draft: RecordDraft<'income'>
 }
 
 /** Removes the first match, so that each typed record covers one row. */
-function takeMatch<Saved>(unmatched: Saved[], isMatch: (saved: Saved) => boolean): boolean {
+function takeMatch<Saved>(
+  unmatched: Saved[],
+  isMatch: (saved: Saved) => boolean,
+): Saved | undefined {
   const matchIndex = unmatched.findIndex(isMatch);
-  if (matchIndex !== -1) {
-    unmatched.splice(matchIndex, 1);
-  }
-  return matchIndex !== -1;
+  return matchIndex === -1 ? undefined : unmatched.splice(matchIndex, 1)[0];
 }
 
 /**
- * Returns a function that tells whether a draft is already saved. An imported record has the draft's
- * id, even after an edit; a typed one is compared by its values.
+ * Returns a function that finds the saved record of the same fact as a draft. An imported record has
+ * the draft's id, even after an edit; a typed one is compared by its values.
  */
-export function createDuplicateMatcher(records: RecordSet): (draft: ProposalDraft) => boolean {
+export function createDuplicateMatcher(
+  records: RecordSet,
+): (draft: ProposalDraft) => ProposalDraft | undefined {
   const exercises = records.trade.filter((trade) => trade.tradeType === 'exercise');
-  const savedIds = new Set(
-    [...records.corporateAction, ...records.income, ...exercises].map((record) => record.id),
+  const recordsById = new Map(
+    [...records.corporateAction, ...records.income, ...exercises].map((record) => [
+      record.id,
+      record,
+    ]),
   );
   const isTyped = (record: ProposalDraft): boolean => record.importId === null;
   const typedActions = records.corporateAction.filter(isTyped);
@@ -69,8 +74,8 @@ export function createDuplicateMatcher(records: RecordSet): (draft: ProposalDraf
   const typedIncome = records.income.filter(isTyped);
 
   return (draft) => {
-    if (savedIds.has(draft.id)) {
-      return true;
+    if (recordsById.has(draft.id)) {
+      return recordsById.get(draft.id);
     }
     switch (draft.recordType) {
       case 'corporateAction':

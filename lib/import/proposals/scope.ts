@@ -23,7 +23,7 @@ export interface ProposalScope extends Pick<ProposalContext, 'importId' | 'portf
   getAssetClass(ticker: string): AssetClass | null;
   getBrokerId(institution: string | null): string | null;
   getEdit(proposalId: string): ProposalEdit;
-  matchDuplicate(draft: ProposalDraft): boolean;
+  matchDuplicate(draft: ProposalDraft): ProposalDraft | undefined;
 }
 
 export function createScope(context: ProposalContext): ProposalScope {

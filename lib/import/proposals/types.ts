@@ -29,7 +29,7 @@ export type ProposalEdits = Readonly<Record<string, ProposalEdit>>;
 export type ProposalDraft = RecordDraft<'corporateAction' | 'income' | 'trade'>;
 
 export interface Proposal {
-  /** The draft's id. It depends only on the file's rows, so edits do not change it. */
+  /** Depends only on the file's rows, so edits do not change it. */
   id: string;
   rowNumbers: number[];
   /** The record with its defaults and the user's edits. An unknown `ticker` is empty. */
@@ -46,7 +46,7 @@ export interface Proposal {
   heldQuantity: number | null;
   /** Why a complete corporate action cannot apply to the holding on its date. */
   refusal: ActionRefusal | null;
-  /** The same fact is already saved. */
+  /** The same fact is already saved, and `draft` is that record. */
   isDuplicate: boolean;
   /** Whether confirming the import saves it: complete, applicable, not a duplicate and not declined. */
   isAccepted: boolean;

@@ -36,11 +36,11 @@ function interpretCell(cell: Cell): Interpretations {
   };
 }
 
-/** The one mark that the table's unambiguous cells use, if they agree. */
-function findDecimalMark(table: Table): DecimalMark | undefined {
+/** The one mark that the unambiguous cells of `columns` use, if they agree. */
+function findDecimalMark(table: Table, columns: readonly NumberColumn[]): DecimalMark | undefined {
   const marks = new Set<DecimalMark>();
   for (const row of table.rows) {
-    for (const column of NUMBER_COLUMNS) {
+    for (const column of columns) {
       const { comma, dot } = interpretCell(getCell(table, row, column));
       if ((comma === undefined) !== (dot === undefined)) {
         marks.add(comma === undefined ? 'dot' : 'comma');
@@ -78,21 +78,25 @@ export type NumberReader = (
 
 /**
  * Returns a reader of a row's quantity, price and amount. Text such as `1.234` has two values; the
- * row's own arithmetic (`isConsistent`) chooses first, then the decimal mark of the other cells.
+ * row's own arithmetic (`isConsistent`) chooses first, then the column's decimal mark, then the table's.
  */
 export function createNumberReader(table: Table): NumberReader {
-  let tableFormat: { decimalMark: DecimalMark | undefined } | undefined;
+  const marksByColumn = new Map<NumberColumn, DecimalMark>();
 
   const readByDecimalMark = (row: GridRow, column: NumberColumn): number | null => {
     const [value = null, ...otherValues] = listValues(table, row, column);
     if (otherValues.length === 0) {
       return value;
     }
-    tableFormat ??= { decimalMark: findDecimalMark(table) };
-    if (tableFormat.decimalMark === undefined) {
+    const decimalMark =
+      marksByColumn.get(column) ??
+      findDecimalMark(table, [column]) ??
+      findDecimalMark(table, NUMBER_COLUMNS);
+    if (decimalMark === undefined) {
       throw createCellError('ambiguousCell', table, row, column);
     }
-    return interpretCell(getCell(table, row, column))[tableFormat.decimalMark] ?? null;
+    marksByColumn.set(column, decimalMark);
+    return interpretCell(getCell(table, row, column))[decimalMark] ?? null;
   };
 
   return (row, isConsistent) => {

@@ -110,6 +110,15 @@ describe('ambiguous cells', () => {
     expect(trades[1]).toMatchObject({ quantity: 1000, amount: 1_000_000 });
   });
 
+  it("settles 1.000 by its own column's decimal mark when the columns differ", async () => {
+    const trades = await readRows(
+      buildRow('04/02/2025', '1.000', '1.125', '1125'),
+      buildRow('03/02/2025', '2,0', '10.5', '21'),
+    );
+
+    expect(trades[1]).toMatchObject({ quantity: 1000, amount: 112_500 });
+  });
+
   it('refuses 1.000 when nothing settles it', async () => {
     await expect(readRows(buildRow('03/02/2025', '1.000', '10', '10.000'))).rejects.toMatchObject({
       code: 'ambiguousCell',
