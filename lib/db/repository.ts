@@ -1,4 +1,4 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 
 import type { RecordReference } from '@/lib/domain/recordSet';
 import type { SyncRecord } from '@/lib/domain/records';
@@ -16,8 +16,8 @@ import {
 } from './schema';
 
 const SYNC_STATE_ROW_ID = 1;
-/** Bounds the size of the JSON parameter that crosses to native code. */
-const RECORDS_PER_STATEMENT = 1000;
+/** Keeps a statement far below SQLite's limit of 32,766 parameters. */
+const RECORDS_PER_STATEMENT = 250;
 
 export interface StoredData {
   recordsByStatus: Record<RecordStatus, SyncRecord[]>;
@@ -49,17 +49,19 @@ async function selectRecords(
   return rows.map(([json]) => JSON.parse(json));
 }
 
-/** Passes the rows as one JSON array, because Drizzle spends microseconds on each parameter. */
+/** Bypasses Drizzle, whose cost per parameter would dominate a large import. */
 async function upsertRecords(
-  transaction: Transaction,
+  executor: SqlExecutor,
   records: readonly SyncRecord[],
   status: RecordStatus,
 ): Promise<void> {
   for (let start = 0; start < records.length; start += RECORDS_PER_STATEMENT) {
-    const json = JSON.stringify(records.slice(start, start + RECORDS_PER_STATEMENT));
-    await transaction.run(sql`
-      insert or replace into ${recordsTable} (record_type, id, status, json)
-      select value ->> 'recordType', value ->> 'id', ${status}, value from json_each(${json})`);
+    const batch = records.slice(start, start + RECORDS_PER_STATEMENT);
+    const placeholders = batch.map(() => '(?, ?, ?, ?)').join(', ');
+    await executor.execute(
+      `insert or replace into records (record_type, id, status, json) values ${placeholders}`,
+      batch.flatMap((record) => [record.recordType, record.id, status, JSON.stringify(record)]),
+    );
   }
 }
 
@@ -99,7 +101,7 @@ export async function openRepository(executor: SqlExecutor): Promise<Repository>
       })),
     writeRecords: (records, status, syncState) =>
       connection.runTransaction(async (transaction) => {
-        await upsertRecords(transaction, records, status);
+        await upsertRecords(executor, records, status);
         await upsertSyncState(transaction, syncState);
       }),
     removeRecord: ({ recordType, id }, syncState) =>

@@ -5,8 +5,8 @@ export type RecordStatus = (typeof RECORD_STATUSES)[number];
 
 /**
  * Every record of one user, tombstones included. Records are only read whole and all at once, so
- * each is one JSON value. `status` is the sync queue: a record and its place in the queue are
- * written by the same statement.
+ * each is one JSON value. `status` is the sync queue: the statement that writes a record also
+ * queues it.
  */
 export const recordsTable = sqliteTable(
   'records',

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, renderHook, waitFor } from '@testing-library/react-native';
 import type { ReactNode } from 'react';
 import { AppState } from 'react-native';
+import initSqlJs from 'sql.js';
 
 import { saveSession } from '@/lib/auth/sessionStorage';
 import { useConfirmReset, useSignIn, useSignOut } from '@/lib/auth/useAccountMutations';
@@ -73,6 +74,9 @@ function returnToForeground() {
   const { calls } = jest.mocked(AppState.addEventListener).mock;
   return act(async () => calls.forEach(([, listener]) => listener('active')));
 }
+
+// WebAssembly compiles in real time, which `waitFor` does not grant under fake timers.
+beforeAll(() => initSqlJs());
 
 beforeEach(async () => {
   jest.useFakeTimers();
