@@ -9,6 +9,7 @@ import portfolio from './portfolio.json';
 import position from './position.json';
 import reminders from './reminders.json';
 import settings from './settings.json';
+import shell from './shell.json';
 import simulator from './simulator.json';
 import tax from './tax.json';
 import tradeForm from './tradeForm.json';
@@ -26,6 +27,7 @@ export const enResources = {
   position,
   reminders,
   settings,
+  shell,
   simulator,
   tax,
   tradeForm,

@@ -1,0 +1,2 @@
+export { RecoveryScreen as ErrorBoundary } from '@/lib/features/shell/RecoveryScreen';
+export { RootLayout as default } from '@/lib/features/shell/RootLayout';

@@ -1,0 +1,3 @@
+import type { ErrorReporter } from '@/lib/services/types';
+
+export const noopErrorReporter: ErrorReporter = { reportError: () => undefined };
