@@ -24,8 +24,8 @@ const ROW = new RegExp(
 const DAY_TRADE_KIND = 'daytrade';
 const REGULAR_KIND = 'normal';
 const DAILY_SETTLEMENT_KIND = 'ajupos';
-/** Each line's settlement value is rounded to a centavo, so two lines can differ by this much. */
-const SETTLEMENT_ROUNDING_TOLERANCE: Centavos = 2;
+/** Every supported contract settles in whole centavos, so this only absorbs float division. */
+const CONTRACT_VALUE_TOLERANCE = 0.001;
 
 export interface FuturesLine {
   line: PrintedLine;
@@ -88,7 +88,7 @@ function getImpliedContractValue(futuresLine: FuturesLine): number {
 function verifyContract(ticker: string, trades: readonly FuturesLine[]): void {
   const contractValues = trades.map(getImpliedContractValue);
   const spread = Math.max(...contractValues) - Math.min(...contractValues);
-  if (!Number.isFinite(spread) || spread > SETTLEMENT_ROUNDING_TOLERANCE) {
+  if (!Number.isFinite(spread) || spread > CONTRACT_VALUE_TOLERANCE) {
     throw new NoteError('totalsMismatch', `Lines of ${ticker} imply different settlement prices`);
   }
   const dayTrades = trades.filter(({ line }) => line.isMarkedDayTrade);

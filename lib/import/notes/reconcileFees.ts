@@ -30,8 +30,7 @@ interface ReconciledFees {
 export function reconcileFees(evidence: FeeEvidence): ReconciledFees {
   const { netOperations, feeItems, subtotalCharges, withheldTax, dayTradeWithheldTax } = evidence;
   const itemizedFees = sumBy(feeItems, (fee) => fee);
-  const totalTax = withheldTax + dayTradeWithheldTax;
-  const taxDeductions = [0, withheldTax, dayTradeWithheldTax, totalTax];
+  const taxDeductions = [0, withheldTax, dayTradeWithheldTax, withheldTax + dayTradeWithheldTax];
   const getDifference = ({ fees }: ReconciledFees) => Math.abs(fees - itemizedFees);
   const matchesSubtotals = (fees: Centavos) =>
     taxDeductions.some((deduction) => subtotalCharges.includes(fees + deduction));
@@ -52,8 +51,7 @@ export function reconcileFees(evidence: FeeEvidence): ReconciledFees {
     const isRoundingDifference = getDifference(derived) <= FEE_ROUNDING_TOLERANCE;
     // An ISS that is already part of the brokerage fee is printed but not charged.
     const isUnchargedRow = feeItems.includes(itemizedFees - derived.fees);
-    const isUnambiguous = totalTax === 0 || isRoundingDifference || isUnchargedRow;
-    if (isUnambiguous && matchesSubtotals(derived.fees)) return derived;
+    if ((isRoundingDifference || isUnchargedRow) && matchesSubtotals(derived.fees)) return derived;
     if (isRoundingDifference && itemizedFees >= 0 && matchesSubtotals(itemizedFees)) {
       return { fees: itemizedFees, netAmount: derived.netAmount };
     }

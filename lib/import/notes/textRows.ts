@@ -2,6 +2,7 @@ import type { TextItem } from '../pdf/types';
 
 const SAME_ROW_TOLERANCE = 2.5;
 const OVERPRINT_TOLERANCE = 1.5;
+const NON_ASCII = /[^ -~]/;
 
 export interface TextRow {
   baseline: number;
@@ -12,13 +13,13 @@ export interface TextRow {
 }
 
 export function removeAccents(text: string): string {
-  return text.normalize('NFD').replace(/[\u0300-\u036f]/g, '');
+  // Normalization dominates the parser's time, and trade rows are almost always ASCII.
+  return NON_ASCII.test(text) ? text.normalize('NFD').replace(/[\u0300-\u036f]/g, '') : text;
 }
 
 /** Keeps only lower-case ASCII letters and digits, so that `Nr. nota` equals `Nr.Nota`. */
 export function toLabelKey(text: string): string {
-  return text
-    .normalize('NFD')
+  return removeAccents(text)
     .toLowerCase()
     .replace(/[^a-z0-9]+/g, '');
 }
