@@ -5,7 +5,6 @@ from contextlib import asynccontextmanager
 
 from fastapi import FastAPI
 from pydantic.alias_generators import to_camel
-from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 from starlette.middleware.gzip import GZipMiddleware
 
 from app import health
@@ -46,11 +45,11 @@ def create_api(create_services: Callable[[], Services]) -> FastAPI:
         version="1.0.0",
         lifespan=manage_lifespan,
         openapi_url=None,
+        max_body_size=MAX_BODY_BYTES,
         responses={"default": {"model": ErrorBody, "description": "Error"}},
         separate_input_output_schemas=False,
         generate_unique_id_function=lambda route: to_camel(route.name),
     )
-    api.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_BODY_BYTES)
     api.add_middleware(GZipMiddleware, compresslevel=GZIP_LEVEL)
     add_exception_handlers(api)
     for router in ROUTERS:

@@ -1,13 +1,13 @@
 """What the request handlers depend on. Each entry point builds one `Services`."""
 
-from collections.abc import Awaitable, Callable
+from collections.abc import AsyncIterator, Awaitable, Callable
 from dataclasses import dataclass
 from typing import Annotated
 
 from fastapi import Depends
 from fastapi.requests import HTTPConnection
 from limits.aio.storage import Storage
-from sqlalchemy.ext.asyncio import AsyncEngine
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine
 
 from app.settings import ApiSettings
 
@@ -27,3 +27,13 @@ async def get_services(connection: HTTPConnection) -> Services:
 
 
 InjectedServices = Annotated[Services, Depends(get_services)]
+
+
+async def open_connection(services: InjectedServices) -> AsyncIterator[AsyncConnection]:
+    async with services.engine.connect() as connection:
+        yield connection
+
+
+# One connection for a request's authentication and its handler. Work that the handler does not
+# commit is rolled back, and the connection is released before the response is sent.
+RequestConnection = Annotated[AsyncConnection, Depends(open_connection, scope="function")]

@@ -12,7 +12,7 @@ from app.records.reading import read_live_records
 from app.records.schemas import SyncRecord
 from app.records.writing import delete_records
 from app.schema import ApiModel, Timestamp
-from app.services import InjectedServices
+from app.services import RequestConnection
 from app.sync.notifications import notify_change, notify_revocation
 
 router = APIRouter(tags=["account"])
@@ -29,27 +29,28 @@ class DataDeletion(ApiModel):
 
 
 @router.get("/export")
-async def export_records(session: CurrentSession, services: InjectedServices) -> Export:
-    async with services.engine.connect() as connection:
-        records = await read_live_records(connection, session.user_id)
+async def export_records(session: CurrentSession, connection: RequestConnection) -> Export:
+    records = await read_live_records(connection, session.user_id)
     return Export(format_version=1, exported_at=datetime.now(UTC), records=records)
 
 
 @router.delete("/account/data")
-async def delete_account_data(session: CurrentSession, services: InjectedServices) -> DataDeletion:
+async def delete_account_data(
+    session: CurrentSession, connection: RequestConnection
+) -> DataDeletion:
     """Delete every record. A push with an earlier `dataGeneration` is refused from then on."""
-    async with services.engine.begin() as connection:
-        data_generation = await delete_records(connection, session.user_id)
-        await notify_change(connection, session.user_id, session.id)
+    data_generation = await delete_records(connection, session.user_id)
+    await notify_change(connection, session.user_id, session.id)
+    await connection.commit()
     return DataDeletion(data_generation=data_generation)
 
 
 @router.delete("/account", status_code=HTTPStatus.NO_CONTENT)
-async def delete_account(session: CurrentSession, services: InjectedServices) -> None:
+async def delete_account(session: CurrentSession, connection: RequestConnection) -> None:
     """Delete the account with its records and sessions. Only its id is retained."""
-    async with services.engine.begin() as connection:
-        await connection.execute(delete(users).where(users.c.id == session.user_id))
-        await connection.execute(
-            insert(deleted_users).values(id=session.user_id).on_conflict_do_nothing()
-        )
-        await notify_revocation(connection, session.user_id)
+    await connection.execute(delete(users).where(users.c.id == session.user_id))
+    await connection.execute(
+        insert(deleted_users).values(id=session.user_id).on_conflict_do_nothing()
+    )
+    await notify_revocation(connection, session.user_id)
+    await connection.commit()

@@ -18,7 +18,7 @@ from app.auth.sessions import (
     revoke_session,
 )
 from app.errors import ApiError, InvalidCredentialsError
-from app.services import InjectedServices
+from app.services import InjectedServices, RequestConnection
 from app.settings import ApiSettings
 
 router = APIRouter(prefix="/auth", tags=["auth"])
@@ -80,9 +80,9 @@ async def log_in(
 
 
 @router.post("/logout", status_code=HTTPStatus.NO_CONTENT)
-async def log_out(session: CurrentSession, services: InjectedServices) -> None:
-    async with services.engine.begin() as connection:
-        await revoke_session(connection, session)
+async def log_out(session: CurrentSession, connection: RequestConnection) -> None:
+    await revoke_session(connection, session)
+    await connection.commit()
 
 
 @router.post(

@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 from datetime import timedelta
+from functools import cache
 from typing import Annotated
 from uuid import UUID
 
@@ -10,11 +11,11 @@ from fastapi import Depends
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from pydantic import SecretStr
 from sqlalchemy import bindparam, delete, func, insert, select, update
-from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine
+from sqlalchemy.ext.asyncio import AsyncConnection
 
 from app.account.tables import deleted_users, sessions
 from app.errors import AccountDeletedError, InvalidTokenError
-from app.services import InjectedServices
+from app.services import InjectedServices, RequestConnection
 from app.sync.notifications import notify_revocation
 
 JWT_ALGORITHM = "HS256"
@@ -34,6 +35,7 @@ class Session:
     user_id: UUID
 
 
+@cache
 def load_signing_key(secret: SecretStr) -> jwt.Key:
     return jwt.Key.load(secret.get_secret_value(), JWT_ALGORITHM)
 
@@ -62,23 +64,23 @@ async def create_session(connection: AsyncConnection, user_id: UUID) -> Session:
     return Session(id=result.scalar_one(), user_id=user_id)
 
 
-async def verify_session(engine: AsyncEngine, session: Session) -> None:
+async def verify_session(connection: AsyncConnection, session: Session) -> None:
     """Raise an `ApiError` unless `session` is active, and extend its expiry once a day."""
-    async with engine.begin() as connection:
-        remaining_lifetime = await connection.scalar(
-            SELECT_REMAINING_LIFETIME, {"session_id": session.id, "user_id": session.user_id}
+    remaining_lifetime = await connection.scalar(
+        SELECT_REMAINING_LIFETIME, {"session_id": session.id, "user_id": session.user_id}
+    )
+    if remaining_lifetime is None:
+        deleted_user_id = await connection.scalar(
+            select(deleted_users.c.id).where(deleted_users.c.id == session.user_id)
         )
-        if remaining_lifetime is None:
-            deleted_user_id = await connection.scalar(
-                select(deleted_users.c.id).where(deleted_users.c.id == session.user_id)
-            )
-            raise AccountDeletedError if deleted_user_id else InvalidTokenError
-        if remaining_lifetime < SESSION_IDLE_TIMEOUT - SESSION_RENEWAL_INTERVAL:
-            await connection.execute(
-                update(sessions)
-                .where(sessions.c.id == session.id)
-                .values(expires_at=func.now() + SESSION_IDLE_TIMEOUT)
-            )
+        raise AccountDeletedError if deleted_user_id else InvalidTokenError
+    if remaining_lifetime < SESSION_IDLE_TIMEOUT - SESSION_RENEWAL_INTERVAL:
+        await connection.execute(
+            update(sessions)
+            .where(sessions.c.id == session.id)
+            .values(expires_at=func.now() + SESSION_IDLE_TIMEOUT)
+        )
+        await connection.commit()
 
 
 async def revoke_session(connection: AsyncConnection, session: Session) -> None:
@@ -91,14 +93,19 @@ async def revoke_all_sessions(connection: AsyncConnection, user_id: UUID) -> Non
     await notify_revocation(connection, user_id)
 
 
-async def authenticate_request(
+async def decode_bearer_token(
     services: InjectedServices,
     bearer: Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))],
 ) -> Session:
     if bearer is None:
         raise InvalidTokenError
-    session = decode_token(bearer.credentials, services.settings.jwt_secret)
-    await verify_session(services.engine, session)
+    return decode_token(bearer.credentials, services.settings.jwt_secret)
+
+
+async def authenticate_request(
+    session: Annotated[Session, Depends(decode_bearer_token)], connection: RequestConnection
+) -> Session:
+    await verify_session(connection, session)
     return session
 
 

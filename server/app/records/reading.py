@@ -39,15 +39,18 @@ class RecordPage(ApiModel):
 
 
 def build_table_query(record_type: str, table: Table) -> Select[str, datetime, str]:
-    return (
-        select(
-            literal_column(f"'{record_type}'", Text).label("record_type"),
-            table.c.synced_at,
-            cast(func.to_json(table.table_valued()), Text).label("row_json"),
-        )
+    # Without the subquery, a plan that sorts converts all of the user's rows to JSON for each page.
+    rows = (
+        select(table)
         .where(table.c.user_id == bindparam("user_id"), table.c.synced_at > bindparam("since"))
         .order_by(table.c.synced_at)
         .limit(row_limit)
+        .subquery(table.name)
+    )
+    return select(
+        literal_column(f"'{record_type}'", Text).label("record_type"),
+        rows.c.synced_at,
+        cast(func.to_json(rows.table_valued()), Text).label("row_json"),
     )
 
 
@@ -87,7 +90,9 @@ async def read_page(connection: AsyncConnection, user_id: UUID, since: datetime)
 
 
 async def read_live_records(connection: AsyncConnection, user_id: UUID) -> list[SyncRecord]:
-    """Read every record but the tombstones, in one snapshot. `connection` must be unused."""
+    """Read every record but the tombstones, in one snapshot."""
+    # The isolation level can change only between transactions.
+    await connection.commit()
     await connection.execution_options(isolation_level="REPEATABLE READ")
     live_records: list[SyncRecord] = []
     since = EPOCH

@@ -32,11 +32,16 @@ async def receive_token(websocket: WebSocket) -> str:
         raise InvalidTokenError from error
 
 
+async def verify_subscriber(services: Services, session: Session) -> None:
+    async with services.engine.connect() as connection:
+        await verify_session(connection, session)
+
+
 async def send_events(websocket: WebSocket, services: Services, session: Session) -> None:
     listener: NotificationListener = websocket.state.listener
     # Subscribing before the verification leaves no interval in which a revocation is missed.
     with listener.subscribe(session.user_id, session.id) as subscription:
-        await verify_session(services.engine, session)
+        await verify_subscriber(services, session)
         await websocket.send_json({"type": "ready"})
         disconnection = asyncio.create_task(wait_for_disconnection(websocket))
         disconnection.add_done_callback(lambda _: subscription.signal(has_changes=False))
@@ -45,7 +50,7 @@ async def send_events(websocket: WebSocket, services: Services, session: Session
                 has_changes = await subscription.wait_for_signal()
                 if disconnection.done():
                     return
-                await verify_session(services.engine, session)
+                await verify_subscriber(services, session)
                 if has_changes:
                     await websocket.send_json({"type": "changed"})
         finally:

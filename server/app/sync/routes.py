@@ -8,7 +8,7 @@ from app.records.reading import RecordPage, read_page
 from app.records.schemas import SyncRecord
 from app.records.writing import store_records
 from app.schema import EPOCH, Timestamp
-from app.services import InjectedServices
+from app.services import RequestConnection
 from app.sync.notifications import notify_change
 
 MAX_PUSH_SIZE = 500
@@ -21,18 +21,17 @@ async def push_records(
     records: Annotated[list[SyncRecord], Body(max_length=MAX_PUSH_SIZE)],
     data_generation: Annotated[int, Query(alias="dataGeneration")],
     session: CurrentSession,
-    services: InjectedServices,
+    connection: RequestConnection,
 ) -> None:
     """Apply the records in one transaction. The later `updatedAt` wins, and a replay succeeds."""
-    async with services.engine.begin() as connection:
-        await store_records(connection, session.user_id, data_generation, records)
-        await notify_change(connection, session.user_id, session.id)
+    await store_records(connection, session.user_id, data_generation, records)
+    await notify_change(connection, session.user_id, session.id)
+    await connection.commit()
 
 
 @router.get("/pull")
 async def pull_records(
-    session: CurrentSession, services: InjectedServices, since: Timestamp | None = None
+    session: CurrentSession, connection: RequestConnection, since: Timestamp | None = None
 ) -> RecordPage:
     """Return the records stored after `since`, which is the `nextSince` of an earlier page."""
-    async with services.engine.connect() as connection:
-        return await read_page(connection, session.user_id, since or EPOCH)
+    return await read_page(connection, session.user_id, since or EPOCH)
