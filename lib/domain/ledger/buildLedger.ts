@@ -1,4 +1,6 @@
 import type { IsoDate } from '../dates';
+import { compareTickers } from '../instruments/ticker';
+import { compareStrings } from '../ordering';
 import type { CorporateAction, Trade } from '../records';
 import { compareActions } from './actionTerms';
 import { applyCorporateAction } from './corporateActions';
@@ -12,7 +14,6 @@ import {
   type GetAssetClass,
   type LedgerState,
 } from './ledgerState';
-import { compareStrings } from '../ordering';
 import { toPosition } from './positionState';
 import { applyFill } from './swingTrades';
 import type { Ledger } from './types';
@@ -53,9 +54,7 @@ export function buildLedger({ trades, actions, getAssetClass, today }: LedgerInp
   return {
     entries: state.entries,
     closedTrades: state.closedTrades,
-    positions: [...state.positions.values()]
-      .map(toPosition)
-      .sort((first, second) => compareStrings(first.ticker, second.ticker)),
+    positions: [...state.positions.values()].map(toPosition).sort(compareTickers),
     warnings: state.warnings.sort((first, second) => compareStrings(first.date, second.date)),
     scheduledActions: sortedActions.slice(dueActions.length),
   };

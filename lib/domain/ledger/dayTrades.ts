@@ -1,18 +1,12 @@
+import type { Side } from '../records';
 import { consumeFill, type Fill } from './fill';
 import { addClosedTrade, type LedgerState } from './ledgerState';
 
-/** The regular trades of one ticker, day and broker. */
-interface MatchGroup {
-  brokerId: string | null;
-  purchases: Fill[];
-  sales: Fill[];
-}
-
 /** Matches a day's regular `fills` of the same ticker and broker, first with first (QA 705). */
 export function matchDayTrades(state: LedgerState, fills: readonly Fill[]): void {
-  for (const { purchases, sales } of groupFills(fills)) {
-    if (purchases.length > 0 && sales.length > 0) {
-      matchInOrder(moveMarkedFirst(purchases), moveMarkedFirst(sales));
+  for (const group of groupFills(fills)) {
+    if (group.length > 1) {
+      matchInOrder(listMarkedFirst(group, 'buy'), listMarkedFirst(group, 'sell'));
     }
   }
   for (const { trade, position, dayTradeClosedQuantity, dayTradeResult } of fills) {
@@ -29,29 +23,34 @@ export function matchDayTrades(state: LedgerState, fills: readonly Fill[]): void
   }
 }
 
-/** `fills` are sorted by broker, so a ticker's group ends when its broker changes. */
-function groupFills(fills: readonly Fill[]): MatchGroup[] {
-  const groups: MatchGroup[] = [];
-  const lastGroupByTicker = new Map<string, MatchGroup>();
+/** Groups by ticker and broker. `fills` are sorted by broker, so a new broker ends the group. */
+function groupFills(fills: readonly Fill[]): Fill[][] {
+  const groups: Fill[][] = [];
+  const lastGroupByTicker = new Map<string, Fill[]>();
   for (const fill of fills) {
-    const { ticker, brokerId, side } = fill.trade;
-    let group = lastGroupByTicker.get(ticker);
-    if (group === undefined || group.brokerId !== brokerId) {
-      group = { brokerId, purchases: [], sales: [] };
-      groups.push(group);
-      lastGroupByTicker.set(ticker, group);
+    const { ticker, brokerId } = fill.trade;
+    const group = lastGroupByTicker.get(ticker);
+    if (group !== undefined && group[0]?.trade.brokerId === brokerId) {
+      group.push(fill);
+    } else {
+      const newGroup = [fill];
+      groups.push(newGroup);
+      lastGroupByTicker.set(ticker, newGroup);
     }
-    (side === 'buy' ? group.purchases : group.sales).push(fill);
   }
   return groups;
 }
 
-function moveMarkedFirst(fills: readonly Fill[]): readonly Fill[] {
-  const markedFills = fills.filter((fill) => fill.trade.isMarkedDayTrade);
-  if (markedFills.length === 0) {
+function listMarkedFirst(group: readonly Fill[], side: Side): readonly Fill[] {
+  const fills = group.filter((fill) => fill.trade.side === side);
+  if (!fills.some(isMarked)) {
     return fills;
   }
-  return markedFills.concat(fills.filter((fill) => !fill.trade.isMarkedDayTrade));
+  return [...fills.filter(isMarked), ...fills.filter((fill) => !isMarked(fill))];
+}
+
+function isMarked(fill: Fill): boolean {
+  return fill.trade.isMarkedDayTrade;
 }
 
 function matchInOrder(purchases: readonly Fill[], sales: readonly Fill[]): void {

@@ -1,8 +1,8 @@
 import type { IsoDate } from '../dates';
 import { getFutureExpiry, getOptionExpiry } from '../instruments/derivatives';
+import { compareStrings } from '../ordering';
 import type { Trade } from '../records';
 import { addClosedTrade, type LedgerState } from './ledgerState';
-import { compareStrings } from '../ordering';
 import { reducePosition, toHolding, type PositionState } from './positionState';
 
 /** Sets an open derivative's expiry: the latest one that a trade states, else the ticker's. */

@@ -102,5 +102,5 @@ export function toHolding(source: Holding): Holding {
 
 export function toPosition(position: PositionState): Position {
   const { realizedResult, expiryDate, fractionCost } = position;
-  return { ...toHolding(position), realizedResult, expiryDate, fractionCost };
+  return Object.assign(toHolding(position), { realizedResult, expiryDate, fractionCost });
 }

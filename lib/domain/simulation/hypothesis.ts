@@ -1,5 +1,9 @@
-import { buildLedgerOfTrades, calculate, getTradePortfolioId } from '../calculation';
-import type { Calculation } from '../calculation';
+import {
+  buildLedgerOfTrades,
+  calculate,
+  getTradePortfolioId,
+  type Calculation,
+} from '../calculation';
 import { selectCountedTrades } from '../countedTrades';
 import { getMonthId, type IsoDate, type MonthId } from '../dates';
 import type { Ledger } from '../ledger/types';
@@ -23,16 +27,16 @@ export function applyDrafts(records: RecordSet, drafts: readonly RecordDraft[]):
 }
 
 /**
- * Runs the ledger on only the trades that can affect `tickers`, which gives those tickers the same
+ * Runs the ledger on only the trades that can affect `ticker`, which gives that ticker the same
  * entries as the full ledger. A null `portfolioId` selects every portfolio.
  */
 export function buildTickerLedger(
   records: RecordSet,
-  tickers: readonly string[],
+  ticker: string,
   portfolioId: string | null,
   today: IsoDate,
 ): Ledger {
-  const relatedTickers = findRelatedTickers(records, tickers);
+  const relatedTickers = findRelatedTickers(records, ticker);
   const relatedTrades = records.trade.filter((trade) => relatedTickers.has(trade.ticker));
   const trades = selectCountedTrades(relatedTrades, records.note).filter(
     (trade) => portfolioId === null || getTradePortfolioId(records, trade) === portfolioId,
@@ -40,22 +44,22 @@ export function buildTickerLedger(
   return buildLedgerOfTrades(trades, records, today);
 }
 
-/** Returns `tickers` and all that corporate actions or exercises link to them, at any distance. */
-function findRelatedTickers(records: RecordSet, tickers: readonly string[]): Set<string> {
-  const linkedTickers = new Map<string, string[]>();
+/** Returns `ticker` and all that corporate actions or exercises link to it, at any distance. */
+function findRelatedTickers(records: RecordSet, ticker: string): Set<string> {
+  const linkedTickers = new Map<string, Set<string>>();
   function addLink(first: string, second: string | null): void {
     if (second !== null) {
-      linkedTickers.set(first, [...(linkedTickers.get(first) ?? []), second]);
-      linkedTickers.set(second, [...(linkedTickers.get(second) ?? []), first]);
+      linkedTickers.set(first, (linkedTickers.get(first) ?? new Set<string>()).add(second));
+      linkedTickers.set(second, (linkedTickers.get(second) ?? new Set<string>()).add(first));
     }
   }
   records.corporateAction.forEach((action) => addLink(action.ticker, action.targetTicker));
   records.trade.forEach((trade) => addLink(trade.ticker, trade.exercisedTicker));
 
   // Iterating a Set also visits the values that are added on the way.
-  const relatedTickers = new Set(tickers);
-  for (const ticker of relatedTickers) {
-    linkedTickers.get(ticker)?.forEach((linkedTicker) => relatedTickers.add(linkedTicker));
+  const relatedTickers = new Set([ticker]);
+  for (const relatedTicker of relatedTickers) {
+    linkedTickers.get(relatedTicker)?.forEach((linkedTicker) => relatedTickers.add(linkedTicker));
   }
   return relatedTickers;
 }

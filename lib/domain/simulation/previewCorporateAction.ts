@@ -41,7 +41,7 @@ export function previewCorporateAction(
   const recordsAfter = applyDrafts(records, [action]);
   // An announced action is previewed as of its ex-date.
   const endDate = action.date > today ? action.date : today;
-  const ledger = buildTickerLedger(recordsAfter, [action.ticker], null, endDate);
+  const ledger = buildTickerLedger(recordsAfter, action.ticker, null, endDate);
 
   const [entry, targetEntry] = ledger.entries.filter(
     (candidate): candidate is ActionEntry =>

@@ -97,6 +97,19 @@ describe('previewTrade', () => {
     ]);
   });
 
+  it('lists a paid month whose tax changes when its sale is deleted', () => {
+    const sale = buildSale('2026-01-06', 10, 150_00, { ticker: 'HGLG11' });
+    const paidCalculation = calculateRecords([
+      buildPurchase('2026-01-05', 10, 100_00, { ticker: 'HGLG11' }),
+      sale,
+      buildPayment({ taxMonthId: '2026-01', principal: 100_00 }),
+    ]);
+
+    const preview = previewTrade(paidCalculation, { ...sale, deleted: true });
+
+    expect(preview.paidMonthChanges).toMatchObject([{ monthId: '2026-01', totalTaxAfter: 0 }]);
+  });
+
   it('equals the full ledger after saving that same trade', () => {
     const property = fc.property(anyRecordsArbitrary, anyTradeArbitrary, (records, trade) => {
       const preview = previewTrade(calculateRecords(records, ARBITRARY_TODAY), trade);

@@ -1,8 +1,9 @@
-import { getTradePortfolioId, type Calculation } from '../calculation';
+import { getPortfolioLedger, getTradePortfolioId, type Calculation } from '../calculation';
+import type { IsoDate } from '../dates';
 import { getHoldingAt, getTradeEntry } from '../ledger/queries';
-import type { Holding } from '../ledger/types';
+import type { Holding, Ledger } from '../ledger/types';
 import type { Centavos } from '../money';
-import { DEFAULT_PORTFOLIO_ID, type RecordDraft } from '../records';
+import { DEFAULT_PORTFOLIO_ID, type RecordDraft, type RecordSet } from '../records';
 import {
   applyDrafts,
   buildTickerLedger,
@@ -37,32 +38,42 @@ export function previewTrade(
   const { records, today } = calculation;
   const { ticker, date } = trade;
   const recordsAfter = applyDrafts(records, instrument ? [instrument, trade] : [trade]);
-  const recordsBefore = applyDrafts(recordsAfter, [{ ...trade, deleted: true }]);
   const portfolioId = getTradePortfolioId(records, trade);
+  const isEdit = records.trade.some(({ id }) => id === trade.id);
 
-  const ledgerBefore = buildTickerLedger(recordsBefore, [ticker], null, today);
-  const ledgerAfter = buildTickerLedger(recordsAfter, [ticker], null, today);
-  const hasOnePortfolio = records.portfolio.every(({ id }) => id === DEFAULT_PORTFOLIO_ID);
-  const portfolioBefore = hasOnePortfolio
-    ? ledgerBefore
-    : buildTickerLedger(recordsBefore, [ticker], portfolioId, today);
-  const portfolioAfter = hasOnePortfolio
-    ? ledgerAfter
-    : buildTickerLedger(recordsAfter, [ticker], portfolioId, today);
+  const after = buildLedgers(recordsAfter, ticker, portfolioId, today);
+  const before = isEdit
+    ? buildLedgers(applyDrafts(records, [{ ...trade, deleted: true }]), ticker, portfolioId, today)
+    : { consolidated: calculation.ledger, portfolio: getPortfolioLedger(calculation, portfolioId) };
 
-  const entry = getTradeEntry(ledgerAfter, trade.id);
-  const shortQuantityBefore = Math.max(0, -getHoldingAt(ledgerBefore, ticker, date).quantity);
-  const shortQuantityAfter = Math.max(0, -getHoldingAt(ledgerAfter, ticker, date).quantity);
+  const entry = getTradeEntry(after.consolidated, trade.id);
+  const getShortQuantity = (ledger: Ledger) =>
+    Math.max(0, -getHoldingAt(ledger, ticker, date).quantity);
+  const shortChange = getShortQuantity(after.consolidated) - getShortQuantity(before.consolidated);
   const firstChangedDate = getFirstChangedDate(trade, records.trade);
   return {
-    before: getHoldingAt(portfolioBefore, ticker, date),
-    after: getHoldingAt(portfolioAfter, ticker, date),
+    before: getHoldingAt(before.portfolio, ticker, date),
+    after: getHoldingAt(after.portfolio, ticker, date),
     result: entry?.result ?? null,
     dayTradeQuantity: entry?.dayTradeQuantity ?? 0,
-    openedShortQuantity: Math.max(0, shortQuantityAfter - shortQuantityBefore),
-    lacksOptionPosition: ledgerAfter.warnings.some(
+    openedShortQuantity: Math.max(0, shortChange),
+    lacksOptionPosition: after.consolidated.warnings.some(
       (warning) => warning.code === 'exerciseWithoutPosition' && warning.recordId === trade.id,
     ),
     paidMonthChanges: findPaidMonthChanges(calculation, recordsAfter, firstChangedDate),
   };
+}
+
+function buildLedgers(
+  records: RecordSet,
+  ticker: string,
+  portfolioId: string,
+  today: IsoDate,
+): { consolidated: Ledger; portfolio: Ledger } {
+  const consolidated = buildTickerLedger(records, ticker, null, today);
+  const hasOnePortfolio = records.portfolio.every(({ id }) => id === DEFAULT_PORTFOLIO_ID);
+  const portfolio = hasOnePortfolio
+    ? consolidated
+    : buildTickerLedger(records, ticker, portfolioId, today);
+  return { consolidated, portfolio };
 }

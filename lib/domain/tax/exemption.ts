@@ -26,6 +26,7 @@ export function calculateExemptGain(
   isWithinLimit: (saleMonthId: MonthId) => boolean,
 ): Centavos {
   const resultsBySaleMonth = new Map<MonthId | null, Centavos>();
+  let ownMonthResult = 0;
   for (const { assetClass, trade, result, shortSaleResults } of swingClosedTrades) {
     if (assetClass !== 'stock') {
       continue;
@@ -35,9 +36,10 @@ export function calculateExemptGain(
         addAmount(resultsBySaleMonth, part.saleMonthId, part.result);
       }
     } else if (trade === null || trade.tradeType === 'regular') {
-      addAmount(resultsBySaleMonth, monthId, result);
+      ownMonthResult += result;
     }
   }
+  addAmount(resultsBySaleMonth, monthId, ownMonthResult);
   return sumBy([...resultsBySaleMonth], ([saleMonthId, result]) =>
     saleMonthId !== null && isWithinLimit(saleMonthId) ? Math.max(0, result) : 0,
   );

@@ -21,6 +21,13 @@ export interface MonthActivity {
   warnings: LedgerWarning[];
 }
 
+/** The ledger is in date order, so most lookups repeat the last date. */
+interface ActivityIndex {
+  byMonth: Map<MonthId, MonthActivity>;
+  lastDate: IsoDate | null;
+  last: MonthActivity;
+}
+
 export function createMonthActivity(): MonthActivity {
   return {
     salesVolume: { swing: 0, dayTrade: 0, realEstateFund: 0 },
@@ -42,44 +49,44 @@ export function collectMonthActivity(
   ledger: Ledger,
   notes: readonly Note[],
 ): Map<MonthId, MonthActivity> {
-  const activityByMonth = new Map<MonthId, MonthActivity>();
-  const activityByDate = new Map<IsoDate, MonthActivity>();
-
-  function getActivity(date: IsoDate): MonthActivity {
-    let activity = activityByDate.get(date);
-    if (activity === undefined) {
-      const monthId = getMonthId(date);
-      activity = activityByMonth.get(monthId) ?? createMonthActivity();
-      activityByMonth.set(monthId, activity);
-      activityByDate.set(date, activity);
-    }
-    return activity;
-  }
-
+  const index: ActivityIndex = { byMonth: new Map(), lastDate: null, last: createMonthActivity() };
   for (const entry of ledger.entries) {
     if (entry.entryType === 'trade') {
-      addTradeSales(getActivity(entry.date), entry);
+      addTradeSales(ensureActivity(index, entry.date), entry);
     } else if (entry.entryType === 'corporateAction' && entry.result !== null) {
-      addFractionSale(getActivity(entry.date), entry);
+      addFractionSale(ensureActivity(index, entry.date), entry);
     }
   }
   for (const closedTrade of ledger.closedTrades) {
-    addResult(getActivity(closedTrade.date), closedTrade);
+    addResult(ensureActivity(index, closedTrade.date), closedTrade);
   }
   for (const note of notes) {
-    getActivity(note.tradeDate).notes.push(note);
+    ensureActivity(index, note.tradeDate).notes.push(note);
   }
   for (const warning of ledger.warnings) {
     // A warning about an action that precedes every trade must not open a tax month.
-    activityByMonth.get(getMonthId(warning.date))?.warnings.push(warning);
+    index.byMonth.get(getMonthId(warning.date))?.warnings.push(warning);
   }
-  return activityByMonth;
+  return index.byMonth;
+}
+
+function ensureActivity(index: ActivityIndex, date: IsoDate): MonthActivity {
+  if (date !== index.lastDate) {
+    const monthId = getMonthId(date);
+    index.lastDate = date;
+    index.last = index.byMonth.get(monthId) ?? createMonthActivity();
+    index.byMonth.set(monthId, index.last);
+  }
+  return index.last;
 }
 
 function addTradeSales(activity: MonthActivity, entry: TradeEntry): void {
   const { trade, assetClass, dayTradeAmount } = entry;
+  if (trade.side === 'buy' || trade.tradeType === 'openingBalance') {
+    return;
+  }
   const dayTradePool = getLossPool(assetClass, 'dayTrade');
-  if (trade.side === 'buy' || trade.tradeType === 'openingBalance' || dayTradePool === null) {
+  if (dayTradePool === null) {
     return;
   }
   const swingAmount = trade.amount - dayTradeAmount;

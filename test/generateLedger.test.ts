@@ -1,0 +1,25 @@
+import { parseRecord } from '@/lib/domain/recordSchema';
+
+import { calculateRecords } from './calculateRecords';
+import { GENERATED_LEDGER_TODAY, generateLedger } from './generateLedger';
+import { LEDGER_PROFILES } from './ledgerProfiles';
+
+describe.each(Object.keys(LEDGER_PROFILES))('generateLedger with the %s profile', (profile) => {
+  const options = { profile, tradeCount: 301, seed: 7 };
+  const records = generateLedger(options);
+
+  it('gives the requested number of trades and no warning', () => {
+    const { trades, ledger } = calculateRecords(records, GENERATED_LEDGER_TODAY);
+
+    expect(trades).toHaveLength(301);
+    expect(ledger.warnings).toEqual([]);
+  });
+
+  it('gives valid records', () => {
+    expect(records.map((record) => parseRecord(record))).toEqual(records);
+  });
+
+  it('repeats its result for the same seed', () => {
+    expect(generateLedger(options)).toEqual(records);
+  });
+});
