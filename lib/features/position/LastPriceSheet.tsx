@@ -1,0 +1,100 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SaveErrorBanner } from '@/lib/components/Banner';
+import { Button } from '@/lib/components/Button';
+import { MoneyField } from '@/lib/components/fields/NumberFields';
+import { useToast } from '@/lib/components/OverlayProvider';
+import { Sheet } from '@/lib/components/sheet/Sheet';
+import { Text } from '@/lib/components/Text';
+import { TextLink } from '@/lib/components/TextLink';
+import type { Centavos } from '@/lib/domain/money';
+import { buildLastPriceDraft } from '@/lib/domain/position/positionDrafts';
+import { MAX_AMOUNT } from '@/lib/domain/recordLimits';
+import { useSaveStatus } from '@/lib/records/useSaveStatus';
+import { useServices } from '@/lib/services/ServicesContext';
+
+import { LastPricePreview } from './LastPricePreview';
+import { usePositionDetail } from './usePositionDetail';
+
+interface LastPriceSheetProps {
+  ticker: string;
+  /** Null sets the price in every portfolio that has `ticker`. */
+  portfolioId: string | null;
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+function LastPriceForm({
+  ticker,
+  portfolioId,
+  onClose,
+}: Omit<LastPriceSheetProps, 'isOpen'>): ReactElement {
+  const { t } = useTranslation(['position', 'common']);
+  const { clock } = useServices();
+  const { showToast } = useToast();
+  const { status, saveDrafts } = useSaveStatus();
+  const detail = usePositionDetail(ticker, portfolioId);
+  const storedPrice = detail.pricedWatch?.lastPrice ?? null;
+  const [price, setPrice] = useState(storedPrice);
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const validPrice = price !== null && price > 0 && price <= MAX_AMOUNT ? price : null;
+
+  async function saveLastPrice(lastPrice: Centavos | null): Promise<void> {
+    const now = clock.now().toISOString();
+    const drafts = detail.portfolioIds.map((id) => buildLastPriceDraft(id, ticker, lastPrice, now));
+    if (!(await saveDrafts(drafts))) return;
+    onClose();
+    showToast(t(lastPrice === null ? 'lastPrice.cleared' : 'lastPrice.saved'));
+  }
+
+  function submitPrice(): void {
+    setIsSubmitted(true);
+    if (validPrice !== null) void saveLastPrice(validPrice);
+  }
+
+  return (
+    <>
+      <MoneyField
+        autoFocus
+        selectTextOnFocus
+        variant="title"
+        label={t('lastPrice.label')}
+        value={price}
+        error={isSubmitted && validPrice === null ? t('lastPrice.invalid') : undefined}
+        onChange={setPrice}
+        onSubmitEditing={submitPrice}
+      />
+      {detail.status === 'open' && (
+        <LastPricePreview holding={detail.position} lastPrice={validPrice} />
+      )}
+      <Text variant="caption" color="textSubtle">
+        {t('lastPrice.note')}
+      </Text>
+      {status === 'failed' && <SaveErrorBanner />}
+      <Button
+        label={t('common:actions.save')}
+        isLoading={status === 'saving'}
+        onPress={submitPrice}
+      />
+      {storedPrice !== null && (
+        <TextLink
+          isCentered
+          color="textSubtle"
+          label={t('lastPrice.clear')}
+          onPress={() => void saveLastPrice(null)}
+        />
+      )}
+    </>
+  );
+}
+
+export function LastPriceSheet({ isOpen, ...formProps }: LastPriceSheetProps): ReactElement {
+  const { t } = useTranslation('position');
+  const { ticker, onClose } = formProps;
+  return (
+    <Sheet isOpen={isOpen} onClose={onClose} title={t('lastPrice.title', { ticker })}>
+      <LastPriceForm {...formProps} />
+    </Sheet>
+  );
+}
