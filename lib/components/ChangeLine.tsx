@@ -40,7 +40,7 @@ export function ChangeLine({
       align={isCompact ? 'right' : undefined}
       isTabular
     >
-      {amount !== 0 && <Text variant="micro" color={color}>{`${triangle}\u00A0`}</Text>}
+      {amount !== 0 && <Text variant="micro" color={color}>{`${triangle}\u00A0\u00A0`}</Text>}
       {parts.join(' ')}
       {suffix ? (
         <Text variant={isCompact ? 'caption' : 'body'} color="textSubtle">{` ${suffix}`}</Text>

@@ -27,6 +27,7 @@ export function Checkbox({
       title={label}
       subtitle={hint}
       leading={<CheckMark isChecked={value} />}
+      trailing={null}
       onPress={() => onChange(!value)}
     />
   );

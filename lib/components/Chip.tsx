@@ -32,6 +32,7 @@ export function Chip({
 }: ChipProps): ReactElement {
   const { colors } = useTheme();
   const textColor = isSelected ? 'gain' : 'textSupporting';
+  const leadingIcon = isSelected ? 'check' : icon;
   const pillColors = isFilled
     ? { backgroundColor: colors.surfaceSecondary, borderColor: colors.surfaceSecondary }
     : { borderColor: isSelected ? colors.gain : colors.controlOutline };
@@ -45,7 +46,7 @@ export function Chip({
       style={styles.target}
     >
       <View style={[styles.pill, pillColors, isSelected && styles.selected]}>
-        {icon && <Icon name={icon} size="sm" color={textColor} />}
+        {leadingIcon && <Icon name={leadingIcon} size="sm" color={textColor} />}
         <Text variant="captionStrong" color={textColor} numberOfLines={1} style={styles.label}>
           {label}
         </Text>

@@ -32,6 +32,7 @@ export function Screen({ contentStyle, children, ...chromeProps }: ScreenProps):
         ref={scrollRef}
         bottomOffset={footerHeight + sizes.touchTarget}
         keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="interactive"
         onScroll={onScroll}
         scrollEventThrottle={durations.scrollThrottle}
         contentContainerStyle={[styles.content, { paddingBottom }, contentStyle]}

@@ -22,7 +22,7 @@ export function SlipDrawing(): ReactElement {
       >
         <Circle cx={84} cy={66} r={64} fill={colors.surfaceSecondary} />
         <Path
-          d="M60 20h48a10 10 0 0 1 10 10v80l-11.3-8-11.4 8L84 102l-11.3 8-11.4-8L50 110V30a10 10 0 0 1 10-10Z"
+          d="M56 20h56a6 6 0 0 1 6 6v84l-8.5-7-8.5 7-8.5-7-8.5 7-8.5-7-8.5 7-8.5-7-8.5 7V26a6 6 0 0 1 6-6Z"
           fill={colors.background}
           stroke={colors.textPrimary}
         />

@@ -4,11 +4,11 @@ import { Circle, G, Line, Path, Rect } from 'react-native-svg';
 import type { ColorName } from '@/lib/theme/colors';
 import { useTheme } from '@/lib/theme/ThemeProvider';
 
+import { AreaFill } from './AreaFill';
 import { buildLinePath, downsamplePoints, type ChartPoint, type ChartScale } from './chartGeometry';
 
 const LINE_WIDTH = 2;
 const MARKER_RADIUS = 4;
-const FILL_OPACITY = 0.14;
 /** Each bucket draws up to 4 points, so the path has about one point per pixel. */
 const PIXELS_PER_BUCKET = 4;
 const MAX_MARKER_COUNT = 150;
@@ -22,7 +22,7 @@ export interface ChartSeriesProps {
   points: readonly ChartPoint[];
   color?: ColorName;
   isStepped?: boolean;
-  /** Fills between the line and this y value. */
+  /** Fills between the line and this y value: green above it, orange below. */
   fillTo?: number;
   markers?: readonly ChartMarker[];
   /** The y values of dashed horizontal lines. */
@@ -78,10 +78,10 @@ export const ChartPlot = memo(function ChartPlot({
         />
       )}
       {fillTo !== undefined && (
-        <Path
-          d={`${linePath}V${scaleY(fillTo)}H${scaleX(firstPoint.x)}Z`}
-          fill={stroke}
-          fillOpacity={FILL_OPACITY}
+        <AreaFill
+          path={`${linePath}V${scaleY(fillTo)}H${scaleX(firstPoint.x)}Z`}
+          baselineY={scaleY(fillTo)}
+          height={height}
         />
       )}
       {referenceValues.map((value, index) => (

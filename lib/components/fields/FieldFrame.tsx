@@ -10,7 +10,6 @@ import {
 import { Text } from '@/lib/components/Text';
 import { borderWidths, radii, sizes, spacing } from '@/lib/theme/metrics';
 import { useTheme } from '@/lib/theme/ThemeProvider';
-import { maxFontScales } from '@/lib/theme/typography';
 
 export interface FieldProps {
   label: string;
@@ -60,9 +59,13 @@ export function FieldFrame({
   );
 }
 
-/** Puts fields side by side, or stacks them at large font scales. */
+/** The window width at which a date still fits in half a row. */
+const MIN_TWO_COLUMN_WIDTH = 340;
+
+/** Puts fields side by side, or stacks them on a narrow screen or at a large font scale. */
 export function FieldRow({ children }: { children: ReactNode }): ReactElement {
-  const isStacked = useWindowDimensions().fontScale > maxFontScales.compact;
+  const { width, fontScale } = useWindowDimensions();
+  const isStacked = width / fontScale < MIN_TWO_COLUMN_WIDTH;
   return (
     <View style={[styles.fields, !isStacked && styles.row]}>
       {Children.map(

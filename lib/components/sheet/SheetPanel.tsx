@@ -73,17 +73,17 @@ export function SheetPanel({
 
   return (
     <GestureHandlerRootView style={styles.fill}>
-      <Animated.View
-        aria-hidden
-        style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }, scrimStyle]}
-        onStartShouldSetResponder={() => true}
-        onResponderRelease={() => onClose()}
-      />
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}
         style={[styles.container, { paddingTop: insets.top + spacing.xxl }]}
       >
+        <Animated.View
+          aria-hidden
+          style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }, scrimStyle]}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={() => onClose()}
+        />
         <Animated.View
           onAccessibilityEscape={onClose}
           style={[
@@ -130,10 +130,9 @@ export function SheetPanel({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  container: { flex: 1, justifyContent: 'flex-end' },
   panel: {
     flexShrink: 1,
-    pointerEvents: 'auto',
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     borderCurve: 'continuous',
