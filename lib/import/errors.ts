@@ -2,7 +2,6 @@ export const IMPORT_ERROR_CODES = [
   // Any file
   'unreadableFile',
   'emptyFile',
-  'unsupportedFile',
   'corruptFile',
   'fileTooLarge',
   'cancelled',
