@@ -1,0 +1,91 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useAmountsHidden } from '@/lib/components/AmountVisibility';
+import { Text } from '@/lib/components/Text';
+import { useFormat } from '@/lib/components/useFormat';
+import { CENTAVOS_PER_REAL, type Centavos } from '@/lib/domain/money';
+import type { Exemption } from '@/lib/domain/tax/types';
+import { formatMoney, type NumberOptions } from '@/lib/i18n/formatNumber';
+import { TONE_COLORS, type Tone } from '@/lib/theme/colors';
+import { spacing } from '@/lib/theme/metrics';
+
+import { ExemptionBars, WARNING_FRACTION } from './ExemptionBars';
+import { StatusLine } from './StatusLine';
+
+type MeterState = 'remaining' | 'reached' | 'within' | 'exceeded';
+
+interface ExemptionMeterProps {
+  exemption: Exemption;
+  /** The month has ended, so no sales remain. */
+  isClosed?: boolean;
+  isCompact?: boolean;
+}
+
+/** Keeps the centavos when there are any, because one of them can decide the exemption. */
+function getShortFormat(amount: Centavos): NumberOptions {
+  return amount % CENTAVOS_PER_REAL === 0 ? { minDecimals: 0 } : {};
+}
+
+function getState({ isWithinLimit, remainingSales }: Exemption, isClosed: boolean): MeterState {
+  if (!isWithinLimit) return 'exceeded';
+  if (isClosed) return 'within';
+  return remainingSales === 0 ? 'reached' : 'remaining';
+}
+
+function getTone(state: MeterState, fraction: number): Tone {
+  if (state === 'exceeded') return 'loss';
+  return state !== 'within' && fraction >= WARNING_FRACTION ? 'due' : 'gain';
+}
+
+export function ExemptionMeter({
+  exemption,
+  isClosed = false,
+  isCompact = false,
+}: ExemptionMeterProps): ReactElement {
+  const { t } = useTranslation('tax');
+  const { formatMoney: formatPrivateMoney } = useFormat();
+  const isHidden = useAmountsHidden();
+  const { stockSales, remainingSales } = exemption;
+  const fraction = Math.min(stockSales / exemption.limit, 1);
+  const state = getState(exemption, isClosed);
+  const tone = getTone(state, fraction);
+  const sales = formatPrivateMoney(stockSales, getShortFormat(stockSales));
+  const remaining = formatPrivateMoney(remainingSales, getShortFormat(remainingSales));
+  const limit = formatMoney(exemption.limit, getShortFormat(exemption.limit));
+
+  return (
+    <View style={{ gap: isCompact ? spacing.sm : spacing.md }}>
+      <View style={styles.amounts}>
+        <Text variant={isCompact ? 'rowTitle' : 'title'} isTabular>
+          {sales}
+        </Text>
+        <Text variant={isCompact ? 'label' : 'bodyStrong'} color="textSubtle">
+          {t('exemption.ofLimit', { limit })}
+        </Text>
+      </View>
+      <ExemptionBars
+        fraction={isHidden ? 0 : fraction}
+        label={t('exemption.meterLabel', { sales, limit })}
+        color={TONE_COLORS[tone].fill}
+        isCompact={isCompact}
+      />
+      <StatusLine
+        icon={tone === 'gain' ? 'shield' : 'alert-triangle'}
+        color={TONE_COLORS[tone].text}
+        text={t(`exemption.${state}`, { amount: remaining })}
+        isCompact={isCompact}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  amounts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.sm,
+  },
+});

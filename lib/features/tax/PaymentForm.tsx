@@ -1,0 +1,78 @@
+import { FormikProvider } from 'formik';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { SaveErrorBanner } from '@/lib/components/Banner';
+import { Button } from '@/lib/components/Button';
+import { DateField } from '@/lib/components/fields/DateField';
+import { FieldRow } from '@/lib/components/fields/FieldFrame';
+import { FormMoneyField } from '@/lib/components/fields/FormFields';
+import { LabelValueRow } from '@/lib/components/LabelValueRow';
+import { Text } from '@/lib/components/Text';
+import { useFormat } from '@/lib/components/useFormat';
+import type { LateCharges } from '@/lib/domain/darf/lateCharges';
+import { getFirstDayOfMonth } from '@/lib/domain/dates';
+import { getPaymentTotal } from '@/lib/domain/payments';
+import { formatDate } from '@/lib/i18n/formatDate';
+import { useToday } from '@/lib/records/useToday';
+
+import { usePaymentForm, type PaymentFormOptions } from './usePaymentForm';
+
+function ChargeFields({ charges }: { charges: LateCharges }): ReactElement {
+  const { t } = useTranslation('tax');
+  const { formatMonthYear } = useFormat();
+  const missingMonths = charges.missingSelicMonthIds.map(formatMonthYear).join(', ');
+  return (
+    <>
+      <FieldRow>
+        <FormMoneyField name="fine" label={t('payment.fine')} />
+        <FormMoneyField name="interest" label={t('payment.interest')} />
+      </FieldRow>
+      <Text variant="caption" color={missingMonths ? 'due' : 'textSubtle'}>
+        {missingMonths
+          ? t('payment.missingSelic', { months: missingMonths })
+          : t('payment.lateHint')}
+      </Text>
+    </>
+  );
+}
+
+export function PaymentForm(options: PaymentFormOptions): ReactElement {
+  const { id: monthId, dueDate, outstandingAmount: principal } = options.taxMonth;
+  const { t } = useTranslation('tax');
+  const { formatMoney, formatMonthYear } = useFormat();
+  const today = useToday();
+  const { form, charges, changeDate, hasFailed } = usePaymentForm(options);
+  const { paidAt, fine, interest } = form.values;
+  const total = getPaymentTotal({ principal, fine: fine ?? 0, interest: interest ?? 0 });
+
+  return (
+    <FormikProvider value={form}>
+      <Text color="textSupporting">
+        {t('payment.subject', { month: formatMonthYear(monthId), date: formatDate(dueDate) })}
+      </Text>
+      <DateField
+        label={t('payment.date')}
+        value={paidAt}
+        onChange={changeDate}
+        today={today}
+        minDate={getFirstDayOfMonth(monthId)}
+        maxDate={today}
+      />
+      {charges.isLate && <ChargeFields charges={charges} />}
+      <View>
+        {charges.isLate && (
+          <LabelValueRow isCompact label={t('payment.principal')} value={formatMoney(principal)} />
+        )}
+        <LabelValueRow isEmphasized label={t('payment.total')} value={formatMoney(total)} />
+      </View>
+      {hasFailed && <SaveErrorBanner />}
+      <Button
+        label={t('payment.confirm')}
+        isLoading={form.isSubmitting}
+        onPress={() => void form.submitForm()}
+      />
+    </FormikProvider>
+  );
+}
