@@ -64,6 +64,7 @@ export function readFuturesNote(pages: readonly NotePage[]): NoteBody {
     netAmount: printedNetAmount,
     feeItems: FEE_LABELS.map((label) => readCharge(rows, label)),
     subtotalCharges: [],
+    lastSubtotal: 0,
     ...taxes,
   });
   return { lines: lines.map(({ line }) => line), settlementDate: null, fees, netAmount, ...taxes };

@@ -77,6 +77,15 @@ describe('an incomplete note', () => {
     });
   });
 
+  it('is refused when a line has no side and its market starts with V', async () => {
+    const [page] = layOutNote({ lines: [buildLine({ side: 'sell' }), buildLine()] });
+
+    expect(await readPages([page.filter(({ text }) => text !== 'V')])).toMatchObject({
+      notes: [],
+      failures: [{ page: 1 }],
+    });
+  });
+
   it('is refused with an impossible trade date', async () => {
     expect(await readPages(layOutNumberedNote('1', { tradeDate: '2025-02-30' }))).toMatchObject({
       notes: [],

@@ -110,6 +110,13 @@ describe('withheld tax', () => {
     expect((await readOnlyNote(pages)).dayTradeWithheldTax).toBe(0);
   });
 
+  it('does not stand in for a lost fee of the same amount', async () => {
+    const [page] = layOutNote({ lines: [SALE], fees: { Emolumentos: 20 }, withheldTax: 20 });
+    const feeY = page.find(({ text }) => text === 'Emolumentos').y;
+
+    expect(await readPages([page.filter(({ x, y }) => y !== feeY || x < 300)])).toEqual(MISMATCH);
+  });
+
   it('is refused when it is not the rate times its base', async () => {
     const pages = layOutNote({ lines: [SALE], withheldTax: 20 });
 

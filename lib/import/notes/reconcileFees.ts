@@ -13,6 +13,8 @@ export interface FeeEvidence {
   feeItems: readonly Centavos[];
   /** The values that the printed subtotals can add up to as charges; empty without subtotals. */
   subtotalCharges: readonly Centavos[];
+  /** The broker's own subtotal, which is the only one that can include a withheld tax. */
+  lastSubtotal: Centavos;
   withheldTax: Centavos;
   dayTradeWithheldTax: Centavos;
 }
@@ -36,12 +38,13 @@ export function reconcileFees(evidence: FeeEvidence): ReconciledFees {
     taxDeductions.some((deduction) => subtotalCharges.includes(fees + deduction));
 
   const [derived] = listSignedValues(evidence.netAmount)
-    .flatMap((netAmount) =>
-      taxDeductions.map((deduction) => ({
-        fees: netOperations - netAmount - deduction,
-        netAmount,
-      })),
-    )
+    .flatMap((netAmount) => {
+      const charges = netOperations - netAmount;
+      const maxDeduction = subtotalCharges.includes(charges) ? evidence.lastSubtotal : charges;
+      return taxDeductions
+        .filter((deduction) => deduction <= maxDeduction)
+        .map((deduction) => ({ fees: charges - deduction, netAmount }));
+    })
     .filter(({ fees }) => fees >= 0)
     .sort((first, second) => getDifference(first) - getDifference(second));
 

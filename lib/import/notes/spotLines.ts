@@ -20,8 +20,6 @@ const TERM = /(?:\d{2}\/)?(\d{2})\/(?:20)?(\d{2}) ?/;
 const FIXED_INCOME_SPECIFICATION = /\b(?:DEB|CRI|CRA)\b/;
 /** Some securities are quoted per lot of 10, 100 or 1,000 units. */
 const QUOTATION_FACTORS = [1, 10, 100, 1000];
-/** Below one centavo, so that a two-decimal price must multiply exactly. */
-const MAX_ROUNDING_ERROR = 0.999;
 
 export interface SpotLine extends PrintedLine {
   amount: Centavos;
@@ -30,7 +28,8 @@ export interface SpotLine extends PrintedLine {
 function verifyFigures(row: SpotRow, { side, quantity, amount }: SpotLine): void {
   const exactAmount = quantity * parseFractionalCentavos(row.price);
   const isProduct = QUOTATION_FACTORS.some(
-    (factor) => Math.abs(exactAmount / factor - amount) < MAX_ROUNDING_ERROR,
+    (factor) =>
+      amount === Math.round(exactAmount / factor) || amount === Math.floor(exactAmount / factor),
   );
   if (quantity === 0 || !isProduct) {
     const reason = `Quantity ${row.quantity} at price ${row.price} is not amount ${row.amount}`;

@@ -82,6 +82,7 @@ export function readSpotNote(pages: readonly NotePage[]): NoteBody {
     netAmount: summary.netAmount,
     feeItems: summary.feeItems,
     subtotalCharges: listSubtotalCharges(summary, netOperations),
+    lastSubtotal: summary.subtotals.at(-1)?.magnitude ?? 0,
     ...taxes,
   });
   return { lines, settlementDate: summary.settlementDate, fees, netAmount, ...taxes };

@@ -11,7 +11,7 @@ const MAX_CELL_OFFSET = 4;
 const MAX_WRAPPED_LINE_DISTANCE = 11;
 
 /** The venue can touch the side (`B3 RV LISTADOC`). */
-const KNOWN_VENUE_AND_SIDE = /^(.{0,12}(?:BOVESPA|LISTADO)) ?([CV]) ?/i;
+const KNOWN_VENUE_AND_SIDE = /^(.{0,12}(?:BOVESPA|LISTADO)) ?([CV]) /i;
 const OTHER_VENUE_AND_SIDE = /^(.{1,24}?) ([CV]) /;
 const FIGURES = new RegExp(
   String.raw` (${INTEGER}) (?:R\$ )?(${PRICE}) (?:([CD]) )?(?:R\$ )?(${AMOUNT}) ?([CD])?$`,
