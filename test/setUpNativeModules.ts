@@ -16,6 +16,7 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true }));
 jest.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'pt' }] }));
 // Jest has no layout engine, so FlashList gets a viewport and a row size to virtualize with.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
