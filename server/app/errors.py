@@ -44,6 +44,7 @@ STATUS_BY_CODE: Mapping[ErrorCode, HTTPStatus] = {
 }
 
 OUTAGE_ERRORS = (
+    TimeoutError,
     sqlalchemy.exc.OperationalError,
     sqlalchemy.exc.TimeoutError,
     limits.errors.StorageError,

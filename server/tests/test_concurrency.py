@@ -94,3 +94,12 @@ def test_push_to_a_killed_server_is_rolled_back_and_can_be_resent(
 
     assert records_after_kill == []
     assert device.pull_records() == records
+
+
+def test_more_concurrent_pushes_than_pooled_connections_all_succeed(device):
+    pushes = [[build_trade()] for _ in range(50)]
+
+    with ThreadPoolExecutor(len(pushes)) as executor:
+        list(executor.map(device.store_records, pushes))
+
+    assert len(device.pull_records()) == 50
