@@ -27,6 +27,7 @@ export type TradeDefaults = {
   fees?: Centavos;
   date?: IsoDate;
   exercisedTicker?: string;
+  brokerId?: string;
 };
 
 export function getNewTradeHref(defaults: TradeDefaults = {}): Href {
