@@ -48,3 +48,23 @@ test('a repeated id is refused', () => {
     expect.objectContaining({ code: 'duplicateRecord', recordIndex: 1 }),
   );
 });
+
+test.each([
+  '2026-03-10T15:00:00Z',
+  '2026-03-10T15:00:00.000000+00:00',
+  '2026-03-10T12:00:00-03:00',
+  '2026-03-10 12:00:00-0300',
+])('the timestamp %s is read as the same instant in UTC', (updatedAt) => {
+  const { records } = parseExport(createExportText([buildTrade({ updatedAt })]));
+
+  expect(records[0].updatedAt).toBe('2026-03-10T15:00:00.000Z');
+});
+
+test.each(['2026-03-10T15:00:00', '2026-02-30T15:00:00Z'])(
+  'refuses the timestamp %s',
+  (updatedAt) => {
+    expect(() => parseExport(createExportText([buildTrade({ updatedAt })]))).toThrow(
+      expect.objectContaining({ code: 'invalidRecord', field: 'updatedAt' }),
+    );
+  },
+);

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
 import type { Timestamp } from './dates';
+import { normalizeTimestamps } from './exportTimestamps';
 import { InvalidRecordError, parseRecord } from './recordSchema';
 import { getRecordKey, listRecords } from './recordSet';
 import type { RecordSet, SyncRecord } from './records';
@@ -61,7 +62,7 @@ function parseJson(text: string): unknown {
 
 function parseRecordAt(input: unknown, recordIndex: number): SyncRecord {
   try {
-    return parseRecord(input);
+    return parseRecord(normalizeTimestamps(input));
   } catch (error) {
     if (!(error instanceof InvalidRecordError)) throw error;
     const { recordType, field } = error;

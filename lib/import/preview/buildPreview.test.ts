@@ -88,6 +88,25 @@ describe('buildPreview', () => {
     expect(drafts).toEqual([]);
   });
 
+  it('reports the fees of a note with only daily settlements as unallocated', async () => {
+    const importer = await createImporter();
+    const line = {
+      side: 'buy',
+      security: 'CCM K25',
+      quantity: 3,
+      unitPrice: 80_10,
+      market: 'AJUPOS',
+      amount: 540_00,
+    };
+    const pdf = await buildNotePdf([
+      { layout: 'xpFutures', lines: [line], fees: { Impostos: 45 } },
+    ]);
+
+    const { files } = await importer.previewFiles([pdf]);
+
+    expect(files[0].notes).toMatchObject([{ trades: [], unallocatedFees: 45 }]);
+  });
+
   it('lists a forward as a skipped row', async () => {
     const importer = await createImporter();
 

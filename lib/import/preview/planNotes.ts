@@ -73,7 +73,15 @@ function planFile(
 
 function toNotePreview({ note, rows, skippedLines }: NoteDrafts, status: TradeStatus): NotePreview {
   const trades = rows.map((row) => toTradePreview(row, status));
-  return { note, isDuplicate: status === 'duplicate', trades, skippedLines, replacements: [] };
+  const unallocatedFees = rows.length === 0 ? note.fees : 0;
+  return {
+    note,
+    isDuplicate: status === 'duplicate',
+    trades,
+    skippedLines,
+    unallocatedFees,
+    replacements: [],
+  };
 }
 
 function replaceTypedTrades(

@@ -92,6 +92,8 @@ export interface NotePreview {
   isDuplicate: boolean;
   trades: TradePreview[];
   skippedLines: SkippedNoteLine[];
+  /** The fees of a note with no trade to carry them. They reduce no tax. */
+  unallocatedFees: Centavos;
   replacements: Replacement[];
 }
 

@@ -2,7 +2,7 @@ import { ImportError } from '@/lib/import/errors';
 
 export type FileType = 'pdf' | 'export' | 'spreadsheet';
 
-const BYTES_PER_MEGABYTE = 1024 * 1024;
+export const BYTES_PER_MEGABYTE = 1024 * 1024;
 export const MAX_DOCUMENT_BYTES = 20 * BYTES_PER_MEGABYTE;
 export const MAX_EXPORT_BYTES = 200 * BYTES_PER_MEGABYTE;
 
