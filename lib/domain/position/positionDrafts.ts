@@ -27,7 +27,7 @@ export function buildLastPriceDraft(
   portfolioId: string,
   ticker: string,
   lastPrice: Centavos | null,
-  now: Timestamp,
+  pricedAt: Timestamp | null,
 ): RecordDraft<'watch'> {
   return {
     recordType: 'watch',
@@ -36,6 +36,6 @@ export function buildLastPriceDraft(
     portfolioId,
     ticker,
     lastPrice,
-    lastPriceAt: lastPrice === null ? null : now,
+    lastPriceAt: lastPrice === null ? null : pricedAt,
   };
 }

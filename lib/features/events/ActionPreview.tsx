@@ -1,0 +1,137 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Banner } from '@/lib/components/Banner';
+import { Card } from '@/lib/components/Card';
+import { LabelValueRow } from '@/lib/components/LabelValueRow';
+import { Text } from '@/lib/components/Text';
+import { useFormat } from '@/lib/components/useFormat';
+import type { IsoDate } from '@/lib/domain/dates';
+import type { Holding } from '@/lib/domain/ledger/types';
+import type {
+  AppliedActionPreview,
+  HoldingChange,
+} from '@/lib/domain/simulation/previewCorporateAction';
+import { formatDate } from '@/lib/i18n/formatDate';
+import { formatChange } from '@/lib/i18n/formatChange';
+import { formatQuantity, UNDEFINED_VALUE } from '@/lib/i18n/formatNumber';
+import { useToday } from '@/lib/records/useToday';
+import { getResultColor } from '@/lib/theme/colors';
+import { spacing } from '@/lib/theme/metrics';
+
+function HoldingRows({ before, after }: HoldingChange): ReactElement {
+  const { t } = useTranslation(['events', 'common']);
+  const { formatMoney, formatAveragePrice } = useFormat();
+  const formatAverage = ({ quantity, averagePrice }: Holding): string =>
+    quantity === 0 ? UNDEFINED_VALUE : formatAveragePrice(averagePrice);
+  return (
+    <View>
+      <Text variant="rowTitle">{after.ticker}</Text>
+      <LabelValueRow
+        isCompact
+        label={t('common:terms.quantity')}
+        value={formatChange(formatQuantity(before.quantity), formatQuantity(after.quantity))}
+      />
+      <LabelValueRow
+        isCompact
+        label={t('common:terms.averagePrice')}
+        value={formatChange(formatAverage(before), formatAverage(after))}
+      />
+      <LabelValueRow
+        isCompact
+        label={t('preview.invested')}
+        value={formatChange(formatMoney(before.investedAmount), formatMoney(after.investedAmount))}
+      />
+    </View>
+  );
+}
+
+function EffectRows({ preview }: { preview: AppliedActionPreview }): ReactElement | null {
+  const { t } = useTranslation(['events', 'common']);
+  const { formatMoney } = useFormat();
+  const { exemptIncome, fractionCost, result } = preview;
+  if (exemptIncome === 0 && fractionCost === null && result === null) return null;
+  return (
+    <View>
+      {exemptIncome > 0 && (
+        <LabelValueRow
+          isCompact
+          label={t('preview.exemptIncome')}
+          value={formatMoney(exemptIncome)}
+        />
+      )}
+      {fractionCost !== null && (
+        <LabelValueRow
+          isCompact
+          label={t('preview.fractionCost')}
+          hint={t('preview.fractionHint')}
+          value={formatMoney(Math.abs(fractionCost))}
+        />
+      )}
+      {result !== null && (
+        <LabelValueRow
+          isCompact
+          label={t('common:terms.result')}
+          value={formatMoney(result, { isSigned: true })}
+          valueColor={getResultColor(result)}
+        />
+      )}
+    </View>
+  );
+}
+
+interface ActionPreviewProps {
+  /** Null while a field is empty or invalid. */
+  preview: AppliedActionPreview | null;
+  date: IsoDate | null;
+}
+
+export function ActionPreview({ preview, date }: ActionPreviewProps): ReactElement {
+  const { t } = useTranslation('events');
+  const { formatMoney, formatMonthTitle } = useFormat();
+  const today = useToday();
+  const [paidMonthChange] = preview?.paidMonthChanges ?? [];
+  return (
+    <>
+      <Card variant="filled" style={styles.card}>
+        <Text role="heading" variant="overline" color="textSubtle">
+          {t('preview.title')}
+        </Text>
+        {preview ? (
+          <>
+            <HoldingRows before={preview.before} after={preview.after} />
+            {preview.target && <HoldingRows {...preview.target} />}
+            <EffectRows preview={preview} />
+          </>
+        ) : (
+          <Text variant="label" color="textSubtle">
+            {t('preview.incomplete')}
+          </Text>
+        )}
+      </Card>
+      {preview && date !== null && date > today && (
+        <Banner
+          icon="calendar"
+          title={t('preview.scheduledTitle')}
+          message={t('preview.scheduledMessage', { date: formatDate(date) })}
+        />
+      )}
+      {paidMonthChange && (
+        <Banner
+          tone="due"
+          icon="alert-triangle"
+          title={t('preview.paidTitle', { month: formatMonthTitle(paidMonthChange.monthId) })}
+          message={t('preview.paidMessage', {
+            before: formatMoney(paidMonthChange.totalTaxBefore),
+            after: formatMoney(paidMonthChange.totalTaxAfter),
+          })}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm },
+});

@@ -1,0 +1,88 @@
+import { router } from 'expo-router';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Amount } from '@/lib/components/Amount';
+import { Badge } from '@/lib/components/Badge';
+import { IconTile } from '@/lib/components/IconTile';
+import { Pressable } from '@/lib/components/Pressable';
+import { Text } from '@/lib/components/Text';
+import { useFormat } from '@/lib/components/useFormat';
+import { formatDate } from '@/lib/i18n/formatDate';
+import { spacing } from '@/lib/theme/metrics';
+
+import { describeHistoryItem } from './describeHistoryItem';
+import type { HistoryItem } from './historyItems';
+
+const PART_SEPARATOR = ' · ';
+
+export const HistoryRow = memo(function HistoryRow({ item }: { item: HistoryItem }): ReactElement {
+  const { t } = useTranslation(['position', 'common']);
+  const format = useFormat();
+  const { icon, titleParts, details, amount, flag, href } = describeHistoryItem(item, t, format);
+  const entry = 'entryType' in item && flag === undefined ? item : null;
+  const result = entry?.result ?? null;
+  const figure = result ?? amount;
+
+  const content = (
+    <>
+      <IconTile icon={icon} size="tileLarge" />
+      <View style={styles.columns}>
+        <View style={styles.texts}>
+          <Text variant="labelStrong">{titleParts.join(PART_SEPARATOR)}</Text>
+          <Text variant="footnote" color="textSubtle">
+            {[formatDate(item.date), ...details].join(PART_SEPARATOR)}
+          </Text>
+        </View>
+        <View style={styles.figures}>
+          {flag && (
+            <Badge tone={flag === 'refused' ? 'due' : 'neutral'} label={t(`history.${flag}`)} />
+          )}
+          {figure !== undefined && (
+            <Amount variant="labelStrong" value={figure} isResult={result !== null} />
+          )}
+          {entry && (
+            <Text variant="footnote" color="textSubtle" isTabular>
+              {entry.quantity === 0
+                ? t('history.zeroed')
+                : t('history.average', { average: format.formatAveragePrice(entry.averagePrice) })}
+            </Text>
+          )}
+        </View>
+      </View>
+    </>
+  );
+
+  if (href === undefined) {
+    return (
+      <View accessible style={styles.row}>
+        {content}
+      </View>
+    );
+  }
+  return (
+    <Pressable onPress={() => router.push(href)} style={styles.row}>
+      {content}
+    </Pressable>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.row,
+  },
+  // The figures wrap under the texts when a large amount or font leaves no room beside them.
+  columns: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
+  texts: { flexGrow: 1, flexBasis: '50%', gap: spacing.xxs },
+  figures: { marginLeft: 'auto', alignItems: 'flex-end', gap: spacing.xxs },
+});
