@@ -1,0 +1,16 @@
+import type { TFunction } from 'i18next';
+
+import type { ImportEntry } from '@/lib/import/history';
+
+import { joinFacts } from '../factText';
+
+/** `2 notas · 12 operações`. */
+export function describeEntry(entry: ImportEntry, t: TFunction<'import'>): string {
+  const { noteCount, tradeCount, corporateActionCount, incomeCount } = entry;
+  return joinFacts(
+    noteCount > 0 && t('counts.notes', { count: noteCount }),
+    tradeCount > 0 && t('counts.trades', { count: tradeCount }),
+    corporateActionCount > 0 && t('counts.corporateActions', { count: corporateActionCount }),
+    incomeCount > 0 && t('counts.incomes', { count: incomeCount }),
+  );
+}

@@ -1,0 +1,100 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Banner } from '@/lib/components/Banner';
+import type { Ledger } from '@/lib/domain/ledger/types';
+import { STARTING_POINT_PATH, TAX_PATH } from '@/lib/features/shell/routes';
+import type { ChangedPosition } from '@/lib/import/importSummary';
+import type { ImportPreview } from '@/lib/import/preview/types';
+import { useCalculation } from '@/lib/records/useCalculation';
+import { spacing } from '@/lib/theme/metrics';
+
+import { countUnresolvedProposals } from '../review/proposalStatus';
+
+const MAX_LISTED_NAME_COUNT = 4;
+
+function joinNames(names: readonly string[]): string {
+  const listedNames = names.slice(0, MAX_LISTED_NAME_COUNT).join(', ');
+  return names.length > MAX_LISTED_NAME_COUNT ? `${listedNames}…` : listedNames;
+}
+
+function listShortSoldTickers(ledger: Ledger, positions: readonly ChangedPosition[]): string[] {
+  const shortSoldTickers = new Set(
+    ledger.warnings.filter(({ code }) => code === 'shortPosition').map(({ ticker }) => ticker),
+  );
+  return positions.map(({ ticker }) => ticker).filter((ticker) => shortSoldTickers.has(ticker));
+}
+
+interface FollowUpBannersProps {
+  preview: ImportPreview;
+  changedPositions: readonly ChangedPosition[];
+  onRestart: () => void;
+}
+
+/** What the user still has to do before the figures are complete. */
+export function FollowUpBanners({
+  preview,
+  changedPositions,
+  onRestart,
+}: FollowUpBannersProps): ReactElement {
+  const { t } = useTranslation('import');
+  const { ledger, taxSummary } = useCalculation();
+  const incompleteFileNames = preview.files
+    .filter((file) => file.failures.length > 0 || file.unansweredQuestions.length > 0)
+    .map(({ name }) => name);
+  const unresolvedProposalCount = countUnresolvedProposals(preview);
+  const shortSoldTickers = listShortSoldTickers(ledger, changedPositions);
+  const overdueMonthCount = taxSummary.owedMonths.filter(({ isOverdue }) => isOverdue).length;
+
+  return (
+    <>
+      {incompleteFileNames.length > 0 && (
+        <Banner
+          tone="loss"
+          title={t('done.incompleteFiles.title', { count: incompleteFileNames.length })}
+          message={joinNames(incompleteFileNames)}
+          action={{ label: t('review.pickAgain'), onPress: onRestart }}
+          style={styles.banner}
+        />
+      )}
+      {unresolvedProposalCount > 0 && (
+        <Banner
+          tone="due"
+          icon="alert-triangle"
+          title={t('done.unresolvedProposals.title', { count: unresolvedProposalCount })}
+          message={t('done.unresolvedProposals.message')}
+          style={styles.banner}
+        />
+      )}
+      {shortSoldTickers.length > 0 && (
+        <Banner
+          tone="due"
+          icon="alert-triangle"
+          title={t('done.shortSales.title', { tickers: joinNames(shortSoldTickers) })}
+          message={t('done.shortSales.message')}
+          action={{
+            label: t('done.shortSales.action'),
+            onPress: () => router.navigate(STARTING_POINT_PATH),
+          }}
+          style={styles.banner}
+        />
+      )}
+      {overdueMonthCount > 0 && (
+        <Banner
+          tone="due"
+          title={t('done.overdueMonths.title', { count: overdueMonthCount })}
+          message={t('done.overdueMonths.message')}
+          action={{
+            label: t('done.overdueMonths.action'),
+            onPress: () => router.dismissTo(TAX_PATH),
+          }}
+          style={styles.banner}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ banner: { marginTop: spacing.md } });

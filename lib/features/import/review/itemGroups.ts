@@ -1,0 +1,30 @@
+import type { ExpandedKeys, ItemContent, ReviewItem } from './itemTypes';
+
+const COLLAPSED_ROW_COUNT = 8;
+
+export function createItems(groupKey: string, contents: readonly ItemContent[]): ReviewItem[] {
+  return contents.map((content, index) => ({
+    key: `${groupKey}/${index}`,
+    content,
+    cardEdges: null,
+  }));
+}
+
+export function createCard(groupKey: string, contents: readonly ItemContent[]): ReviewItem[] {
+  return createItems(groupKey, contents).map((item, index) => ({
+    ...item,
+    cardEdges: { isFirst: index === 0, isLast: index === contents.length - 1 },
+  }));
+}
+
+/** Replaces the tail of a long group with a `showMore` row, so that what follows stays in reach. */
+export function collapseRows(
+  groupKey: string,
+  rows: ItemContent[],
+  expandedKeys: ExpandedKeys,
+  visibleCount = COLLAPSED_ROW_COUNT,
+): ItemContent[] {
+  const hiddenCount = rows.length - visibleCount;
+  if (hiddenCount <= 1 || expandedKeys.has(groupKey)) return rows;
+  return [...rows.slice(0, visibleCount), { type: 'showMore', groupKey, hiddenCount }];
+}

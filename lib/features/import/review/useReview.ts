@@ -1,0 +1,88 @@
+import { useMemo, useState } from 'react';
+
+import type { AssetClass } from '@/lib/domain/records';
+import { buildPreview } from '@/lib/import/preview/buildPreview';
+import { NO_ANSWERS, type ImportAnswers, type ImportPreview } from '@/lib/import/preview/types';
+import type { ProposalEdit } from '@/lib/import/proposals/types';
+import { useCalculation } from '@/lib/records/useCalculation';
+
+import type { ImportResult, ParsedPick } from '../types';
+import { useSaveOnce, type SaveStatus } from '../useSaveOnce';
+
+export interface AnswerActions {
+  setTicker(questionId: string, ticker: string): void;
+  setAssetClass(ticker: string, assetClass: AssetClass): void;
+  setReplacement(typedTradeId: string, isEnabled: boolean): void;
+  editProposal(proposalId: string, edit: ProposalEdit): void;
+}
+
+interface Review {
+  preview: ImportPreview;
+  hasAnswers: boolean;
+  actions: AnswerActions;
+  saveStatus: SaveStatus;
+  confirmImport(): void;
+}
+
+function createAnswerActions(
+  updateAnswers: (getChanges: (answers: ImportAnswers) => Partial<ImportAnswers>) => void,
+): AnswerActions {
+  return {
+    setTicker: (questionId, ticker) =>
+      updateAnswers(({ tickers }) => ({ tickers: { ...tickers, [questionId]: ticker } })),
+    setAssetClass: (ticker, assetClass) =>
+      updateAnswers(({ assetClasses }) => ({
+        assetClasses: { ...assetClasses, [ticker]: assetClass },
+      })),
+    setReplacement: (typedTradeId, isEnabled) =>
+      updateAnswers(({ keptTradeIds }) => {
+        const otherIds = keptTradeIds.filter((id) => id !== typedTradeId);
+        return { keptTradeIds: isEnabled ? otherIds : [...otherIds, typedTradeId] };
+      }),
+    editProposal: (proposalId, edit) =>
+      updateAnswers(({ proposalEdits }) => ({
+        proposalEdits: {
+          ...proposalEdits,
+          [proposalId]: { ...proposalEdits[proposalId], ...edit },
+        },
+      })),
+  };
+}
+
+export function useReview(
+  { files, importId, tickerResolver }: ParsedPick,
+  portfolioId: string,
+  onSaved: (result: ImportResult) => void,
+): Review {
+  const [answers, setAnswers] = useState(NO_ANSWERS);
+  const { status, saveDrafts } = useSaveOnce();
+  const calculation = useCalculation();
+  // The save changes the live records, against which every trade would show as a duplicate.
+  const [confirmedRecords, setConfirmedRecords] = useState(calculation.records);
+  const isSaving = status === 'saving';
+  const records = isSaving ? confirmedRecords : calculation.records;
+
+  const preview = useMemo(
+    () => buildPreview(files, { records, portfolioId, importId, tickerResolver, answers }),
+    [answers, files, importId, portfolioId, records, tickerResolver],
+  );
+
+  const actions = createAnswerActions((getChanges) => {
+    if (!isSaving) setAnswers((previous) => ({ ...previous, ...getChanges(previous) }));
+  });
+
+  function confirmImport(): void {
+    setConfirmedRecords(records);
+    saveDrafts(preview.drafts, () =>
+      onSaved({ preview, portfolioId, ledgerBefore: calculation.ledger }),
+    );
+  }
+
+  return {
+    preview,
+    hasAnswers: answers !== NO_ANSWERS,
+    actions,
+    saveStatus: status,
+    confirmImport,
+  };
+}
