@@ -1,11 +1,8 @@
+import { reduceRatio } from '@/lib/domain/actionRatio';
 import type { CorporateAction } from '@/lib/domain/records';
 
 /** Fractional quantities are read to four decimals. */
 const QUANTITY_SCALE = 10_000;
-
-function getGreatestCommonDivisor(first: number, second: number): number {
-  return second === 0 ? first : getGreatestCommonDivisor(second, first % second);
-}
 
 /** Returns the reduced integer ratio, or nulls unless both quantities are positive. */
 export function deriveRatio(
@@ -17,6 +14,5 @@ export function deriveRatio(
   if (scaledFrom <= 0 || scaledTo <= 0) {
     return { ratioFrom: null, ratioTo: null };
   }
-  const divisor = getGreatestCommonDivisor(scaledFrom, scaledTo);
-  return { ratioFrom: scaledFrom / divisor, ratioTo: scaledTo / divisor };
+  return reduceRatio(scaledFrom, scaledTo);
 }
