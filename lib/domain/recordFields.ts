@@ -2,6 +2,7 @@ import * as v from 'valibot';
 
 import { isValidDate } from './dates';
 import {
+  BROKER_ID_PATTERN,
   DECIMAL_PATTERN,
   MAX_AMOUNT,
   MAX_DATE,
@@ -16,7 +17,6 @@ const UUID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 /** Days 1 to 28 exist in every month, so they need no calendar look-up. */
 const ALWAYS_VALID_DATE_PATTERN = /^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|1\d|2[0-8])$/;
 const TIME_PATTERN = /^T([01]\d|2[0-3]):[0-5]\d:[0-5]\d\.\d{3}Z$/;
-const BROKER_ID_PATTERN = /^[A-Za-z0-9_-]{1,64}$/;
 /** PostgreSQL can store neither NUL nor an unpaired surrogate. */
 const UNSTORABLE_CHARACTER_PATTERN = /[\0\uD800-\uDFFF]/u;
 

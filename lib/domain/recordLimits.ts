@@ -14,6 +14,7 @@ export const MAX_PHONE_LENGTH = 32;
 export const MAX_NOTE_NUMBER_LENGTH = 64;
 export const MAX_TRADING_NAME_COUNT = 100;
 
+export const BROKER_ID_PATTERN = /^[A-Za-z0-9_-]{1,64}$/;
 export const TICKER_PATTERN = /^[A-Z0-9]{4,12}$/;
 /** A `DecimalString`. */
 export const DECIMAL_PATTERN = /^\d{1,12}(\.\d{1,18})?$/;

@@ -1,0 +1,1 @@
+export { TradeFormScreen as default } from '@/lib/features/tradeForm/TradeFormScreen';

@@ -1,0 +1,91 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Amount } from '@/lib/components/Amount';
+import { Badge } from '@/lib/components/Badge';
+import { Divider } from '@/lib/components/Divider';
+import { Icon } from '@/lib/components/Icon';
+import { Pressable } from '@/lib/components/Pressable';
+import { Text } from '@/lib/components/Text';
+import type { Trade } from '@/lib/domain/records';
+import type { TradeItem } from '@/lib/domain/trades/tradeList';
+import { getEditTradeHref } from '@/lib/features/shell/routes';
+import { useRecordSyncStatus } from '@/lib/sync/useSyncStatus';
+import { spacing } from '@/lib/theme/metrics';
+
+import { DateTile } from './DateTile';
+import { SwipeToDelete, type OpenRowRef } from './SwipeToDelete';
+import { useTradeRowText } from './useTradeRowText';
+
+interface TradeRowProps {
+  item: TradeItem;
+  openRowRef: OpenRowRef;
+  onDelete: (trade: Trade) => void;
+}
+
+export function TradeRow({ item, openRowRef, onDelete }: TradeRowProps): ReactElement {
+  const { t } = useTranslation();
+  const { trade, result } = item;
+  const syncStatus = useRecordSyncStatus(trade);
+  const { badge, description, accessibilityLabel } = useTradeRowText(item, syncStatus);
+
+  return (
+    <SwipeToDelete itemKey={item.key} openRowRef={openRowRef} onDelete={() => onDelete(trade)}>
+      <Pressable
+        aria-label={accessibilityLabel}
+        accessibilityActions={[{ name: 'delete', label: t('actions.delete') }]}
+        onAccessibilityAction={() => onDelete(trade)}
+        onPress={() => router.navigate(getEditTradeHref(trade.id))}
+        style={styles.row}
+      >
+        <DateTile date={trade.date} />
+        <View style={styles.lines}>
+          <View style={styles.line}>
+            <View style={styles.title}>
+              <Text variant="rowTitle">{trade.ticker}</Text>
+              {badge !== null && <Badge label={badge} />}
+              {syncStatus === 'pending' && (
+                <Icon name="upload-cloud" size="sm" color="textSubtle" />
+              )}
+              {syncStatus === 'failed' && <Icon name="alert-circle" size="sm" color="loss" />}
+            </View>
+            <Amount value={trade.amount} style={styles.figure} />
+          </View>
+          <View style={styles.line}>
+            <Text variant="caption" color="textSubtle" isTabular style={styles.description}>
+              {description}
+            </Text>
+            {result !== null && (
+              <Amount isResult value={result} variant="captionStrong" style={styles.figure} />
+            )}
+          </View>
+        </View>
+      </Pressable>
+      <Divider style={styles.divider} />
+    </SwipeToDelete>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.md,
+  },
+  lines: { flex: 1, gap: spacing.xxs },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  title: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    flexShrink: 1,
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
+  description: { flexShrink: 1 },
+  figure: { marginLeft: 'auto' },
+  divider: { marginHorizontal: spacing.gutter },
+});
