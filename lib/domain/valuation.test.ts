@@ -7,6 +7,10 @@ function buildHolding(ticker: string, quantity: number, investedAmount: number):
   return { ticker, assetClass: 'stock', quantity, investedAmount, averagePrice: 0 };
 }
 
+function buildFuture(quantity: number, notionalAmount: number): Holding {
+  return { ...buildHolding('WINZ26', quantity, notionalAmount), assetClass: 'future' };
+}
+
 describe('valuePosition', () => {
   it('values a long position at the last price', () => {
     expect(valuePosition(buildHolding('PETR4', 100, 1_000_00), 12_00)).toEqual({
@@ -25,7 +29,7 @@ describe('valuePosition', () => {
   });
 
   it("applies a short future's point value", () => {
-    const valuation = valuePosition(buildHolding('WINZ26', -1, -20_800_00), 104_200_00);
+    const valuation = valuePosition(buildFuture(-1, -20_800_00), 104_200_00);
 
     expect(valuation.unrealizedResult).toBe(-40_00);
   });
@@ -58,6 +62,35 @@ describe('valuePortfolio', () => {
       unrealizedReturn: 0.1,
       unpricedCount: 1,
     });
+  });
+
+  it('adds only the unrealized result of a future', () => {
+    const positions = [buildHolding('PETR4', 100, 1_000_00), buildFuture(1, 20_800_00)];
+
+    const { total } = valuePortfolio(positions, [
+      buildWatch({ ticker: 'PETR4', lastPrice: 11_00 }),
+      buildWatch({ ticker: 'WINZ26', lastPrice: 104_500_00 }),
+    ]);
+
+    expect(total).toEqual({
+      marketValue: 1_200_00,
+      investedAmount: 1_000_00,
+      unrealizedResult: 200_00,
+      unrealizedReturn: 0.2,
+      unpricedCount: 0,
+    });
+  });
+
+  it('adds nothing for a future without a last price', () => {
+    const { total } = valuePortfolio([buildFuture(1, 20_800_00)], []);
+
+    expect(total).toMatchObject({ marketValue: 0, investedAmount: 0 });
+  });
+
+  it('allocates nothing to a future', () => {
+    const watch = buildWatch({ ticker: 'WINZ26', lastPrice: 104_500_00 });
+
+    expect(valuePortfolio([buildFuture(1, 20_800_00)], [watch]).allocation).toEqual([]);
   });
 
   it('has no total result without any last price', () => {

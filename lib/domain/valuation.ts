@@ -10,7 +10,10 @@ export const POSITION_SORT_KEYS = ['value', 'result', 'ticker'] as const;
 export type PositionSortKey = (typeof POSITION_SORT_KEYS)[number];
 
 export interface Valuation {
-  /** At the last price, or at cost without one. Negative for a short position. */
+  /**
+   * At the last price, or at cost without one. Negative for a short position. A future is worth
+   * only its unrealized result, since its notional amount is never paid.
+   */
   marketValue: Centavos;
   /** Null without a last price. */
   unrealizedResult: Centavos | null;
@@ -25,6 +28,7 @@ export interface PositionRow extends Holding, Valuation {
 
 /** `unrealizedResult` and `unrealizedReturn` cover only the positions that have a last price. */
 export interface PortfolioTotal extends Valuation {
+  /** Leaves out futures, as does the cost that `unrealizedReturn` is relative to. */
   investedAmount: Centavos;
   unpricedCount: number;
 }
@@ -51,12 +55,15 @@ const NAMED_SLICE_COUNT = 4;
 export function valuePosition(holding: Holding, lastPrice: Centavos | null): Valuation {
   const { ticker, quantity, investedAmount } = holding;
   if (lastPrice === null) {
-    return { marketValue: investedAmount, unrealizedResult: null, unrealizedReturn: null };
+    return { marketValue: getCapital(holding), unrealizedResult: null, unrealizedReturn: null };
   }
-  const marketValue = getGrossAmount(ticker, lastPrice, quantity);
-  const unrealizedResult = marketValue - investedAmount;
+  const unrealizedResult = getGrossAmount(ticker, lastPrice, quantity) - investedAmount;
   const unrealizedReturn = calculateReturn(unrealizedResult, Math.abs(investedAmount));
-  return { marketValue, unrealizedResult, unrealizedReturn };
+  return {
+    marketValue: getCapital(holding) + unrealizedResult,
+    unrealizedResult,
+    unrealizedReturn,
+  };
 }
 
 /** `positions` and `watches` must belong to one portfolio. */
@@ -92,6 +99,11 @@ export function sortPositionRows(
   );
 }
 
+/** Returns the money that was paid for `holding`, which is none for a future. */
+function getCapital({ assetClass, investedAmount }: Holding): Centavos {
+  return assetClass === 'future' ? 0 : investedAmount;
+}
+
 function createRow(position: Holding, watch: Watch | undefined): PositionRow {
   const lastPrice = watch?.lastPrice ?? null;
   const lastPriceAt = watch?.lastPriceAt ?? null;
@@ -101,19 +113,21 @@ function createRow(position: Holding, watch: Watch | undefined): PositionRow {
 function calculateTotal(rows: readonly PositionRow[]): PortfolioTotal {
   const pricedRows = rows.filter(({ lastPrice }) => lastPrice !== null);
   const unrealizedResult = sumBy(pricedRows, (row) => row.unrealizedResult ?? 0);
-  const pricedCost = sumBy(pricedRows, (row) => Math.abs(row.investedAmount));
+  const pricedCost = sumBy(pricedRows, (row) => Math.abs(getCapital(row)));
   return {
     marketValue: sumBy(rows, (row) => row.marketValue),
-    investedAmount: sumBy(rows, (row) => row.investedAmount),
+    investedAmount: sumBy(rows, getCapital),
     unrealizedResult: pricedRows.length > 0 ? unrealizedResult : null,
     unrealizedReturn: calculateReturn(unrealizedResult, pricedCost),
     unpricedCount: rows.length - pricedRows.length,
   };
 }
 
-/** Short positions are debts, so they take no share. */
+/** Short positions are debts and futures hold no capital, so neither takes a share. */
 function calculateAllocation(rows: readonly PositionRow[]): AllocationSlice[] {
-  const longRows = sortPositionRows(rows, 'value').filter(({ marketValue }) => marketValue > 0);
+  const longRows = sortPositionRows(rows, 'value').filter(
+    ({ assetClass, marketValue }) => assetClass !== 'future' && marketValue > 0,
+  );
   const totalValue = sumBy(longRows, (row) => row.marketValue);
   const createSlice = (ticker: string | null, value: Centavos): AllocationSlice => ({
     ticker,

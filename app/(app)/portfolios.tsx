@@ -1,0 +1,1 @@
+export { PortfoliosScreen as default } from '@/lib/features/portfolio/manage/PortfoliosScreen';

@@ -1,0 +1,1 @@
+export { StartingPointScreen as default } from '@/lib/features/startingPoint/StartingPointScreen';

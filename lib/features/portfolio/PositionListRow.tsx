@@ -1,0 +1,77 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Amount } from '@/lib/components/Amount';
+import { Badge } from '@/lib/components/Badge';
+import { ChangeLine } from '@/lib/components/ChangeLine';
+import { Divider } from '@/lib/components/Divider';
+import { Text } from '@/lib/components/Text';
+import { useFormat } from '@/lib/components/useFormat';
+import type { PositionRow } from '@/lib/domain/valuation';
+import { MissingPurchaseBanner } from '@/lib/features/startingPoint/MissingPurchaseBanner';
+import { spacing } from '@/lib/theme/metrics';
+
+import { TickerRow, type TickerRowActions } from './TickerRow';
+import { useHoldingText } from './useHoldingText';
+
+function PositionDetails({ row }: { row: PositionRow }): ReactElement {
+  const { t } = useTranslation('portfolio');
+  const { formatMoney } = useFormat();
+  const formatHolding = useHoldingText();
+  const spotCostKey = row.quantity < 0 ? 'positions.proceeds' : 'positions.invested';
+  const costKey = row.assetClass === 'future' ? 'positions.notional' : spotCostKey;
+  return (
+    <>
+      <Text variant="caption" color="textSupporting">
+        {formatHolding(row)}
+      </Text>
+      <Text variant="caption" color="textSubtle">
+        {t(costKey, { amount: formatMoney(Math.abs(row.investedAmount)) })}
+      </Text>
+    </>
+  );
+}
+
+function PositionFigures({ row }: { row: PositionRow }): ReactElement | null {
+  const { t } = useTranslation('portfolio');
+  const { formatMoney } = useFormat();
+  const { assetClass, marketValue, unrealizedResult, unrealizedReturn, lastPrice } = row;
+  if (lastPrice === null || unrealizedResult === null) {
+    return assetClass === 'future' ? null : <Amount value={marketValue} />;
+  }
+  return (
+    <>
+      <Amount value={marketValue} />
+      <ChangeLine isCompact amount={unrealizedResult} fraction={unrealizedReturn} />
+      <Text variant="caption" color="textSubtle" align="right">
+        {t('positions.lastPrice', { price: formatMoney(lastPrice) })}
+      </Text>
+    </>
+  );
+}
+
+interface PositionListRowProps extends TickerRowActions {
+  row: PositionRow;
+}
+
+export function PositionListRow({ row, ...actions }: PositionListRowProps): ReactElement {
+  const { t } = useTranslation('portfolio');
+  const isShort = row.quantity < 0;
+  return (
+    <View>
+      <TickerRow
+        {...actions}
+        ticker={row.ticker}
+        hasLastPrice={row.lastPrice !== null}
+        badge={isShort && <Badge label={t('positions.short')} />}
+        details={<PositionDetails row={row} />}
+        figures={<PositionFigures row={row} />}
+      />
+      {isShort && <MissingPurchaseBanner ticker={row.ticker} style={styles.banner} />}
+      <Divider />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ banner: { marginBottom: spacing.row } });
