@@ -66,7 +66,7 @@ export function deductWithheldTax(
   return { ...withholding, balanceIn, used, usedByPool, balanceOut };
 }
 
-function applyRate(amount: Centavos, { numerator, denominator }: Ratio): Centavos {
+export function applyRate(amount: Centavos, { numerator, denominator }: Ratio): Centavos {
   return multiplyDivideTruncated(amount, numerator, denominator);
 }
 
