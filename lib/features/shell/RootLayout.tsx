@@ -4,6 +4,8 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { OverlayProvider } from '@/lib/components/OverlayProvider';
+import { NotificationPermissionProvider } from '@/lib/features/reminders/NotificationPermission';
+import { ReminderScheduler } from '@/lib/features/reminders/ReminderScheduler';
 import { DataProvider } from '@/lib/records/DataProvider';
 
 import { PreferencesProvider } from './PreferencesProvider';
@@ -16,7 +18,10 @@ export function RootLayout(): ReactElement {
         <DataProvider>
           <PreferencesProvider>
             <OverlayProvider>
-              <RootNavigator />
+              <NotificationPermissionProvider>
+                <ReminderScheduler />
+                <RootNavigator />
+              </NotificationPermissionProvider>
             </OverlayProvider>
           </PreferencesProvider>
         </DataProvider>
