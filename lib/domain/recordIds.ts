@@ -60,3 +60,8 @@ export function getWatchId(portfolioId: string, ticker: string): string {
 export function getPaymentId(taxMonthId: MonthId, paymentIndex: number): string {
   return getNaturalId('payment', [taxMonthId, paymentIndex]);
 }
+
+/** `paymentIndex` counts the month's earlier payments, so a further DARF has its own id. */
+export function getDarfId(taxMonthId: MonthId, paymentIndex: number): string {
+  return getNaturalId('darf', [taxMonthId, paymentIndex]);
+}

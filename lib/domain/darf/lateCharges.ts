@@ -25,7 +25,7 @@ export interface LateCharges {
   missingSelicMonthIds: MonthId[];
 }
 
-const BASIS_POINTS_PER_UNIT = 10_000;
+export const BASIS_POINTS_PER_UNIT = 10_000;
 
 // Lei 9.430/1996, art. 61.
 const DAILY_FINE_BASIS_POINTS = 33;

@@ -1,5 +1,7 @@
 import { getDueDate } from '../calendar';
 import { getLastDayOfMonth, type MonthId } from '../dates';
+import type { Centavos } from '../money';
+import { MAX_AMOUNT } from '../recordLimits';
 import type { Darf } from '../records';
 
 /** Receita's code for an individual's net gains on the exchange. */
@@ -27,4 +29,21 @@ export function createDarfSlip(
     interest,
     total: principal + fine + interest,
   };
+}
+
+/** A slip whose late charges may be unknown. Its `total` is then null too. */
+export type DisplayedSlip = Omit<DarfSlip, 'fine' | 'interest' | 'total'> &
+  Record<'fine' | 'interest' | 'total', Centavos | null>;
+
+export function createDisplayedSlip(
+  taxMonthId: MonthId,
+  { principal, fine, interest }: Pick<DisplayedSlip, 'principal' | 'fine' | 'interest'>,
+): DisplayedSlip {
+  const slip = createDarfSlip(taxMonthId, { principal, fine: fine ?? 0, interest: interest ?? 0 });
+  return fine === null || interest === null ? { ...slip, fine, interest, total: null } : slip;
+}
+
+/** A slip can be issued once its total is known and fits in a record. */
+export function isIssuable(slip: DisplayedSlip): slip is DarfSlip {
+  return slip.total !== null && slip.total <= MAX_AMOUNT;
 }

@@ -1,0 +1,1 @@
+export { AnnualReportScreen as default } from '@/lib/features/annualReport/AnnualReportScreen';

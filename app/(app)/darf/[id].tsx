@@ -1,0 +1,1 @@
+export { DarfScreen as default } from '@/lib/features/darf/DarfScreen';

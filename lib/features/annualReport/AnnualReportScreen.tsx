@@ -1,0 +1,81 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState, LoadErrorState, RecordGoneState } from '@/lib/components/EmptyState';
+import { Header } from '@/lib/components/Header';
+import { Screen } from '@/lib/components/Screen';
+import { Skeleton, SkeletonHero, SkeletonRows } from '@/lib/components/Skeleton';
+import { SlipDrawing } from '@/lib/components/SlipDrawing';
+import { useFormat } from '@/lib/components/useFormat';
+import { getYear } from '@/lib/domain/dates';
+import { MIN_DATE } from '@/lib/domain/recordLimits';
+import { navigateBack } from '@/lib/features/shell/navigateBack';
+import { RecordsGate } from '@/lib/features/shell/RecordsGate';
+import { useRecords } from '@/lib/records/useRecords';
+import { useToday } from '@/lib/records/useToday';
+
+import { ReportList } from './ReportList';
+import { listReportSections } from './reportSections';
+import { useAnnualReport } from './useAnnualReport';
+import { YearTitle } from './YearTitle';
+
+const SKELETON_ROW_COUNT = 5;
+
+function StateScreen({ children }: { children: ReactNode }): ReactElement {
+  return <Screen header={<Header onBack={navigateBack} />}>{children}</Screen>;
+}
+
+function YearReport({ year }: { year: number }): ReactElement {
+  const { t } = useTranslation('annualReport');
+  const format = useFormat();
+  const { instrument: instruments } = useRecords();
+  const { report, hasFailed, retry } = useAnnualReport(year);
+  const sections = useMemo(
+    () => (report ? listReportSections(report, instruments, { t, format }) : []),
+    [report, instruments, t, format],
+  );
+
+  if (report && sections.some(({ entries }) => entries.length > 0)) {
+    return <ReportList report={report} sections={sections} />;
+  }
+  return (
+    <StateScreen>
+      <YearTitle year={year} />
+      {hasFailed && <LoadErrorState onRetry={retry} />}
+      {!hasFailed && !report && (
+        <Skeleton>
+          <SkeletonHero />
+          <SkeletonRows rowCount={SKELETON_ROW_COUNT} />
+        </Skeleton>
+      )}
+      {report && (
+        <EmptyState
+          drawing={<SlipDrawing />}
+          title={t('empty.title', { year })}
+          message={t('empty.message')}
+        />
+      )}
+    </StateScreen>
+  );
+}
+
+export function AnnualReportScreen(): ReactElement {
+  const { t } = useTranslation('annualReport');
+  const year = Number(useLocalSearchParams<{ year: string }>().year);
+  const currentYear = getYear(useToday());
+  const isValidYear = Number.isInteger(year) && year >= getYear(MIN_DATE) && year <= currentYear;
+
+  if (!isValidYear) {
+    return (
+      <StateScreen>
+        <RecordGoneState onBack={navigateBack} />
+      </StateScreen>
+    );
+  }
+  return (
+    <RecordsGate title={t('title')}>
+      <YearReport year={year} />
+    </RecordsGate>
+  );
+}
