@@ -34,6 +34,8 @@ export function ListScreen<Item>({
         ref={scrollRef}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
+        // A hardware keyboard cannot otherwise scroll a list that has no control in it.
+        tabIndex={0}
         // The default anchors the first visible row, which hides a row inserted or sorted above it.
         maintainVisibleContentPosition={{ disabled: true }}
         onScroll={onScroll}
