@@ -32,11 +32,7 @@ function RatioFields({ actionType }: { actionType: RatioActionType }): ReactElem
     <View>
       <FieldRow>
         <FormDecimalField selectTextOnFocus name="ratioFrom" label={t('action.ratioFrom')} />
-        <FormDecimalField
-          selectTextOnFocus
-          name="ratioTo"
-          label={t(`action.ratioTo.${actionType}`)}
-        />
+        <FormDecimalField name="ratioTo" label={t(`action.ratioTo.${actionType}`)} />
       </FieldRow>
       <Text variant="caption" color="textSubtle" style={styles.hint}>
         {t(`action.ratioHint.${actionType}`)}

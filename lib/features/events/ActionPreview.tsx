@@ -8,7 +8,6 @@ import { LabelValueRow } from '@/lib/components/LabelValueRow';
 import { Text } from '@/lib/components/Text';
 import { useFormat } from '@/lib/components/useFormat';
 import type { IsoDate } from '@/lib/domain/dates';
-import type { Holding } from '@/lib/domain/ledger/types';
 import type {
   AppliedActionPreview,
   HoldingChange,
@@ -23,8 +22,10 @@ import { spacing } from '@/lib/theme/metrics';
 function HoldingRows({ before, after }: HoldingChange): ReactElement {
   const { t } = useTranslation(['events', 'common']);
   const { formatMoney, formatAveragePrice } = useFormat();
-  const formatAverage = ({ quantity, averagePrice }: Holding): string =>
-    quantity === 0 ? UNDEFINED_VALUE : formatAveragePrice(averagePrice);
+  const averages = [before, after]
+    .filter(({ quantity }) => quantity !== 0)
+    .map(({ averagePrice }) => formatAveragePrice(averagePrice));
+  const [firstAverage = UNDEFINED_VALUE, lastAverage = firstAverage] = averages;
   return (
     <View>
       <Text variant="rowTitle">{after.ticker}</Text>
@@ -36,7 +37,7 @@ function HoldingRows({ before, after }: HoldingChange): ReactElement {
       <LabelValueRow
         isCompact
         label={t('common:terms.averagePrice')}
-        value={formatChange(formatAverage(before), formatAverage(after))}
+        value={formatChange(firstAverage, lastAverage)}
       />
       <LabelValueRow
         isCompact

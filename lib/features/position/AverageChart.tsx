@@ -5,9 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import type { ChartMarker } from '@/lib/components/chart/ChartPlot';
 import { LineChart } from '@/lib/components/chart/LineChart';
 import { Text } from '@/lib/components/Text';
-import { useFormat } from '@/lib/components/useFormat';
 import { buildAverageSeries, type AverageStep } from '@/lib/domain/position/averageSeries';
 import type { PositionDetail } from '@/lib/domain/position/positionDetail';
+import { useTradeTerms } from '@/lib/features/trades/useTradeTerms';
 import { formatDate } from '@/lib/i18n/formatDate';
 import { formatQuantity } from '@/lib/i18n/formatNumber';
 import { useToday } from '@/lib/records/useToday';
@@ -26,7 +26,7 @@ function listMarkers(steps: readonly AverageStep[]): ChartMarker[] {
 /** The steps are evenly spaced, so that the trades of one day or week do not overlap. */
 export function AverageChart({ detail }: { detail: PositionDetail }): ReactElement | null {
   const { t } = useTranslation(['position', 'common']);
-  const { formatAveragePrice } = useFormat();
+  const { formatPrice } = useTradeTerms();
   const today = useToday();
   const [activeIndex, setActiveIndex] = useState<number | null>(null);
   const { history, position } = detail;
@@ -47,7 +47,7 @@ export function AverageChart({ detail }: { detail: PositionDetail }): ReactEleme
     return t('chart.readout', {
       date: formatDate(date),
       quantity: formatQuantity(quantity),
-      average: formatAveragePrice(averagePrice),
+      average: formatPrice(position.ticker, averagePrice),
     });
   }
 
@@ -64,6 +64,7 @@ export function AverageChart({ detail }: { detail: PositionDetail }): ReactEleme
       </View>
       <LineChart
         isStepped
+        fillTo={0}
         height={sizes.chartSmall}
         points={points}
         markers={markers}
@@ -72,9 +73,9 @@ export function AverageChart({ detail }: { detail: PositionDetail }): ReactEleme
         endLabel={lastStep.date === today ? t('common:calendar.today') : formatDate(lastStep.date)}
         accessibilityLabel={t('chart.label', {
           ticker: position.ticker,
-          first: formatAveragePrice(firstStep.averagePrice),
+          first: formatPrice(position.ticker, firstStep.averagePrice),
           firstDate: formatDate(firstStep.date),
-          last: formatAveragePrice(lastStep.averagePrice),
+          last: formatPrice(position.ticker, lastStep.averagePrice),
           lastDate: formatDate(lastStep.date),
         })}
         onScrub={setActiveIndex}

@@ -8,7 +8,7 @@ import { Badge } from '@/lib/components/Badge';
 import { IconTile } from '@/lib/components/IconTile';
 import { Pressable } from '@/lib/components/Pressable';
 import { Text } from '@/lib/components/Text';
-import { useFormat } from '@/lib/components/useFormat';
+import { useTradeTerms } from '@/lib/features/trades/useTradeTerms';
 import { formatDate } from '@/lib/i18n/formatDate';
 import { spacing } from '@/lib/theme/metrics';
 
@@ -19,8 +19,12 @@ const PART_SEPARATOR = ' · ';
 
 export const HistoryRow = memo(function HistoryRow({ item }: { item: HistoryItem }): ReactElement {
   const { t } = useTranslation(['position', 'common']);
-  const format = useFormat();
-  const { icon, titleParts, details, amount, flag, href } = describeHistoryItem(item, t, format);
+  const { formatPrice, formatTerms } = useTradeTerms();
+  const { icon, titleParts, details, amount, flag, href } = describeHistoryItem(
+    item,
+    t,
+    formatTerms,
+  );
   const entry = 'entryType' in item && flag === undefined ? item : null;
   const result = entry?.result ?? null;
   const figure = result ?? amount;
@@ -46,7 +50,7 @@ export const HistoryRow = memo(function HistoryRow({ item }: { item: HistoryItem
             <Text variant="footnote" color="textSubtle" isTabular>
               {entry.quantity === 0
                 ? t('history.zeroed')
-                : t('history.average', { average: format.formatAveragePrice(entry.averagePrice) })}
+                : t('history.average', { average: formatPrice(entry.ticker, entry.averagePrice) })}
             </Text>
           )}
         </View>

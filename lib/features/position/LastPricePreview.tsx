@@ -7,6 +7,7 @@ import { useFormat } from '@/lib/components/useFormat';
 import type { Holding } from '@/lib/domain/ledger/types';
 import type { Centavos } from '@/lib/domain/money';
 import { valuePosition } from '@/lib/domain/valuation';
+import { useTradeTerms } from '@/lib/features/trades/useTradeTerms';
 import { formatPercent, UNDEFINED_VALUE } from '@/lib/i18n/formatNumber';
 import { getResultColor } from '@/lib/theme/colors';
 
@@ -17,7 +18,8 @@ interface LastPricePreviewProps {
 
 export function LastPricePreview({ holding, lastPrice }: LastPricePreviewProps): ReactElement {
   const { t } = useTranslation(['position', 'common']);
-  const { formatMoney, formatAveragePrice } = useFormat();
+  const { formatMoney } = useFormat();
+  const { formatPrice } = useTradeTerms();
   const { marketValue, unrealizedResult, unrealizedReturn } = valuePosition(holding, lastPrice);
   const resultColor = getResultColor(unrealizedResult ?? 0);
   return (
@@ -25,13 +27,15 @@ export function LastPricePreview({ holding, lastPrice }: LastPricePreviewProps):
       <LabelValueRow
         isCompact
         label={t('common:terms.averagePrice')}
-        value={formatAveragePrice(holding.averagePrice)}
+        value={formatPrice(holding.ticker, holding.averagePrice)}
       />
-      <LabelValueRow
-        isCompact
-        label={t('hero.marketValue')}
-        value={lastPrice === null ? UNDEFINED_VALUE : formatMoney(marketValue)}
-      />
+      {holding.assetClass !== 'future' && (
+        <LabelValueRow
+          isCompact
+          label={t('hero.marketValue')}
+          value={lastPrice === null ? UNDEFINED_VALUE : formatMoney(marketValue)}
+        />
+      )}
       <LabelValueRow
         isCompact
         label={t('lastPrice.unrealizedResult')}

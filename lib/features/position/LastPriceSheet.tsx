@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { SaveErrorBanner } from '@/lib/components/Banner';
 import { Button } from '@/lib/components/Button';
-import { MoneyField } from '@/lib/components/fields/NumberFields';
+import { PriceField } from '@/lib/components/fields/PriceField';
 import { useToast } from '@/lib/components/OverlayProvider';
 import { Sheet } from '@/lib/components/sheet/Sheet';
 import { Text } from '@/lib/components/Text';
@@ -55,9 +55,10 @@ function LastPriceForm({
 
   return (
     <>
-      <MoneyField
+      <PriceField
+        ticker={ticker}
         autoFocus
-        selectTextOnFocus
+        selectTextOnFocus={storedPrice !== null}
         variant="title"
         label={t('lastPrice.label')}
         value={price}

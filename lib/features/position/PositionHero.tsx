@@ -7,12 +7,13 @@ import { ChangeLine } from '@/lib/components/ChangeLine';
 import { Chip } from '@/lib/components/Chip';
 import { HeroAmount } from '@/lib/components/HeroAmount';
 import { LargeTitle } from '@/lib/components/LargeTitle';
-import { useFormat } from '@/lib/components/useFormat';
 import { getToday } from '@/lib/domain/dates';
 import type { PositionDetail } from '@/lib/domain/position/positionDetail';
+import { useTradeTerms } from '@/lib/features/trades/useTradeTerms';
 import { formatDayMonth } from '@/lib/i18n/formatDate';
 import { spacing } from '@/lib/theme/metrics';
 
+import { getInvestedLabelKey } from './getInvestedLabelKey';
 import { LastPriceSheet } from './LastPriceSheet';
 import { usePortfolioLabel } from './usePortfolioLabel';
 
@@ -31,18 +32,24 @@ function HeroFigure({ detail }: DetailProps): ReactElement | null {
   const { t } = useTranslation('position');
   const { status, position, valuation, pricedWatch } = detail;
   const { marketValue, unrealizedResult, unrealizedReturn } = valuation;
+  const isFuture = position.assetClass === 'future';
 
   if (status === 'untraded') {
     const lastPrice = pricedWatch?.lastPrice ?? null;
-    if (lastPrice === null) return null;
+    if (lastPrice === null || isFuture) return null;
     return <HeroAmount caption={t('lastPrice.label')} value={lastPrice} />;
   }
   if (status === 'closed') {
     return <HeroAmount isResult caption={t('hero.realized')} value={position.realizedResult} />;
   }
   if (unrealizedResult === null) {
-    const caption = t(position.quantity < 0 ? 'hero.shortProceeds' : 'hero.invested');
+    const caption = t(getInvestedLabelKey(position));
     return <HeroAmount caption={caption} value={Math.abs(position.investedAmount)} />;
+  }
+  if (isFuture) {
+    return (
+      <HeroAmount isResult caption={t('lastPrice.unrealizedResult')} value={unrealizedResult} />
+    );
   }
   return (
     <View>
@@ -58,13 +65,13 @@ function HeroFigure({ detail }: DetailProps): ReactElement | null {
 
 function LastPriceChip({ detail }: DetailProps): ReactElement {
   const { t } = useTranslation('position');
-  const { formatMoney } = useFormat();
+  const { formatPrice } = useTradeTerms();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { lastPrice = null, lastPriceAt = null } = detail.pricedWatch ?? {};
   const labelParts = [
     lastPrice === null
       ? t('lastPrice.add')
-      : t('lastPrice.chip', { price: formatMoney(lastPrice) }),
+      : t('lastPrice.chip', { price: formatPrice(detail.position.ticker, lastPrice) }),
   ];
   if (lastPriceAt !== null) labelParts.push(formatDayMonth(getToday(new Date(lastPriceAt))));
 

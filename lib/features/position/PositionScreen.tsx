@@ -48,9 +48,11 @@ function PositionContent({ ticker, portfolioId: requestedId }: PositionParams): 
   );
   const tab = incomes.length > 0 ? selectedTab : 'trades';
   const openRemoveSheet = portfolioId === null ? undefined : () => setIsRemoveSheetOpen(true);
+  const hasMarketValue = status === 'open' && position.assetClass !== 'future';
+  const figure = { label: t('common:terms.quantity'), value: formatQuantity(position.quantity) };
   const summary = {
     title: ticker,
-    subtitle: status === 'open' ? formatMoney(detail.valuation.marketValue) : undefined,
+    subtitle: hasMarketValue ? formatMoney(detail.valuation.marketValue) : undefined,
   };
 
   return (
@@ -101,9 +103,7 @@ function PositionContent({ ticker, portfolioId: requestedId }: PositionParams): 
           )
         }
         footer={
-          <DockedBar
-            figure={{ label: t('common:terms.quantity'), value: formatQuantity(position.quantity) }}
-          >
+          <DockedBar figure={status === 'open' ? figure : undefined}>
             <Button
               label={t('common:actions.newTrade')}
               onPress={() =>

@@ -11,15 +11,18 @@ import { useFormat } from '@/lib/components/useFormat';
 import type { Position } from '@/lib/domain/ledger/types';
 import type { PositionDetail } from '@/lib/domain/position/positionDetail';
 import { getPositionHref } from '@/lib/features/shell/routes';
+import { useTradeTerms } from '@/lib/features/trades/useTradeTerms';
 import { formatQuantity, UNDEFINED_VALUE } from '@/lib/i18n/formatNumber';
 import { getResultColor } from '@/lib/theme/colors';
 import { spacing } from '@/lib/theme/metrics';
+
+import { getInvestedLabelKey } from './getInvestedLabelKey';
 
 type Explanation = 'average' | 'realized';
 
 function TaxAverageBanner({ taxPosition }: { taxPosition: Position }): ReactElement {
   const { t } = useTranslation('position');
-  const { formatAveragePrice } = useFormat();
+  const { formatPrice } = useTradeTerms();
   const { ticker, quantity, averagePrice } = taxPosition;
   return (
     <Banner
@@ -27,7 +30,7 @@ function TaxAverageBanner({ taxPosition }: { taxPosition: Position }): ReactElem
       message={t(quantity === 0 ? 'summary.taxClosedMessage' : 'summary.taxAverageMessage', {
         ticker,
         quantity: formatQuantity(quantity),
-        average: formatAveragePrice(averagePrice),
+        average: formatPrice(ticker, averagePrice),
       })}
       action={{
         label: t('summary.taxAverageAction'),
@@ -40,10 +43,11 @@ function TaxAverageBanner({ taxPosition }: { taxPosition: Position }): ReactElem
 
 export function PositionSummary({ detail }: { detail: PositionDetail }): ReactElement {
   const { t } = useTranslation(['position', 'common']);
-  const { formatMoney, formatAveragePrice } = useFormat();
+  const { formatMoney } = useFormat();
+  const { formatPrice } = useTradeTerms();
   const [explanation, setExplanation] = useState<Explanation | null>(null);
   const { position, differingTaxPosition } = detail;
-  const { quantity, averagePrice, investedAmount, realizedResult } = position;
+  const { ticker, quantity, averagePrice, investedAmount, realizedResult } = position;
   const titles = { average: t('common:terms.averagePrice'), realized: t('hero.realized') };
   const topic = explanation ?? 'average';
 
@@ -55,12 +59,12 @@ export function PositionSummary({ detail }: { detail: PositionDetail }): ReactEl
         <StatCell
           isCompact
           label={titles.average}
-          value={quantity === 0 ? UNDEFINED_VALUE : formatAveragePrice(averagePrice)}
+          value={quantity === 0 ? UNDEFINED_VALUE : formatPrice(ticker, averagePrice)}
           onPress={() => setExplanation('average')}
         />
         <StatCell
           isCompact
-          label={t(quantity < 0 ? 'hero.shortProceeds' : 'summary.invested')}
+          label={t(getInvestedLabelKey(position))}
           value={formatMoney(Math.abs(investedAmount))}
         />
         <StatCell
@@ -84,5 +88,5 @@ export function PositionSummary({ detail }: { detail: PositionDetail }): ReactEl
 }
 
 const styles = StyleSheet.create({
-  banner: { marginBottom: spacing.md },
+  banner: { marginVertical: spacing.md },
 });

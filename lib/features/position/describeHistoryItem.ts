@@ -2,7 +2,6 @@ import type { Href } from 'expo-router';
 import type { TFunction } from 'i18next';
 
 import type { IconName } from '@/lib/components/Icon';
-import type { Formatters } from '@/lib/components/useFormat';
 import type { LedgerEntry, TradeEntry } from '@/lib/domain/ledger/types';
 import type { Centavos } from '@/lib/domain/money';
 import type { CorporateAction, Trade } from '@/lib/domain/records';
@@ -17,6 +16,7 @@ import { formatDecimal, formatQuantity } from '@/lib/i18n/formatNumber';
 import type { HistoryItem } from './historyItems';
 
 type Translate = TFunction<['position', 'common']>;
+type FormatTerms = (trade: Trade) => string;
 
 export interface HistoryDescription {
   icon: IconName;
@@ -33,9 +33,9 @@ export interface HistoryDescription {
 export function describeHistoryItem(
   item: HistoryItem,
   t: Translate,
-  format: Formatters,
+  formatTerms: FormatTerms,
 ): HistoryDescription {
-  if (!('recordType' in item)) return describeEntry(item, t, format);
+  if (!('recordType' in item)) return describeEntry(item, t, formatTerms);
   if (item.recordType === 'corporateAction') {
     return { ...describeAction(item, item.ticker, t), flag: 'scheduled' };
   }
@@ -48,10 +48,14 @@ export function describeHistoryItem(
   };
 }
 
-function describeEntry(entry: LedgerEntry, t: Translate, format: Formatters): HistoryDescription {
+function describeEntry(
+  entry: LedgerEntry,
+  t: Translate,
+  formatTerms: FormatTerms,
+): HistoryDescription {
   switch (entry.entryType) {
     case 'trade':
-      return describeTrade(entry, t, format);
+      return describeTrade(entry, t, formatTerms);
     case 'corporateAction': {
       const description = describeAction(entry.action, entry.ticker, t);
       if (entry.refusal !== null) return { ...description, flag: 'refused' };
@@ -75,14 +79,15 @@ function describeEntry(entry: LedgerEntry, t: Translate, format: Formatters): Hi
   }
 }
 
-function describeTrade(entry: TradeEntry, t: Translate, format: Formatters): HistoryDescription {
-  const { id, side, quantity, unitPrice, amount, fees } = entry.trade;
+function describeTrade(
+  entry: TradeEntry,
+  t: Translate,
+  formatTerms: FormatTerms,
+): HistoryDescription {
+  const { id, side, amount, fees } = entry.trade;
   return {
     icon: side === 'buy' ? 'arrow-down-left' : 'arrow-up-right',
-    titleParts: [
-      t(`common:sides.${side}`),
-      `${formatQuantity(quantity)}\u00A0×\u00A0${format.formatMoney(unitPrice)}`,
-    ],
+    titleParts: [t(`common:sides.${side}`), formatTerms(entry.trade)],
     details:
       entry.dayTradeQuantity > 0 ? [t('common:kinds.dayTrade')] : listTradeType(entry.trade, t),
     amount: side === 'buy' ? amount + fees : amount - fees,

@@ -27,21 +27,22 @@ export function usePositionActions(
   detail: PositionDetail,
   series: ExpiringSeries | null,
 ): PositionAction[] {
-  const { positions } = useCalculation().ledger;
-  const { ticker, assetClass, quantity } = detail.position;
+  const { ledger, today } = useCalculation();
+  const { ticker, assetClass, quantity, expiryDate } = detail.position;
   const portfolioId = detail.portfolioId ?? undefined;
   const isDerivative = assetClass === 'option' || assetClass === 'future';
   const isRight = assetClass === 'subscriptionRight';
+  const isPastExpiry = expiryDate !== null && expiryDate < today;
   const actions: PositionAction[] = [];
 
-  if (quantity > 0) {
+  if (quantity > 0 && !isPastExpiry) {
     const href = getSimulatorHref(ticker, portfolioId);
     actions.push({ name: 'simulateSale', icon: 'sliders', href });
   }
   if (series !== null) {
     const href = getNewTradeHref({
       tradeType: 'exercise',
-      ticker: findUnderlyingTicker(positions, ticker) ?? undefined,
+      ticker: findUnderlyingTicker(ledger.positions, ticker) ?? undefined,
       exercisedTicker: ticker,
       portfolioId,
       side: getExerciseSide(series),

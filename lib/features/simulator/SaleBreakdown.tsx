@@ -25,7 +25,9 @@ export function SaleBreakdown({ simulation }: { simulation: SaleSimulation }): R
     <>
       <SectionHeading title={t('title')} />
       <DividedList>
-        <LabelValueRow label={t('netProceeds')} value={formatMoney(simulation.netProceeds)} />
+        {simulation.holdingAfter.assetClass !== 'future' && (
+          <LabelValueRow label={t('netProceeds')} value={formatMoney(simulation.netProceeds)} />
+        )}
         {lossesUsed > 0 && (
           <LabelValueRow label={t('lossesUsed')} value={formatMoney(lossesUsed)} />
         )}

@@ -5,16 +5,20 @@ import { StyleSheet, View } from 'react-native';
 import { ChipGroup } from '@/lib/components/Chip';
 import { FieldRow } from '@/lib/components/fields/FieldFrame';
 import { FormMoneyField, FormQuantityField } from '@/lib/components/fields/FormFields';
-import { useFormField } from '@/lib/components/fields/useFormField';
+import { PriceField } from '@/lib/components/fields/PriceField';
+import { useFormField, useFormInput } from '@/lib/components/fields/useFormField';
+import type { Centavos } from '@/lib/domain/money';
+import type { PositionDetail } from '@/lib/domain/position/positionDetail';
 import { formatPercent } from '@/lib/i18n/formatNumber';
 import { spacing } from '@/lib/theme/metrics';
 
-const PRESET_FRACTIONS = [0.25, 0.5, 0.75, 1];
+const PRESET_FRACTIONS = [0.25, 0.5, 1];
+const MIN_DIVISIBLE_QUANTITY = 4;
 
 function QuantityPresets({ heldQuantity }: { heldQuantity: number }): ReactElement | null {
   const { t } = useTranslation('simulator');
   const { value, onChange } = useFormField<number | null>('quantity');
-  if (heldQuantity < PRESET_FRACTIONS.length) return null;
+  if (heldQuantity < MIN_DIVISIBLE_QUANTITY) return null;
   const options = PRESET_FRACTIONS.map((fraction) => ({
     value: Math.floor(heldQuantity * fraction),
     label: fraction === 1 ? t('presets.all') : formatPercent(fraction),
@@ -24,14 +28,21 @@ function QuantityPresets({ heldQuantity }: { heldQuantity: number }): ReactEleme
   );
 }
 
-export function SaleFields({ heldQuantity }: { heldQuantity: number }): ReactElement {
+export function SaleFields({ detail }: { detail: PositionDetail }): ReactElement {
+  const { position, pricedWatch } = detail;
+  const priceBinding = useFormInput<Centavos | null>('unitPrice');
   const { t } = useTranslation(['simulator', 'common']);
   return (
     <View style={styles.fields}>
       <FormQuantityField selectTextOnFocus name="quantity" label={t('common:terms.quantity')} />
-      <QuantityPresets heldQuantity={heldQuantity} />
+      <QuantityPresets heldQuantity={position.quantity} />
       <FieldRow>
-        <FormMoneyField selectTextOnFocus name="unitPrice" label={t('price')} />
+        <PriceField
+          {...priceBinding}
+          ticker={position.ticker}
+          selectTextOnFocus={pricedWatch !== null}
+          label={t('price')}
+        />
         <FormMoneyField name="fees" label={t('common:terms.fees')} />
       </FieldRow>
     </View>

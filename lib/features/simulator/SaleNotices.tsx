@@ -6,6 +6,7 @@ import { Banner } from '@/lib/components/Banner';
 import { useFormat } from '@/lib/components/useFormat';
 import type { Position } from '@/lib/domain/ledger/types';
 import type { SaleSimulation } from '@/lib/domain/simulation/simulateSale';
+import { useTradeTerms } from '@/lib/features/trades/useTradeTerms';
 import { formatQuantity } from '@/lib/i18n/formatNumber';
 import { spacing } from '@/lib/theme/metrics';
 
@@ -16,7 +17,8 @@ interface SaleNoticesProps {
 
 export function SaleNotices({ simulation, differingTaxPosition }: SaleNoticesProps): ReactElement {
   const { t } = useTranslation(['simulator', 'position']);
-  const { formatMoney, formatAveragePrice, formatMonthName } = useFormat();
+  const { formatMoney, formatMonthName } = useFormat();
+  const { formatPrice } = useTradeTerms();
   const { trade, monthAfter, dayTradeQuantity, exceedsExemptionLimit, forfeitedExemptGain } =
     simulation;
   const limitMessage =
@@ -51,11 +53,11 @@ export function SaleNotices({ simulation, differingTaxPosition }: SaleNoticesPro
           style={styles.banner}
         />
       )}
-      {differingTaxPosition && (
+      {differingTaxPosition && differingTaxPosition.quantity !== 0 && (
         <Banner
           title={t('position:summary.taxAverageTitle')}
           message={t('taxAverage', {
-            average: formatAveragePrice(differingTaxPosition.averagePrice),
+            average: formatPrice(trade.ticker, differingTaxPosition.averagePrice),
           })}
           style={styles.banner}
         />

@@ -20,7 +20,8 @@ import { navigateBack } from '@/lib/features/shell/navigateBack';
 import { RecordGoneScreen } from '@/lib/features/shell/RecordGoneScreen';
 import { RecordsGate } from '@/lib/features/shell/RecordsGate';
 import { getNewTradeHref } from '@/lib/features/shell/routes';
-import { formatAveragePrice, formatQuantity } from '@/lib/i18n/formatNumber';
+import { useTradeTerms } from '@/lib/features/trades/useTradeTerms';
+import { formatQuantity } from '@/lib/i18n/formatNumber';
 import { useRecords } from '@/lib/records/useRecords';
 import { spacing } from '@/lib/theme/metrics';
 
@@ -35,6 +36,7 @@ import { useSaleSimulation } from './useSaleSimulation';
 function SaleForm({ detail }: { detail: PositionDetail }): ReactElement {
   const { t } = useTranslation('simulator');
   const records = useRecords();
+  const { formatPrice } = useTradeTerms();
   const { position, pricedWatch, differingTaxPosition } = detail;
 
   async function openTradeForm({ quantity, unitPrice, fees }: SaleFormValues): Promise<void> {
@@ -78,11 +80,11 @@ function SaleForm({ detail }: { detail: PositionDetail }): ReactElement {
           title={position.ticker}
           subtitle={t('holding', {
             quantity: formatQuantity(position.quantity),
-            average: formatAveragePrice(position.averagePrice),
+            average: formatPrice(position.ticker, position.averagePrice),
           })}
         />
         <SaleHero simulation={simulation} />
-        <SaleFields heldQuantity={position.quantity} />
+        <SaleFields detail={detail} />
         {simulation && (
           <>
             <SaleNotices simulation={simulation} differingTaxPosition={differingTaxPosition} />
