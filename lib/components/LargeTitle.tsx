@@ -26,7 +26,11 @@ export function LargeTitle({ title, overline, subtitle, trailing }: LargeTitlePr
         </Text>
         {trailing}
       </View>
-      {subtitle ? <Text color="textSubtle">{subtitle}</Text> : null}
+      {subtitle ? (
+        <Text color="textSubtle" style={styles.subtitle}>
+          {subtitle}
+        </Text>
+      ) : null}
     </View>
   );
 }
@@ -35,4 +39,5 @@ const styles = StyleSheet.create({
   container: { paddingTop: spacing.xs, paddingBottom: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   title: { flex: 1 },
+  subtitle: { marginTop: spacing.xs },
 });
