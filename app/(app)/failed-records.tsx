@@ -1,0 +1,1 @@
+export { FailedRecordsScreen as default } from '@/lib/features/settings/failures/FailedRecordsScreen';
