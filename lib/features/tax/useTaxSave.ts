@@ -1,9 +1,7 @@
-import { useState } from 'react';
-
 import { playHaptic } from '@/lib/components/haptics';
 import { useToast } from '@/lib/components/OverlayProvider';
 import type { RecordDraft } from '@/lib/domain/records';
-import { useSaveRecords } from '@/lib/records/useSaveRecords';
+import { useSaveStatus } from '@/lib/records/useSaveStatus';
 
 interface TaxSave {
   save: (drafts: RecordDraft[], successMessage: string) => Promise<void>;
@@ -11,23 +9,15 @@ interface TaxSave {
   hasFailed: boolean;
 }
 
-/** Saves a sheet's records. `onSaved` runs only after a save that succeeded. */
+/** Saves a sheet's records and announces it. `onSaved` runs only after a save that succeeded. */
 export function useTaxSave(onSaved: () => void): TaxSave {
-  const { saveRecords } = useSaveRecords();
+  const { status, saveDrafts } = useSaveStatus();
   const { showToast } = useToast();
-  const [status, setStatus] = useState<'idle' | 'saving' | 'failed'>('idle');
 
   async function save(drafts: RecordDraft[], successMessage: string): Promise<void> {
-    setStatus('saving');
-    try {
-      await saveRecords(drafts);
-    } catch {
-      setStatus('failed');
-      playHaptic('error');
-      return;
-    }
-    setStatus('idle');
-    playHaptic('success');
+    const isSaved = await saveDrafts(drafts);
+    playHaptic(isSaved ? 'success' : 'error');
+    if (!isSaved) return;
     showToast(successMessage);
     onSaved();
   }

@@ -1,0 +1,1 @@
+export { TaxMonthsScreen as default } from '@/lib/features/tax/TaxMonthsScreen';

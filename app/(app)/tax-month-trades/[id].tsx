@@ -1,0 +1,1 @@
+export { ClosedTradesScreen as default } from '@/lib/features/tax/ClosedTradesScreen';

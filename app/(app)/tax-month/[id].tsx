@@ -1,0 +1,1 @@
+export { TaxMonthScreen as default } from '@/lib/features/tax/TaxMonthScreen';

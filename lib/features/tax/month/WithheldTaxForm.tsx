@@ -1,0 +1,74 @@
+import { FormikProvider, useFormik } from 'formik';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { object } from 'yup';
+
+import { SaveErrorBanner } from '@/lib/components/Banner';
+import { Button } from '@/lib/components/Button';
+import { Card } from '@/lib/components/Card';
+import { FormMoneyField } from '@/lib/components/fields/FormFields';
+import { LabelValueRow } from '@/lib/components/LabelValueRow';
+import { Text } from '@/lib/components/Text';
+import type { Centavos } from '@/lib/domain/money';
+import type { TaxMonth } from '@/lib/domain/tax/types';
+import { confirmWithheldTax, type WithheldTaxKind } from '@/lib/domain/withheldTaxConfirmation';
+import { createAmountSchema } from '@/lib/features/tax/amountSchema';
+import { useTaxSave } from '@/lib/features/tax/useTaxSave';
+import { formatMoney } from '@/lib/i18n/formatNumber';
+import { useRecords } from '@/lib/records/useRecords';
+
+const BALANCE_FIELDS = ['balanceIn', 'used', 'balanceOut'] as const;
+
+interface WithheldTaxFormProps {
+  month: TaxMonth;
+  kind: WithheldTaxKind;
+  onSaved: () => void;
+}
+
+export function WithheldTaxForm({ month, kind, onSaved }: WithheldTaxFormProps): ReactElement {
+  const { t } = useTranslation('tax');
+  const records = useRecords();
+  const { save, isSaving, hasFailed } = useTaxSave(onSaved);
+  const withheld = month[kind];
+
+  function saveAmount(amount: Centavos | null): Promise<void> {
+    const message = t(amount === null ? 'withheld.unconfirmed' : 'withheld.confirmed');
+    return save([confirmWithheldTax(records, month.id, kind, amount)], message);
+  }
+
+  const form = useFormik<{ amount: Centavos | null }>({
+    initialValues: { amount: withheld.amount },
+    validationSchema: object({ amount: createAmountSchema(t) }),
+    onSubmit: ({ amount }) => saveAmount(amount),
+  });
+
+  return (
+    <FormikProvider value={form}>
+      <Text color="textSupporting">{t('withheld.message')}</Text>
+      <FormMoneyField name="amount" label={t('withheld.field')} />
+      <Card variant="filled">
+        {BALANCE_FIELDS.map((field) => (
+          <LabelValueRow
+            key={field}
+            isCompact
+            label={t(`withheld.${field}`)}
+            value={formatMoney(withheld[field])}
+          />
+        ))}
+      </Card>
+      {hasFailed && <SaveErrorBanner />}
+      <Button
+        label={t('withheld.confirm')}
+        isLoading={isSaving}
+        onPress={() => void form.submitForm()}
+      />
+      {withheld.source === 'confirmed' && (
+        <Button
+          label={t('withheld.unconfirm')}
+          variant="ghost"
+          onPress={() => void saveAmount(null)}
+        />
+      )}
+    </FormikProvider>
+  );
+}
