@@ -103,7 +103,17 @@ test('portfolio empty and offline', async ({ page, context }) => {
   await pressButton(page, 'Adicionar');
   await expect(page.getByText('WEGE3 adicionado')).toBeVisible();
   await expect(page.getByText('WEGE3 adicionado')).toBeHidden();
-  await captureScreen(page, 'portfolio-watching-offline', { height: 1050 });
+  await captureScreen(page, 'portfolio-watching-offline');
+});
+
+test.describe('in English', () => {
+  test.use({ locale: 'en-US' });
+
+  test('portfolio', async ({ page }) => {
+    await openApp(page, '/', INVESTOR_RECORDS);
+    await expect(page.getByText('Portfolio value')).toBeVisible();
+    await captureScreen(page, 'portfolio-english');
+  });
 });
 
 test('portfolio management', async ({ page }) => {
@@ -123,9 +133,9 @@ test('starting point', async ({ page }) => {
     buildSale('2026-03-02', 300, 64_80, { ticker: 'VALE3' }),
     buildTaxpayer({ openingLosses: { swing: 4_320_55, dayTrade: 0, realEstateFund: 310_00 } }),
   ]);
-  await captureScreen(page, 'starting-point', { height: 1050 });
-  await captureScreen(page, 'starting-point-narrow', { width: 320, height: 1200 });
+  await captureScreen(page, 'starting-point', { height: 950 });
+  await captureScreen(page, 'starting-point-narrow', { width: 320, height: 1050 });
 
-  await pressButton(page, 'Informar prejuízos');
+  await pressButton(page, /^Swing trade/);
   await captureScreen(page, 'starting-point-losses');
 });

@@ -34,12 +34,12 @@ export function AllocationBar({ slices }: { slices: readonly AllocationSlice[] }
         {segments.map(({ name, percent, backgroundColor }) => (
           <View key={name} style={styles.legendEntry}>
             <View style={[styles.dot, { backgroundColor }]} />
-            <Text variant="footnoteStrong">
-              {`${name} `}
+            <View>
+              <Text variant="footnoteStrong">{name}</Text>
               <Text variant="footnote" color="textSubtle">
                 {percent}
               </Text>
-            </Text>
+            </View>
           </View>
         ))}
       </View>
@@ -51,7 +51,7 @@ const styles = StyleSheet.create({
   chart: { gap: spacing.md },
   bar: { flexDirection: 'row', gap: spacing.xs, height: sizes.allocationBar },
   segment: { minWidth: sizes.allocationBar, borderRadius: radii.full },
-  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg, rowGap: spacing.xs },
-  legendEntry: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs + spacing.xxs },
-  dot: { width: sizes.dot, height: sizes.dot, borderRadius: radii.full },
+  legend: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm },
+  legendEntry: { minWidth: '20%', flexDirection: 'row', gap: spacing.xs, paddingRight: spacing.sm },
+  dot: { marginTop: spacing.xs, width: sizes.dot, height: sizes.dot, borderRadius: radii.full },
 });

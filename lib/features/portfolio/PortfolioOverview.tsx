@@ -11,7 +11,7 @@ import { useFilters, useUpdateFilters } from '@/lib/store/useFilters';
 import { spacing } from '@/lib/theme/metrics';
 
 import { AllocationBar } from './AllocationBar';
-import { AllClosedState, EmptyPortfolioState } from './PortfolioEmptyStates';
+import { AllClosedState, EmptyPortfolioState, NoTradesCard } from './PortfolioEmptyStates';
 import { PortfolioHero } from './PortfolioHero';
 import { QuickActions } from './QuickActions';
 import { TaxBanner } from './TaxBanner';
@@ -44,9 +44,9 @@ function PositionsHeading(): ReactElement {
 }
 
 function OverviewSections({ view, onAddTicker }: PortfolioOverviewProps): ReactElement {
-  const { rows, total, allocation } = view.valuation;
+  const { rows, total, allocation, watches } = view.valuation;
   const quickActions = <QuickActions portfolioId={view.portfolio.id} onAddTicker={onAddTicker} />;
-  if (!view.hasTrades) {
+  if (!view.hasTrades && watches.length === 0) {
     return (
       <View>
         <TaxBanner />
@@ -57,7 +57,7 @@ function OverviewSections({ view, onAddTicker }: PortfolioOverviewProps): ReactE
   if (rows.length === 0) {
     return (
       <View style={styles.sections}>
-        <AllClosedState />
+        {view.hasTrades ? <AllClosedState /> : <NoTradesCard />}
         {quickActions}
         <TaxBanner />
       </View>

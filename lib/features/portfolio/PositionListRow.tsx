@@ -4,14 +4,15 @@ import { StyleSheet, View } from 'react-native';
 
 import { Amount } from '@/lib/components/Amount';
 import { Badge } from '@/lib/components/Badge';
-import { ChangeLine } from '@/lib/components/ChangeLine';
 import { Divider } from '@/lib/components/Divider';
 import { Text } from '@/lib/components/Text';
 import { useFormat } from '@/lib/components/useFormat';
 import type { PositionRow } from '@/lib/domain/valuation';
 import { MissingPurchaseBanner } from '@/lib/features/startingPoint/MissingPurchaseBanner';
+import { useTradeTerms } from '@/lib/features/trades/useTradeTerms';
 import { spacing } from '@/lib/theme/metrics';
 
+import { RowChangeLine } from './RowChangeLine';
 import { TickerRow, type TickerRowActions } from './TickerRow';
 import { useHoldingText } from './useHoldingText';
 
@@ -35,17 +36,17 @@ function PositionDetails({ row }: { row: PositionRow }): ReactElement {
 
 function PositionFigures({ row }: { row: PositionRow }): ReactElement | null {
   const { t } = useTranslation('portfolio');
-  const { formatMoney } = useFormat();
-  const { assetClass, marketValue, unrealizedResult, unrealizedReturn, lastPrice } = row;
+  const { formatPrice } = useTradeTerms();
+  const { ticker, assetClass, marketValue, unrealizedResult, unrealizedReturn, lastPrice } = row;
   if (lastPrice === null || unrealizedResult === null) {
     return assetClass === 'future' ? null : <Amount value={marketValue} />;
   }
   return (
     <>
       <Amount value={marketValue} />
-      <ChangeLine isCompact amount={unrealizedResult} fraction={unrealizedReturn} />
+      <RowChangeLine amount={unrealizedResult} fraction={unrealizedReturn} />
       <Text variant="caption" color="textSubtle" align="right">
-        {t('positions.lastPrice', { price: formatMoney(lastPrice) })}
+        {t('positions.lastPrice', { price: formatPrice(ticker, lastPrice) })}
       </Text>
     </>
   );

@@ -21,7 +21,7 @@ function ActionCircle({ icon, label, onPress }: ActionCircleProps): ReactElement
   return (
     <Pressable aria-label={label} feedback="pill" onPress={() => onPress()} style={styles.action}>
       <IconTile isRound icon={icon} color="gain" size="actionCircle" />
-      <Text variant="captionStrong" align="center" maxFontSizeMultiplier={maxFontScales.compact}>
+      <Text variant="footnoteStrong" align="center" maxFontSizeMultiplier={maxFontScales.compact}>
         {label}
       </Text>
     </Pressable>
@@ -53,6 +53,6 @@ export function QuickActions({ portfolioId, onAddTicker }: QuickActionsProps): R
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', marginHorizontal: -spacing.lg },
+  row: { flexDirection: 'row', marginHorizontal: -spacing.md },
   action: { flex: 1, alignItems: 'center', gap: spacing.sm },
 });

@@ -11,14 +11,16 @@ import { useCalculation } from '@/lib/records/useCalculation';
 
 function SingleMonthBanner({ month }: { month: TaxMonth }): ReactElement {
   const { t } = useTranslation('portfolio');
-  const { formatMoney, formatMonthName, formatMonthYear } = useFormat();
+  const { formatMoney, formatMonthName } = useFormat();
   const { id, dueDate, isOpen, isOverdue, outstandingAmount } = month;
-  const monthName = isOverdue ? formatMonthYear(id) : formatMonthName(id);
   const dueMessage = t(isOpen ? 'tax.partial' : 'tax.due', { date: formatDayMonth(dueDate) });
   return (
     <Banner
       tone={isOverdue ? 'loss' : 'due'}
-      title={t('tax.monthTitle', { month: monthName, amount: formatMoney(outstandingAmount) })}
+      title={t('tax.monthTitle', {
+        month: formatMonthName(id),
+        amount: formatMoney(outstandingAmount),
+      })}
       message={isOverdue ? t('tax.overdue', { date: formatDate(dueDate) }) : dueMessage}
       onPress={() => router.push(getTaxMonthPath(id))}
     />

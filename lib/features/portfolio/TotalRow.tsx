@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Amount } from '@/lib/components/Amount';
-import { ChangeLine } from '@/lib/components/ChangeLine';
 import { Divider } from '@/lib/components/Divider';
 import { Text } from '@/lib/components/Text';
 import { useFormat } from '@/lib/components/useFormat';
 import type { PortfolioTotal } from '@/lib/domain/valuation';
 import { borderWidths } from '@/lib/theme/metrics';
 
+import { RowChangeLine } from './RowChangeLine';
 import { rowStyles } from './rowStyles';
 
 export function TotalRow({ total }: { total: PortfolioTotal }): ReactElement {
@@ -29,7 +29,7 @@ export function TotalRow({ total }: { total: PortfolioTotal }): ReactElement {
         <View style={rowStyles.figures}>
           <Amount variant="rowTitle" value={marketValue} />
           {unrealizedResult !== null && (
-            <ChangeLine isCompact amount={unrealizedResult} fraction={unrealizedReturn} />
+            <RowChangeLine amount={unrealizedResult} fraction={unrealizedReturn} />
           )}
         </View>
       </View>

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { useFormat } from '@/lib/components/useFormat';
 import type { Holding } from '@/lib/domain/ledger/types';
 import type { AssetClass } from '@/lib/domain/records';
+import { useTradeTerms } from '@/lib/features/trades/useTradeTerms';
 import { formatQuantity } from '@/lib/i18n/formatNumber';
 
 const UNIT_NAMES = {
@@ -23,13 +23,13 @@ const UNIT_NAMES = {
 /** Returns a function that formats a holding's quantity, in its class's unit, and average price. */
 export function useHoldingText(): (holding: Holding) => string {
   const { t } = useTranslation('portfolio');
-  const { formatAveragePrice } = useFormat();
-  return ({ assetClass, quantity, averagePrice }) => {
+  const { formatPrice } = useTradeTerms();
+  return ({ ticker, assetClass, quantity, averagePrice }) => {
     const unitName = assetClass === null ? 'unknown' : UNIT_NAMES[assetClass];
     return t('positions.holding', {
       quantity: formatQuantity(quantity),
       unit: t(`units.${unitName}`, { count: Math.abs(quantity) }),
-      averagePrice: formatAveragePrice(averagePrice),
+      averagePrice: formatPrice(ticker, averagePrice),
     });
   };
 }

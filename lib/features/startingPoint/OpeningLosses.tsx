@@ -2,25 +2,24 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Amount } from '@/lib/components/Amount';
 import { Card } from '@/lib/components/Card';
-import { ListRow } from '@/lib/components/ListRow';
 import { SectionHeading } from '@/lib/components/SectionHeading';
 import { Sheet } from '@/lib/components/sheet/Sheet';
 import { Text } from '@/lib/components/Text';
 import { useFormat } from '@/lib/components/useFormat';
-import { LOSS_POOLS } from '@/lib/domain/records';
+import { LOSS_POOLS, type LossPool } from '@/lib/domain/records';
 import { getOpeningLosses } from '@/lib/domain/tax/taxMonths';
 import { useCalculation } from '@/lib/records/useCalculation';
 import { spacing } from '@/lib/theme/metrics';
 
-import { OpeningLossesForm } from './OpeningLossesForm';
+import { AmountRow } from './AmountRow';
+import { OpeningLossForm } from './OpeningLossForm';
 
 export function OpeningLosses(): ReactElement {
   const { t } = useTranslation(['portfolio', 'common']);
   const { formatMonthYear } = useFormat();
   const { records, taxMonths } = useCalculation();
-  const [isEditing, setIsEditing] = useState(false);
+  const [editedPool, setEditedPool] = useState<LossPool | null>(null);
   const losses = getOpeningLosses(records);
   const firstActiveMonth = taxMonths.find(({ hasActivity }) => hasActivity);
   const period = firstActiveMonth
@@ -35,28 +34,21 @@ export function OpeningLosses(): ReactElement {
       </Text>
       <Card variant="rows">
         {LOSS_POOLS.map((pool) => (
-          <ListRow
+          <AmountRow
             key={pool}
             title={t(`common:pools.${pool}`)}
-            trailing={
-              <Amount value={losses[pool]} color={losses[pool] > 0 ? undefined : 'textSubtle'} />
-            }
+            amount={losses[pool]}
+            onPress={() => setEditedPool(pool)}
           />
         ))}
-        <ListRow
-          icon="edit-2"
-          iconColor="gain"
-          title={t('startingPoint.losses.edit')}
-          onPress={() => setIsEditing(true)}
-        />
       </Card>
       <Sheet
-        isOpen={isEditing}
-        onClose={() => setIsEditing(false)}
-        title={t('startingPoint.losses.title')}
+        isOpen={editedPool !== null}
+        onClose={() => setEditedPool(null)}
+        title={editedPool ? t(`common:pools.${editedPool}`) : ''}
       >
         <Text color="textSupporting">{period}</Text>
-        <OpeningLossesForm onSaved={() => setIsEditing(false)} />
+        {editedPool && <OpeningLossForm pool={editedPool} onSaved={() => setEditedPool(null)} />}
       </Sheet>
     </View>
   );

@@ -3,7 +3,6 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Amount } from '@/lib/components/Amount';
 import { Card } from '@/lib/components/Card';
 import { ListRow } from '@/lib/components/ListRow';
 import { SectionHeading } from '@/lib/components/SectionHeading';
@@ -17,16 +16,17 @@ import { formatQuantity } from '@/lib/i18n/formatNumber';
 import { useCalculation } from '@/lib/records/useCalculation';
 import { spacing } from '@/lib/theme/metrics';
 
+import { AmountRow } from './AmountRow';
 import { MissingPurchaseBanner } from './MissingPurchaseBanner';
 
 function OpeningPositionRow({ trade }: { trade: Trade }): ReactElement {
   const { t } = useTranslation('portfolio');
   const quantity = formatQuantity(trade.side === 'buy' ? trade.quantity : -trade.quantity);
   return (
-    <ListRow
+    <AmountRow
       title={trade.ticker}
       subtitle={t('startingPoint.positions.held', { quantity, date: formatDate(trade.date) })}
-      trailing={<Amount value={trade.amount} />}
+      amount={trade.amount}
       onPress={() => router.push(getEditTradeHref(trade.id))}
     />
   );

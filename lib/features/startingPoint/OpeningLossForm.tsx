@@ -7,16 +7,20 @@ import { Banner, SaveErrorBanner } from '@/lib/components/Banner';
 import { Button } from '@/lib/components/Button';
 import { FormMoneyField } from '@/lib/components/fields/FormFields';
 import { useToast } from '@/lib/components/OverlayProvider';
-import { LOSS_POOLS } from '@/lib/domain/records';
-import { mapPools } from '@/lib/domain/tax/pools';
+import type { LossPool } from '@/lib/domain/records';
 import { getOpeningLosses } from '@/lib/domain/tax/taxMonths';
 import { buildTaxpayerDraft } from '@/lib/domain/taxpayer';
 import { createAmountSchema } from '@/lib/features/tax/amountSchema';
 import { useRecords } from '@/lib/records/useRecords';
 import { useSaveStatus } from '@/lib/records/useSaveStatus';
 
+interface OpeningLossFormProps {
+  pool: LossPool;
+  onSaved: () => void;
+}
+
 /** An empty field is a loss of 0. */
-export function OpeningLossesForm({ onSaved }: { onSaved: () => void }): ReactElement {
+export function OpeningLossForm({ pool, onSaved }: OpeningLossFormProps): ReactElement {
   const { t } = useTranslation(['portfolio', 'common']);
   const { t: translateTax } = useTranslation('tax');
   const { showToast } = useToast();
@@ -24,10 +28,10 @@ export function OpeningLossesForm({ onSaved }: { onSaved: () => void }): ReactEl
   const records = useRecords();
   const storedLosses = getOpeningLosses(records);
   const form = useFormik({
-    initialValues: mapPools((pool) => (storedLosses[pool] > 0 ? storedLosses[pool] : null)),
-    validationSchema: object(mapPools(() => createAmountSchema(translateTax).notRequired())),
-    onSubmit: async (values) => {
-      const openingLosses = mapPools((pool) => values[pool] ?? 0);
+    initialValues: { loss: storedLosses[pool] > 0 ? storedLosses[pool] : null },
+    validationSchema: object({ loss: createAmountSchema(translateTax).notRequired() }),
+    onSubmit: async ({ loss }) => {
+      const openingLosses = { ...storedLosses, [pool]: loss ?? 0 };
       if (!(await saveDrafts([buildTaxpayerDraft(records, { openingLosses })]))) return;
       onSaved();
       showToast(t('startingPoint.losses.saved'));
@@ -36,9 +40,14 @@ export function OpeningLossesForm({ onSaved }: { onSaved: () => void }): ReactEl
 
   return (
     <FormikProvider value={form}>
-      {LOSS_POOLS.map((pool) => (
-        <FormMoneyField key={pool} name={pool} label={t(`common:pools.${pool}`)} />
-      ))}
+      <FormMoneyField
+        autoFocus
+        selectTextOnFocus
+        variant="title"
+        name="loss"
+        label={t('startingPoint.losses.label')}
+        onSubmitEditing={() => form.handleSubmit()}
+      />
       {form.dirty && records.payment.length > 0 && (
         <Banner tone="due" icon="alert-triangle" title={t('startingPoint.losses.paidMonths')} />
       )}
