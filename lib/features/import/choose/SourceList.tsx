@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '@/lib/components/Card';
 import { Icon, type IconName } from '@/lib/components/Icon';
 import { IconTile } from '@/lib/components/IconTile';
-import { ListRow } from '@/lib/components/ListRow';
 import { Pressable } from '@/lib/components/Pressable';
 import { Text } from '@/lib/components/Text';
 import { TextLink } from '@/lib/components/TextLink';
@@ -15,7 +14,7 @@ import { spacing } from '@/lib/theme/metrics';
 import { FileGuideSheet } from './FileGuideSheet';
 
 interface SourceCardProps {
-  fileType: 'note' | 'spreadsheet';
+  fileType: PickableFileType;
   icon: IconName;
   onPress: (fileType: PickableFileType) => void;
 }
@@ -50,14 +49,7 @@ export function SourceList({
       <SourceCard fileType="note" icon="file-text" onPress={onPickFiles} />
       <SourceCard fileType="spreadsheet" icon="grid" onPress={onPickFiles} />
       <View>
-        <Card variant="rows">
-          <ListRow
-            icon="archive"
-            title={t('sources.export.title')}
-            subtitle={t('sources.export.hint')}
-            onPress={() => onPickFiles('export')}
-          />
-        </Card>
+        <SourceCard fileType="export" icon="archive" onPress={onPickFiles} />
         <TextLink
           label={t('guide.title')}
           trailingIcon="help-circle"
@@ -76,7 +68,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.row,
     paddingHorizontal: spacing.row,
-    paddingVertical: spacing.xl,
+    paddingVertical: spacing.lg,
   },
   texts: { flex: 1, gap: spacing.xxs },
 });

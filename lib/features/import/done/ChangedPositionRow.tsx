@@ -22,7 +22,7 @@ export function ChangedPositionRow({ position }: { position: ChangedPosition }):
           {quantity < 0 && <Badge label={t('done.short')} tone="due" />}
         </View>
         <Text variant="caption" color="textSubtle" isTabular>
-          {t('done.quantityChange', {
+          {t(previousQuantity === quantity ? 'done.quantity' : 'done.quantityChange', {
             previousQuantity: formatQuantity(previousQuantity),
             quantity: formatQuantity(quantity),
           })}

@@ -44,7 +44,11 @@ function ResultGrid({ summary }: { summary: ImportSummary }): ReactElement {
         <StatCell
           label={t('done.openPositions')}
           value={formatQuantity(summary.openPositionCount)}
-          caption={t('done.invested', { amount: formatMoney(summary.investedAmount) })}
+          caption={
+            summary.investedAmount > 0
+              ? t('done.invested', { amount: formatMoney(summary.investedAmount) })
+              : undefined
+          }
         />
       </StatGrid>
       <Divider />

@@ -32,7 +32,12 @@ function PasswordForm({ prompt, onCancelImport }: PasswordFormProps): ReactEleme
 
   return (
     <>
-      <Text color="textSupporting">{t('password.message', { fileName: prompt.fileName })}</Text>
+      <View>
+        <Text variant="bodyStrong" numberOfLines={1} ellipsizeMode="middle">
+          {prompt.fileName}
+        </Text>
+        <Text color="textSupporting">{t('password.message')}</Text>
+      </View>
       <TextField
         isPassword
         autoFocus

@@ -14,6 +14,8 @@ import { joinFacts } from '../factText';
 import { countUnresolvedProposals } from './proposalStatus';
 import type { ReviewStatus } from './reviewStatus';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 function Headline({ status }: { status: ReviewStatus }): ReactElement {
   const { t } = useTranslation('import');
   if ('count' in status) {
@@ -51,15 +53,19 @@ export function ReviewSummary({
 }: ReviewSummaryProps): ReactElement {
   const { t } = useTranslation('import');
   const { counts, files } = preview;
+  const proposals = files.flatMap((file) => file.proposals);
   const factCounts = [
     ['proposals', status.kind === 'proposals' ? 0 : counts.acceptedProposalCount],
     ['duplicates', counts.duplicateTradeCount],
+    ['duplicateProposals', proposals.filter(({ isDuplicate }) => isDuplicate).length],
     ['unresolvedProposals', countUnresolvedProposals(preview)],
     ['skippedLines', countSkippedLines(preview)],
     ['failedFiles', counts.failedFileCount],
   ] as const;
   const facts = joinFacts(
-    ...factCounts.map(([key, count]) => count > 0 && t(`counts.${key}`, { count })),
+    ...factCounts.map(
+      ([key, count]) => count > 0 && t(`counts.${key}`, { count }).replaceAll(' ', NO_BREAK_SPACE),
+    ),
   );
   const hasCoveredRows = files.some((file) =>
     file.sheetTrades.some((trade) => trade.status === 'coveredByNote'),

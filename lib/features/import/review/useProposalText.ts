@@ -22,8 +22,7 @@ interface ProposalText {
 
 function formatTickers({ draft }: Proposal): string {
   const targetTicker = draft.recordType === 'corporateAction' ? draft.targetTicker : null;
-  const ticker = draft.ticker || '?';
-  return targetTicker === null ? ticker : `${ticker} → ${targetTicker}`;
+  return [draft.ticker, targetTicker].filter(Boolean).join(' → ');
 }
 
 export function useProposalText(proposal: Proposal): ProposalText {
@@ -50,6 +49,17 @@ export function useProposalText(proposal: Proposal): ProposalText {
     );
   }
 
+  function getActionName({
+    actionType,
+    ratioFrom,
+    ratioTo,
+  }: RecordDraft<'corporateAction'>): string {
+    if (actionType !== 'split' || ratioFrom === null || ratioTo === null) {
+      return t(`common:actionTypes.${actionType}`);
+    }
+    return t(ratioTo < ratioFrom ? 'proposal.reverseSplit' : 'proposal.split');
+  }
+
   function describeDraft(): [kind: string, figures: string] {
     switch (draft.recordType) {
       case 'income':
@@ -57,13 +67,14 @@ export function useProposalText(proposal: Proposal): ProposalText {
       case 'trade':
         return [t('proposal.subscription'), describeTrade(draft)];
       case 'corporateAction':
-        return [t(`common:actionTypes.${draft.actionType}`), describeAction(draft)];
+        return [getActionName(draft), describeAction(draft)];
     }
   }
 
   function describeProblem(): string | null {
     const [missingField] = missingFields;
-    if (missingField === 'ticker') return t('proposal.missing.ticker');
+    const isAction = draft.recordType === 'corporateAction';
+    if (isAction && missingField === 'ticker') return t('proposal.missing.heldTicker');
     if (missingField && heldQuantity === 0) return t('proposal.refusals.noPosition');
     if (missingField) return t(`proposal.missing.${missingField}`);
     if (refusal) return t(`proposal.refusals.${refusal}`);

@@ -16,6 +16,7 @@ function StatusBadge({ trade }: { trade: TradePreview }): ReactElement | null {
   const { t } = useTranslation('import');
   switch (trade.status) {
     case 'new':
+    case 'blocked':
       return null;
     case 'duplicate':
     case 'coveredByNote':
@@ -24,8 +25,6 @@ function StatusBadge({ trade }: { trade: TradePreview }): ReactElement | null {
       const quantity = formatQuantity(trade.remainingQuantity ?? 0);
       return <Badge label={t('trade.partlyCovered', { quantity })} tone="due" />;
     }
-    case 'blocked':
-      return trade.ticker === null ? <Badge label={t('trade.unknownTicker')} tone="due" /> : null;
   }
 }
 

@@ -45,7 +45,7 @@ export function ProposalFields({ proposal }: { proposal: Proposal }): ReactEleme
           name="unitAmount"
           prefix={CURRENCY_SYMBOL}
           label={t(isBonus ? 'proposal.fields.bonusCost' : 'proposal.fields.unitAmount')}
-          hint={isBonus ? t('proposal.fields.bonusCostHint') : undefined}
+          hint={isBonus ? t('proposal.fields.noticeHint') : undefined}
         />
       )}
       {editableFields.includes('costPercent') && (
@@ -53,7 +53,7 @@ export function ProposalFields({ proposal }: { proposal: Proposal }): ReactEleme
           name="costPercent"
           suffix="%"
           label={t('proposal.fields.costPercent')}
-          hint={t('proposal.fields.costPercentHint')}
+          hint={t('proposal.fields.noticeHint')}
         />
       )}
       {editableFields.includes('amount') && (

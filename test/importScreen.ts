@@ -1,0 +1,40 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { openRecordStore, RecordStore } from '@/lib/db/recordStore';
+import type { SyncRecord } from '@/lib/domain/records';
+
+import { createPickedFile } from './importer';
+import { renderApp, TEST_CREDENTIALS } from './renderApp';
+
+export const EMPTY_HISTORY_TEXT = 'Cada importação aparece aqui e pode ser desfeita.';
+
+export async function pressButton(name: string | RegExp) {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+export function findHeading(name: string) {
+  return screen.findByRole('heading', { name });
+}
+
+export async function openImport(records: readonly SyncRecord[] = []) {
+  const services = await renderApp({ path: '/import', records });
+  const saveRecords = jest.spyOn(RecordStore.prototype, 'saveRecords').mockClear();
+
+  return {
+    services,
+    saveRecords,
+    /** The file type is detected from the content, so any source button serves. */
+    async pickFiles(...contents: (Uint8Array | string)[]) {
+      const files = contents.map((content, index) => createPickedFile(content, `arquivo-${index}`));
+      services.filePicker.pickFiles.mockResolvedValue(files);
+      await pressButton(/Nota de corretagem/);
+    },
+    /** Reads the device's database over a second connection. */
+    async getSavedRecords() {
+      const { user } = await services.api.login(TEST_CREDENTIALS);
+      const database = await services.database.openDatabase(user.id);
+      const store = await openRecordStore(database, services.clock);
+      return store.getSnapshot().records;
+    },
+  };
+}
