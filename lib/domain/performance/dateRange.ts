@@ -10,6 +10,11 @@ export interface DateRange {
   endDate: IsoDate | null;
 }
 
+export interface BoundedDateRange extends DateRange {
+  startDate: IsoDate;
+  endDate: IsoDate;
+}
+
 const MONTH_COUNT_BY_PRESET = { '1M': 1, '3M': 3, '6M': 6, '12M': 12 } as const;
 
 export function getPresetRange(preset: RangePreset, today: IsoDate): DateRange {
@@ -20,7 +25,7 @@ export function getPresetRange(preset: RangePreset, today: IsoDate): DateRange {
 }
 
 /** Accepts the two dates in either order. */
-export function createCustomRange(firstDate: IsoDate, secondDate: IsoDate): DateRange {
+export function createCustomRange(firstDate: IsoDate, secondDate: IsoDate): BoundedDateRange {
   return firstDate <= secondDate
     ? { startDate: firstDate, endDate: secondDate }
     : { startDate: secondDate, endDate: firstDate };

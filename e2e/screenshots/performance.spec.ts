@@ -1,0 +1,76 @@
+import type { Page } from '@playwright/test';
+
+import { buildDemoRecords } from '@/dev/demo/demoRecords';
+import { buildClosedTrades } from '@/test/closedTrades';
+
+import { E2E_TODAY, expect, openApp, test } from '../support/fixtures';
+import { applyCustomRange } from '../support/performanceRange';
+import { captureScreen } from '../support/screenshot';
+
+const FULL_HEIGHT = 1780;
+const NARROW_WIDTH = 320;
+
+async function selectRange(page: Page, name: string) {
+  await page.getByRole('radio', { name, exact: true }).click();
+}
+
+async function closeSheet(page: Page, buttonName: string) {
+  await page.getByRole('button', { name: buttonName }).click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+}
+
+test('report, scrubbing, ranges and explanations', async ({ page }) => {
+  await openApp(page, '/performance', buildDemoRecords(E2E_TODAY));
+  await captureScreen(page, 'performance');
+  await captureScreen(page, 'performance-full', { height: FULL_HEIGHT });
+
+  await page.getByRole('img', { name: /^Curva/ }).hover();
+  await page.mouse.down();
+  await captureScreen(page, 'performance-scrubbing');
+  await page.mouse.up();
+
+  await selectRange(page, 'Escolher período');
+  await captureScreen(page, 'performance-range-sheet');
+  await closeSheet(page, 'Aplicar');
+  await captureScreen(page, 'performance-custom-range');
+
+  await page.getByRole('button', { name: /^Drawdown máximo/ }).click();
+  await captureScreen(page, 'performance-explanation');
+});
+
+test('no losses, no wins, a flat curve and an empty range', async ({ page }) => {
+  await openApp(page, '/performance', [
+    ...buildClosedTrades([-900_00, -240_00, -510_00], '2026-08-10'),
+    ...buildClosedTrades([0, 0], '2026-11-10'),
+    ...buildClosedTrades([100_00, 40_00, 260_00], '2026-12-14'),
+  ]);
+  await selectRange(page, '1M');
+  await captureScreen(page, 'performance-no-losses', { height: FULL_HEIGHT });
+  await selectRange(page, 'Ano');
+  await captureScreen(page, 'performance-empty-range');
+  await selectRange(page, '6M');
+  await captureScreen(page, 'performance-net-loss', { height: FULL_HEIGHT });
+
+  for (const [name, startDate, endDate] of [
+    ['performance-no-wins', '01/08/2026', '31/08/2026'],
+    ['performance-flat', '01/11/2026', '30/11/2026'],
+  ] as const) {
+    await applyCustomRange(page, startDate, endDate);
+    await captureScreen(page, name, { height: FULL_HEIGHT });
+  }
+});
+
+test('large amounts on a narrow phone, offline', async ({ page, context }) => {
+  const results = [99_999_999_99, -99_999_999_99, 45_000_000_00, 54_999_999_99];
+  await openApp(page, '/performance', buildClosedTrades(results));
+  await context.setOffline(true);
+  await expect(page.getByText('Sem conexão')).toBeVisible();
+  await captureScreen(page, 'performance-narrow', { width: NARROW_WIDTH, height: FULL_HEIGHT });
+  await page.getByRole('button', { name: /^Fator de recuperação/ }).click();
+  await captureScreen(page, 'performance-narrow-explanation', { width: NARROW_WIDTH, height: 640 });
+});
+
+test('fewer than two closed trades', async ({ page }) => {
+  await openApp(page, '/performance', buildClosedTrades([100_00]));
+  await captureScreen(page, 'performance-empty');
+});

@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Amount } from '@/lib/components/Amount';
+import { HeroAmount } from '@/lib/components/HeroAmount';
+import { Text } from '@/lib/components/Text';
+import type { ClosedTrade } from '@/lib/domain/ledger/types';
+import type { Performance } from '@/lib/domain/performance/performance';
+import { formatDate } from '@/lib/i18n/formatDate';
+import { spacing } from '@/lib/theme/metrics';
+
+function PointDetail({ trade }: { trade: ClosedTrade | undefined }): ReactElement {
+  const { t } = useTranslation('performance');
+  // A second line would move the chart under the finger.
+  return (
+    <Text variant="label" color="textSubtle" numberOfLines={1} adjustsFontSizeToFit isTabular>
+      {trade ? `${trade.ticker} · ${formatDate(trade.date)} · ` : t('hero.start')}
+      {trade && <Amount value={trade.result} variant="labelStrong" isResult />}
+    </Text>
+  );
+}
+
+interface ResultHeroProps {
+  performance: Performance<ClosedTrade>;
+  periodName: string;
+  /** The point of the equity curve under the finger. */
+  pointIndex?: number | null;
+}
+
+export function ResultHero({
+  performance: { closedTrades, equityCurve, metrics },
+  periodName,
+  pointIndex = null,
+}: ResultHeroProps): ReactElement {
+  const { t } = useTranslation('performance');
+  const equity = pointIndex === null ? undefined : equityCurve[pointIndex];
+  return (
+    <View style={styles.hero}>
+      <HeroAmount
+        caption={t(equity === undefined ? 'hero.caption' : 'hero.runningCaption')}
+        value={equity ?? metrics.netResult}
+        isResult
+      />
+      {pointIndex === null ? (
+        <Text variant="label" color="textSubtle">
+          {t('hero.summary', { count: metrics.tradeCount, period: periodName })}
+        </Text>
+      ) : (
+        <PointDetail trade={closedTrades[pointIndex - 1]} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ hero: { gap: spacing.xxs, marginBottom: spacing.lg } });
