@@ -41,6 +41,12 @@ module.exports = {
       displayName: 'screens',
       preset: 'jest-expo',
       resolver: 'react-native-worklets/jest/resolver.js',
+      moduleNameMapper: {
+        ...sharedConfig.moduleNameMapper,
+        // Metro bundles the source. Babel finds no gesture callback to workletize in the CommonJS build.
+        '^react-native-gesture-handler/(ReanimatedSwipeable)$':
+          'react-native-gesture-handler/src/components/$1',
+      },
       testMatch: ['**/*.test.tsx'],
       setupFilesAfterEnv: ['<rootDir>/test/setUpNativeModules.ts'],
     },

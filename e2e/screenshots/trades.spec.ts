@@ -37,13 +37,14 @@ const RECORDS = [
 test('trade list, filters and deletion', async ({ page }) => {
   await openApp(page, '/trades', RECORDS);
   await captureScreen(page, 'trades');
+  await captureScreen(page, 'trades-narrow', { width: 320 });
 
   await page.getByRole('button', { name: /^ITSA4/ }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'trades-scrolled');
 
   await swipeLeft(page, page.getByRole('button', { name: /^PETR4, Venda/ }));
   await captureScreen(page, 'trades-swiped');
-  await page.getByText('Excluir', { exact: true }).filter({ visible: true }).click();
+  await page.getByRole('button', { name: 'Excluir' }).click();
   await captureScreen(page, 'trades-delete');
   await page.getByRole('button', { name: 'Cancelar' }).click();
 

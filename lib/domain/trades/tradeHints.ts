@@ -80,3 +80,17 @@ export function findDayTradeBrokerId(
   );
   return oppositeTrade?.brokerId ?? null;
 }
+
+/** Returns the date of the ticker's first regular trade or exercise, if it precedes `draft`. */
+export function findEarlierTradeDate(
+  trades: readonly Trade[],
+  draft: RecordDraft<'trade'>,
+): IsoDate | null {
+  const firstTrade = trades.find(
+    (trade) =>
+      trade.ticker === draft.ticker &&
+      trade.tradeType !== 'openingBalance' &&
+      trade.id !== draft.id,
+  );
+  return firstTrade && firstTrade.date < draft.date ? firstTrade.date : null;
+}

@@ -21,8 +21,8 @@ const SUFFIX_11_CLASSES: readonly AssetClass[] = [
   'unit',
   'fiagro',
   'fixedIncomeEtf',
-  'infrastructureFund',
   'otherFund',
+  'infrastructureFund',
 ];
 const OTHER_CLASSES: readonly AssetClass[] = ['stock', 'bdr', 'subscriptionRight'];
 

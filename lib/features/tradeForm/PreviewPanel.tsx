@@ -21,7 +21,9 @@ interface ChangeRowProps {
 
 function ChangeRow({ label, before, after }: ChangeRowProps): ReactElement {
   const { t } = useTranslation('tradeForm');
-  if (before === after) return <LabelValueRow isCompact label={label} value={after} />;
+  if (before === after || before === UNDEFINED_VALUE) {
+    return <LabelValueRow isCompact label={label} value={after} />;
+  }
   return (
     <View
       accessible

@@ -5,7 +5,12 @@ import { PaidMonthBanner } from '@/lib/features/trades/PaidMonthBanner';
 import { useCalculation } from '@/lib/records/useCalculation';
 
 import { PreviewPanel } from './PreviewPanel';
-import { DayTradeNotice, ExerciseNotice, ShortPositionNotice } from './TradeNotices';
+import {
+  DayTradeNotice,
+  ExerciseNotice,
+  LateBalanceNotice,
+  ShortPositionNotice,
+} from './TradeNotices';
 import type { TradeDrafts } from './useTradeForm';
 
 export function TradeEffects({ drafts }: { drafts: TradeDrafts }): ReactElement {
@@ -21,6 +26,7 @@ export function TradeEffects({ drafts }: { drafts: TradeDrafts }): ReactElement 
       <DayTradeNotice trade={trade} preview={preview} />
       <ShortPositionNotice trade={trade} preview={preview} />
       <ExerciseNotice trade={trade} preview={preview} />
+      <LateBalanceNotice trade={trade} />
       <PaidMonthBanner changes={preview.paidMonthChanges} />
     </>
   );

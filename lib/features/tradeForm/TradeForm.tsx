@@ -41,7 +41,7 @@ export function TradeForm({
 }: TradeFormProps): ReactElement {
   const { t } = useTranslation(['tradeForm', 'common']);
   const { formik, status, drafts } = useTradeForm(initialValues, storedTrade);
-  const title = t(`titles.${storedTrade ? 'edit' : formik.values.tradeType}`);
+  const title = t(`${storedTrade ? 'editTitles' : 'titles'}.${formik.values.tradeType}`);
   const isFinished = status === 'saved' || isDeleted;
 
   return (

@@ -4,9 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/lib/components/Banner';
 import { useFormField } from '@/lib/components/fields/useFormField';
 import { getBrokerName } from '@/lib/domain/brokers';
+import type { IsoDate } from '@/lib/domain/dates';
 import type { RecordDraft, Side } from '@/lib/domain/records';
 import type { TradePreview } from '@/lib/domain/simulation/previewTrade';
-import { findDayTradeBrokerId, getExerciseSide } from '@/lib/domain/trades/tradeHints';
+import {
+  findDayTradeBrokerId,
+  findEarlierTradeDate,
+  getExerciseSide,
+} from '@/lib/domain/trades/tradeHints';
+import { formatDate } from '@/lib/i18n/formatDate';
 import { useCalculation } from '@/lib/records/useCalculation';
 
 interface NoticeProps {
@@ -93,6 +99,26 @@ export function ExerciseNotice({ trade, preview }: NoticeProps): ReactElement | 
       icon="alert-triangle"
       title={t('notices.lacksOption', { ticker })}
       message={t('notices.lacksOptionMessage')}
+    />
+  );
+}
+
+export function LateBalanceNotice({ trade }: Pick<NoticeProps, 'trade'>): ReactElement | null {
+  const { t } = useTranslation('tradeForm');
+  const { trades } = useCalculation();
+  const dateField = useFormField<IsoDate>('date');
+  const date = trade.tradeType === 'openingBalance' ? findEarlierTradeDate(trades, trade) : null;
+  if (date === null) return null;
+  return (
+    <Banner
+      tone="due"
+      icon="alert-triangle"
+      title={t('notices.lateBalance', { ticker: trade.ticker })}
+      message={t('notices.lateBalanceMessage')}
+      action={{
+        label: t('notices.useDate', { date: formatDate(date) }),
+        onPress: () => dateField.onChange(date),
+      }}
     />
   );
 }

@@ -1,11 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { useFormField } from '@/lib/components/fields/useFormField';
 import type { IconName } from '@/lib/components/Icon';
 import { OptionSheet } from '@/lib/components/sheet/OptionSheet';
 import { TextLink } from '@/lib/components/TextLink';
 import { TRADE_TYPES, type TradeType } from '@/lib/domain/records';
+import { spacing } from '@/lib/theme/metrics';
 
 const TRADE_TYPE_ICONS: Record<TradeType, IconName> = {
   regular: 'repeat',
@@ -18,7 +20,7 @@ export function TradeTypeButton(): ReactElement {
   const { value, onChange } = useFormField<TradeType>('tradeType');
   const [isOpen, setIsOpen] = useState(false);
   return (
-    <>
+    <View style={styles.container}>
       <TextLink
         label={t('tradeType.button')}
         trailingIcon="chevron-down"
@@ -37,6 +39,8 @@ export function TradeTypeButton(): ReactElement {
         value={value}
         onSelect={onChange}
       />
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ container: { marginRight: spacing.sm } });

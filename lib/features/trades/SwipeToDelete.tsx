@@ -1,6 +1,14 @@
-import { useEffect, useRef, type ReactElement, type ReactNode, type RefObject } from 'react';
+import { useRecyclingState } from '@shopify/flash-list';
+import {
+  useCallback,
+  useEffect,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+  type RefObject,
+} from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { Icon } from '@/lib/components/Icon';
@@ -21,23 +29,25 @@ interface SwipeToDeleteProps {
   children: ReactNode;
 }
 
-/** The revealed button is hidden from screen readers: give `children` an accessibility action. */
+/** A screen reader cannot swipe: give `children` an accessibility action that deletes. */
 export function SwipeToDelete({
   itemKey,
   openRowRef,
   onDelete,
   children,
 }: SwipeToDeleteProps): ReactElement {
-  const { t } = useTranslation();
   const { colors } = useTheme();
   const swipeableRef = useRef<SwipeableMethods>(null);
+  const [isSwiped, setIsSwiped] = useRecyclingState(false, [itemKey]);
 
   useEffect(() => swipeableRef.current?.reset(), [itemKey]);
 
-  function closeOtherRow(): void {
+  const startSwipe = useCallback(() => {
     if (openRowRef.current !== swipeableRef.current) openRowRef.current?.close();
     openRowRef.current = swipeableRef.current;
-  }
+    setIsSwiped(true);
+  }, [openRowRef, setIsSwiped]);
+  const endSwipe = useCallback(() => setIsSwiped(false), [setIsSwiped]);
 
   function requestDeletion(): void {
     swipeableRef.current?.close();
@@ -48,37 +58,45 @@ export function SwipeToDelete({
     <Swipeable
       ref={swipeableRef}
       overshootRight={false}
-      onSwipeableOpenStartDrag={closeOtherRow}
+      onSwipeableOpenStartDrag={startSwipe}
+      onSwipeableClose={endSwipe}
       childrenContainerStyle={{ backgroundColor: colors.background }}
       renderRightActions={() => (
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          haptic="impact"
-          onPress={requestDeletion}
-          style={[styles.action, { backgroundColor: colors.lossFill }]}
-        >
-          <Icon name="trash-2" color="textOnFill" />
-          <Text
-            variant="captionStrong"
-            color="textOnFill"
-            maxFontSizeMultiplier={maxFontScales.compact}
-          >
-            {t('actions.delete')}
-          </Text>
-        </Pressable>
+        <View style={styles.actionSlot}>
+          {isSwiped && <DeleteAction onPress={requestDeletion} />}
+        </View>
       )}
     >
-      {children}
+      <View style={isSwiped && styles.inert} collapsable={false}>
+        {children}
+      </View>
     </Swipeable>
   );
 }
 
+function DeleteAction({ onPress }: { onPress: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  return (
+    <Pressable
+      haptic="impact"
+      onPress={() => onPress()}
+      style={[styles.action, { backgroundColor: colors.lossFill }]}
+    >
+      <Icon name="trash-2" color="textOnFill" />
+      <Text
+        variant="captionStrong"
+        color="textOnFill"
+        maxFontSizeMultiplier={maxFontScales.compact}
+      >
+        {t('actions.delete')}
+      </Text>
+    </Pressable>
+  );
+}
+
 const styles = StyleSheet.create({
-  action: {
-    width: sizes.swipeAction,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.xxs,
-  },
+  actionSlot: { width: sizes.swipeAction },
+  action: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xxs },
+  inert: { pointerEvents: 'none' },
 });

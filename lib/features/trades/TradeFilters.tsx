@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ChipGroup } from '@/lib/components/Chip';
 import { SearchField } from '@/lib/components/fields/SearchField';
+import type { Filters } from '@/lib/store/filtersSlice';
 import { useFilters, useUpdateFilters } from '@/lib/store/useFilters';
 import { spacing } from '@/lib/theme/metrics';
 
@@ -35,7 +36,7 @@ export function TradeFilters(): ReactElement {
   return (
     <View style={styles.filters}>
       <SearchField label={t('search')} value={pendingText ?? tradeTicker} onChange={changeText} />
-      <ChipGroup
+      <ChipGroup<Filters['tradeKind']>
         label={t('kindFilter')}
         options={[
           { value: 'all', label: t('all') },

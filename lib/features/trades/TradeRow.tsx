@@ -27,7 +27,9 @@ interface TradeRowProps {
 
 export function TradeRow({ item, openRowRef, onDelete }: TradeRowProps): ReactElement {
   const { t } = useTranslation();
-  const { trade, result } = item;
+  const { trade, dayTradeQuantity, result } = item;
+  // Its badge has two quantities, which do not fit beside the ticker.
+  const isPartialDayTrade = dayTradeQuantity > 0 && dayTradeQuantity < trade.quantity;
   const syncStatus = useRecordSyncStatus(trade);
   const { badge, description, accessibilityLabel } = useTradeRowText(item, syncStatus);
 
@@ -45,7 +47,7 @@ export function TradeRow({ item, openRowRef, onDelete }: TradeRowProps): ReactEl
           <View style={styles.line}>
             <View style={styles.title}>
               <Text variant="rowTitle">{trade.ticker}</Text>
-              {badge !== null && <Badge label={badge} />}
+              {badge !== null && !isPartialDayTrade && <Badge label={badge} />}
               {syncStatus === 'pending' && (
                 <Icon name="upload-cloud" size="sm" color="textSubtle" />
               )}
@@ -61,6 +63,7 @@ export function TradeRow({ item, openRowRef, onDelete }: TradeRowProps): ReactEl
               <Amount isResult value={result} variant="captionStrong" style={styles.figure} />
             )}
           </View>
+          {badge !== null && isPartialDayTrade && <Badge label={badge} />}
         </View>
       </Pressable>
       <Divider style={styles.divider} />
