@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import { createDeviceServices } from '@/lib/services/device/deviceServices';
 import type { Services } from '@/lib/services/types';
 
+import { DEFAULT_API_PORT } from '../apiAddress';
 import { browserConnectivity } from './browserConnectivity';
 import { browserFilePicker } from './browserFilePicker';
 import { browserFileSharing } from './browserFileSharing';
@@ -11,12 +12,11 @@ import { browserTokenStorage } from './browserTokenStorage';
 import { createMemoryNotifications } from './memoryNotifications';
 import { noopErrorReporter } from './noopErrorReporter';
 
-const DEFAULT_API_PORT = 8000;
-
 /** The API runs on the machine that serves the bundle, which for a phone is not `localhost`. */
 function getApiUrl(): string {
   const hostname = Constants.expoConfig?.hostUri?.split(':')[0] ?? '127.0.0.1';
-  return process.env.EXPO_PUBLIC_API_URL ?? `http://${hostname}:${DEFAULT_API_PORT}`;
+  const port = process.env.EXPO_PUBLIC_API_PORT ?? DEFAULT_API_PORT;
+  return process.env.EXPO_PUBLIC_API_URL ?? `http://${hostname}:${port}`;
 }
 
 export function createDevServices(): Services {
