@@ -1,4 +1,4 @@
-import { expect, openApp, test } from '@/e2e/support/fixtures';
+import { expect, openApp, test } from '../support/fixtures';
 import { buildSwingTrade } from '@/test/roundTrips';
 
 test('a month is reviewed and paid, and stays paid after a reload', async ({ page }) => {

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { expect, openApp, test } from '@/e2e/support/fixtures';
-import { captureScreen } from '@/e2e/support/screenshot';
+import { expect, openApp, test } from '../support/fixtures';
+import { captureScreen } from '../support/screenshot';
 import { buildPayment, buildPurchase, buildSale, buildTaxpayer } from '@/test/builders';
 
 type Prices = [purchasePrice: number, salePrice: number];

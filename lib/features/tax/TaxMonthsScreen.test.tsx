@@ -67,7 +67,7 @@ describe('losses to offset', () => {
     const openingLosses = { swing: 0, dayTrade: 0, realEstateFund: 500_00 };
     await renderTaxMonths([buildTaxpayer({ openingLosses }), ...buildTaxedMonth('2026-12')]);
 
-    await userEvent.press(getButton(/FII e Fiagro.*R\$\s500,00/));
+    await userEvent.press(getButton('R$ 500,00'));
 
     expect(await screen.findByText(/Abate apenas lucros futuros com a venda de FII/)).toBeVisible();
   });

@@ -1,5 +1,6 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Header } from '@/lib/components/Header';
 import { LargeTitle } from '@/lib/components/LargeTitle';
@@ -10,10 +11,12 @@ import { Text } from '@/lib/components/Text';
 import { useFormat } from '@/lib/components/useFormat';
 import type { Calculation } from '@/lib/domain/calculation';
 import type { TaxMonth, TaxYear } from '@/lib/domain/tax/types';
+import { ReminderOffer } from '@/lib/features/reminders/ReminderOffer';
 import { NoTradesState } from '@/lib/features/shell/NoTradesState';
 import { RecordsGate } from '@/lib/features/shell/RecordsGate';
 import { SyncNotice } from '@/lib/features/shell/SyncNotice';
 import { useCalculation } from '@/lib/records/useCalculation';
+import { spacing } from '@/lib/theme/metrics';
 
 import { AmountToPay } from './months/AmountToPay';
 import { AnnualReportEntry } from './months/AnnualReportEntry';
@@ -53,6 +56,7 @@ function Overview({ calculation }: { calculation: Calculation }): ReactElement {
       <AmountToPay summary={taxSummary} />
       <WarningsNotice months={taxMonths} />
       <EarlierMonthsNotice months={taxMonths} />
+      <ReminderOffer style={styles.reminderOffer} />
       {taxSummary.currentMonth && <ExemptionSection month={taxSummary.currentMonth} />}
       <LossesSection calculation={calculation} />
       <AnnualReportEntry calculation={calculation} />
@@ -103,3 +107,5 @@ export function TaxMonthsScreen(): ReactElement {
     </RecordsGate>
   );
 }
+
+const styles = StyleSheet.create({ reminderOffer: { marginTop: spacing.lg } });

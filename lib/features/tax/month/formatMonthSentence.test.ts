@@ -1,5 +1,8 @@
+import { createInstance } from 'i18next';
+
 import { formatMoney } from '@/lib/i18n/formatNumber';
-import { i18n } from '@/lib/i18n/i18n';
+import { enResources } from '@/lib/i18n/locales/en/resources';
+import { ptBrResources } from '@/lib/i18n/locales/pt-BR/resources';
 import { buildPurchase, buildTaxMonthRecord } from '@/test/builders';
 import { calculateMonth } from '@/test/calculateRecords';
 import { buildDayTrade, buildSwingTrade } from '@/test/roundTrips';
@@ -15,6 +18,15 @@ const EARLIER_SMALL_TAX = buildSwingTrade('2026-01', {
 });
 const TAXED_GAIN = buildSwingTrade(MONTH_ID, { sales: 30_000_00, result: 3_000_00 });
 const EXEMPT_GAIN = buildSwingTrade(MONTH_ID, { sales: 18_000_00, result: 2_000_00 });
+
+const i18n = createInstance();
+
+beforeAll(() =>
+  i18n.init({
+    resources: { 'pt-BR': ptBrResources, en: enResources },
+    interpolation: { escapeValue: false },
+  }),
+);
 
 function buildEtfTrade(result) {
   return buildSwingTrade(MONTH_ID, { ticker: 'BOVA11', sales: 1_000_00, result });
