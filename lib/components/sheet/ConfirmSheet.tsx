@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/lib/components/Button';
@@ -15,6 +15,8 @@ interface ConfirmSheetProps extends Omit<SheetProps, 'footer'> {
   isDestructive?: boolean;
   isLoading?: boolean;
   isConfirmDisabled?: boolean;
+  /** Stays above the buttons while `children` scroll. */
+  pinnedContent?: ReactNode;
 }
 
 export function ConfirmSheet({
@@ -25,12 +27,14 @@ export function ConfirmSheet({
   isDestructive = true,
   isLoading,
   isConfirmDisabled,
+  pinnedContent,
   children,
   ...sheetProps
 }: ConfirmSheetProps): ReactElement {
   const { t } = useTranslation();
   const buttons = (
     <>
+      {pinnedContent}
       <Button
         label={confirmLabel}
         variant={isDestructive ? 'destructive' : 'primary'}
