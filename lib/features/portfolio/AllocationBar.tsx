@@ -52,6 +52,6 @@ const styles = StyleSheet.create({
   bar: { flexDirection: 'row', gap: spacing.xs, height: sizes.allocationBar },
   segment: { minWidth: sizes.allocationBar, borderRadius: radii.full },
   legend: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm },
-  legendEntry: { minWidth: '20%', flexDirection: 'row', gap: spacing.xs, paddingRight: spacing.sm },
+  legendEntry: { flexGrow: 1, flexDirection: 'row', gap: spacing.xs, paddingRight: spacing.sm },
   dot: { marginTop: spacing.xs, width: sizes.dot, height: sizes.dot, borderRadius: radii.full },
 });
