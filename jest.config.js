@@ -5,6 +5,7 @@ const ES_MODULE_PACKAGES = [
   '@expo[^/]*',
   '@reduxjs',
   '@shopify',
+  'cpf-cnpj-validator',
   'immer',
   'pdfjs-dist',
   'react-redux',
