@@ -13,7 +13,7 @@ interface LabelValueRowProps {
   value: string;
   hint?: string;
   valueColor?: ColorName;
-  /** The sign before the label when rows are laid out as a sum. */
+  /** The sign before the label when rows are laid out as a sum. An empty one only indents. */
   operator?: string;
   isEmphasized?: boolean;
   isCompact?: boolean;
@@ -34,16 +34,22 @@ export function LabelValueRow({
   actionIcon = 'info',
 }: LabelValueRowProps): ReactElement {
   const rowStyle = [styles.row, { paddingVertical: isCompact ? spacing.xs : spacing.md }];
+  const labelColor = isEmphasized ? 'textPrimary' : 'textSubtle';
   const content = (
     <>
+      {operator !== undefined && (
+        <Text variant="value" color={labelColor} align="center" style={styles.operator}>
+          {operator}
+        </Text>
+      )}
       <View style={styles.labels}>
         <View style={styles.inline}>
           <Text
             variant={isEmphasized ? 'value' : 'label'}
-            color={isEmphasized ? 'textPrimary' : 'textSubtle'}
+            color={labelColor}
             style={styles.shrinkable}
           >
-            {operator ? `${operator} ${label}` : label}
+            {label}
           </Text>
           {onPress && actionIcon === 'info' && <Icon name="info" size="xs" color="textSubtle" />}
         </View>
@@ -91,6 +97,7 @@ const styles = StyleSheet.create({
     alignContent: 'center',
     columnGap: spacing.md,
   },
+  operator: { minWidth: spacing.md, marginRight: -spacing.xs },
   labels: { flexGrow: 1, flexBasis: '35%' },
   inline: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   value: { marginLeft: 'auto', maxWidth: '100%' },

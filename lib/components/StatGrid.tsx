@@ -13,17 +13,20 @@ import { useFittedFontSize } from './useFittedFontSize';
 
 const COLUMN_COUNT = 2;
 
-/** Lays out its direct children in two columns. */
+/** Lays out its direct children in two columns. An unpaired last child takes the whole row. */
 export function StatGrid({ children }: { children: ReactNode }): ReactElement {
   const { colors } = useTheme();
+  const cells = Children.toArray(children);
+  const unpairedIndex = cells.length % COLUMN_COUNT === 0 ? null : cells.length - 1;
   return (
     <View style={styles.grid}>
-      {Children.toArray(children).map((cell, index) => (
+      {cells.map((cell, index) => (
         <View
           key={index}
           style={[
             styles.slot,
             index % COLUMN_COUNT === 0 ? styles.leftSlot : styles.rightSlot,
+            index === unpairedIndex && styles.fullSlot,
             index >= COLUMN_COUNT && styles.lowerSlot,
             { borderColor: colors.divider },
           ]}
@@ -100,6 +103,7 @@ const styles = StyleSheet.create({
   slot: { width: '50%' },
   leftSlot: { paddingRight: spacing.row, borderRightWidth: borderWidths.thin },
   rightSlot: { paddingLeft: spacing.row },
+  fullSlot: { width: '100%', borderRightWidth: 0 },
   lowerSlot: { borderTopWidth: borderWidths.thin },
   cell: { paddingVertical: spacing.row, gap: spacing.xs },
   labelRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
