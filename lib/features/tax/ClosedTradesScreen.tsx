@@ -24,7 +24,7 @@ import { TaxMonthGate } from './TaxMonthGate';
 type PoolFilter = LossPool | 'all';
 
 function ClosedTrades({ month }: { month: TaxMonth }): ReactElement {
-  const { t } = useTranslation(['tax', 'common']);
+  const { t } = useTranslation('tax');
   const { formatMoney, formatMonthTitle } = useFormat();
   const params = useLocalSearchParams<{ pool?: string }>();
   const [chosenFilter, setChosenFilter] = useState(params.pool);
@@ -38,7 +38,7 @@ function ClosedTrades({ month }: { month: TaxMonth }): ReactElement {
   const monthTitle = formatMonthTitle(month.id);
   const options: Option<PoolFilter>[] = [
     { value: 'all', label: t('closedTrades.all') },
-    ...usedPools.map((pool) => ({ value: pool, label: t(`common:pools.${pool}`) })),
+    ...usedPools.map((pool) => ({ value: pool, label: t(`shortPools.${pool}`) })),
   ];
 
   const overview = (

@@ -3,18 +3,26 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useAmountsHidden } from '@/lib/components/AmountVisibility';
+import type { IconName } from '@/lib/components/Icon';
 import { Text } from '@/lib/components/Text';
 import { useFormat } from '@/lib/components/useFormat';
 import { CENTAVOS_PER_REAL, type Centavos } from '@/lib/domain/money';
 import type { Exemption } from '@/lib/domain/tax/types';
 import { formatMoney, type NumberOptions } from '@/lib/i18n/formatNumber';
-import { TONE_COLORS, type Tone } from '@/lib/theme/colors';
+import type { ColorName } from '@/lib/theme/colors';
 import { spacing } from '@/lib/theme/metrics';
 
 import { ExemptionBars, WARNING_FRACTION } from './ExemptionBars';
 import { StatusLine } from './StatusLine';
 
 type MeterState = 'remaining' | 'reached' | 'within' | 'exceeded';
+
+const LOOKS = {
+  safe: { icon: 'shield', text: 'gain', fill: 'accentFill' },
+  near: { icon: 'alert-triangle', text: 'due', fill: 'dueFill' },
+  exceeded: { icon: 'alert-triangle', text: 'loss', fill: 'lossFill' },
+  taxable: { icon: 'shield-off', text: 'textSubtle', fill: 'controlOutline' },
+} satisfies Record<string, { icon: IconName; text: ColorName; fill: ColorName }>;
 
 interface ExemptionMeterProps {
   exemption: Exemption;
@@ -34,9 +42,10 @@ function getState({ isWithinLimit, remainingSales }: Exemption, isClosed: boolea
   return remainingSales === 0 ? 'reached' : 'remaining';
 }
 
-function getTone(state: MeterState, fraction: number): Tone {
-  if (state === 'exceeded') return 'loss';
-  return state !== 'within' && fraction >= WARNING_FRACTION ? 'due' : 'gain';
+/** A month that has ended leaves nothing to decide, so it gets no warning colour. */
+function getLook(exemption: Exemption, fraction: number, isClosed: boolean): keyof typeof LOOKS {
+  if (!exemption.isWithinLimit) return isClosed ? 'taxable' : 'exceeded';
+  return !isClosed && fraction >= WARNING_FRACTION ? 'near' : 'safe';
 }
 
 export function ExemptionMeter({
@@ -50,7 +59,7 @@ export function ExemptionMeter({
   const { stockSales, remainingSales } = exemption;
   const fraction = Math.min(stockSales / exemption.limit, 1);
   const state = getState(exemption, isClosed);
-  const tone = getTone(state, fraction);
+  const look = LOOKS[getLook(exemption, fraction, isClosed)];
   const sales = formatPrivateMoney(stockSales, getShortFormat(stockSales));
   const remaining = formatPrivateMoney(remainingSales, getShortFormat(remainingSales));
   const limit = formatMoney(exemption.limit, getShortFormat(exemption.limit));
@@ -68,12 +77,12 @@ export function ExemptionMeter({
       <ExemptionBars
         fraction={isHidden ? 0 : fraction}
         label={t('exemption.meterLabel', { sales, limit })}
-        color={TONE_COLORS[tone].fill}
+        color={look.fill}
         isCompact={isCompact}
       />
       <StatusLine
-        icon={tone === 'gain' ? 'shield' : 'alert-triangle'}
-        color={TONE_COLORS[tone].text}
+        icon={look.icon}
+        color={look.text}
         text={t(`exemption.${state}`, { amount: remaining })}
         isCompact={isCompact}
       />

@@ -15,6 +15,7 @@ import type { LateCharges } from '@/lib/domain/darf/lateCharges';
 import { getFirstDayOfMonth } from '@/lib/domain/dates';
 import { getPaymentTotal } from '@/lib/domain/payments';
 import { formatDate } from '@/lib/i18n/formatDate';
+import { UNDEFINED_VALUE } from '@/lib/i18n/formatNumber';
 import { useToday } from '@/lib/records/useToday';
 
 import { usePaymentForm, type PaymentFormOptions } from './usePaymentForm';
@@ -26,8 +27,12 @@ function ChargeFields({ charges }: { charges: LateCharges }): ReactElement {
   return (
     <>
       <FieldRow>
-        <FormMoneyField name="fine" label={t('payment.fine')} />
-        <FormMoneyField name="interest" label={t('payment.interest')} />
+        <FormMoneyField name="fine" label={t('payment.fine')} placeholder={UNDEFINED_VALUE} />
+        <FormMoneyField
+          name="interest"
+          label={t('payment.interest')}
+          placeholder={UNDEFINED_VALUE}
+        />
       </FieldRow>
       <Text variant="caption" color={missingMonths ? 'due' : 'textSubtle'}>
         {missingMonths
@@ -45,7 +50,10 @@ export function PaymentForm(options: PaymentFormOptions): ReactElement {
   const today = useToday();
   const { form, charges, changeDate, hasFailed } = usePaymentForm(options);
   const { paidAt, fine, interest } = form.values;
-  const total = getPaymentTotal({ principal, fine: fine ?? 0, interest: interest ?? 0 });
+  const total =
+    fine === null || interest === null
+      ? UNDEFINED_VALUE
+      : formatMoney(getPaymentTotal({ principal, fine, interest }));
 
   return (
     <FormikProvider value={form}>
@@ -65,7 +73,7 @@ export function PaymentForm(options: PaymentFormOptions): ReactElement {
         {charges.isLate && (
           <LabelValueRow isCompact label={t('payment.principal')} value={formatMoney(principal)} />
         )}
-        <LabelValueRow isEmphasized label={t('payment.total')} value={formatMoney(total)} />
+        <LabelValueRow isEmphasized label={t('payment.total')} value={total} />
       </View>
       {hasFailed && <SaveErrorBanner />}
       <Button

@@ -26,7 +26,7 @@ export function FigureRow({ figure, formula, ...rowProps }: FigureRowProps): Rea
   const label = t(`figures.${figure}.label`);
   return (
     <>
-      <LabelValueRow isCompact label={label} onPress={() => setIsExplained(true)} {...rowProps} />
+      <LabelValueRow label={label} onPress={() => setIsExplained(true)} {...rowProps} />
       <ExplanationSheet
         isOpen={isExplained}
         onClose={() => setIsExplained(false)}

@@ -13,20 +13,46 @@ import { spacing } from '@/lib/theme/metrics';
 
 import { formatMonthSentence } from './formatMonthSentence';
 
-export function MonthHero({ month }: { month: TaxMonth }): ReactElement {
+/** Its capture group makes `split` return the amounts at the odd indexes. */
+const MONEY_PATTERN = /(R\$\s[\d.]+,\d{2})/;
+
+function Sentence({ month }: { month: TaxMonth }): ReactElement {
   const { t } = useTranslation('tax');
   const { formatMoney } = useFormat();
+  const parts = formatMonthSentence(month, { t, formatMoney }).split(MONEY_PATTERN);
+  return (
+    <Text color="textSupporting" style={styles.sentence}>
+      {parts.map((part, index) =>
+        index % 2 === 0 ? (
+          part
+        ) : (
+          <Text key={index} variant="value">
+            {part}
+          </Text>
+        ),
+      )}
+    </Text>
+  );
+}
+
+export function MonthHero({ month }: { month: TaxMonth }): ReactElement {
+  const { t } = useTranslation('tax');
+  const owesDifference = month.status === 'paid' && month.outstandingAmount > 0;
   return (
     <View style={styles.hero}>
       <View style={styles.badges}>
         <TaxStatusBadge status={month.status} />
+        {owesDifference && (
+          <Badge label={t('month.hasDifference')} tone="due" icon="alert-circle" />
+        )}
         {month.isOpen && <Badge label={t('month.partial')} icon="loader" />}
       </View>
-      <HeroAmount caption={t('month.tax')} value={month.totalTax} />
+      <HeroAmount
+        caption={t(owesDifference ? 'month.differenceToPay' : 'month.tax')}
+        value={owesDifference ? month.outstandingAmount : month.totalTax}
+      />
       {month.outstandingAmount > 0 && <DeadlineLine dueDate={month.dueDate} />}
-      <Text variant="bodyLarge" color="textSupporting" style={styles.sentence}>
-        {formatMonthSentence(month, { t, formatMoney })}
-      </Text>
+      <Sentence month={month} />
     </View>
   );
 }

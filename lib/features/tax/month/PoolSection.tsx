@@ -28,18 +28,17 @@ function LossStrip({ figures }: { figures: PoolMonth }): ReactElement {
   const { formatMoney } = useFormat();
   const { lossIn, compensated, lossOut } = figures;
   const newLoss = getNewLoss(figures);
+  const isSum = lossOut !== lossIn;
   return (
     <Card variant="filled" style={styles.strip}>
-      {hasPoolActivity(figures) && <FigureRow figure="lossIn" value={formatMoney(lossIn)} />}
+      {hasPoolActivity(figures) && (
+        <FigureRow operator={isSum ? '' : undefined} figure="lossIn" value={formatMoney(lossIn)} />
+      )}
       {compensated > 0 && (
         <FigureRow operator="−" figure="compensated" value={formatMoney(compensated)} />
       )}
       {newLoss > 0 && <FigureRow operator="+" figure="newLoss" value={formatMoney(newLoss)} />}
-      <FigureRow
-        operator={lossOut === lossIn ? undefined : '='}
-        figure="lossOut"
-        value={formatMoney(lossOut)}
-      />
+      <FigureRow operator={isSum ? '=' : undefined} figure="lossOut" value={formatMoney(lossOut)} />
     </Card>
   );
 }
@@ -76,7 +75,7 @@ export function PoolSection({ month, pool }: PoolSectionProps): ReactElement {
           <ExemptionMeter isCompact exemption={month.exemption} isClosed={!month.isOpen} />
         </View>
       )}
-      <FigureRow figure="salesVolume" value={formatMoney(figures.salesVolume)} />
+      <FigureRow operator="" figure="salesVolume" value={formatMoney(figures.salesVolume)} />
       <Divider />
       <PoolSum month={month} pool={pool} />
       <LossStrip figures={figures} />

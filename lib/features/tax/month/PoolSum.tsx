@@ -24,6 +24,7 @@ export function PoolSum({ month, pool }: { month: TaxMonth; pool: LossPool }): R
   return (
     <>
       <FigureRow
+        operator=""
         figure="grossResult"
         value={formatMoney(figures.grossResult, { isSigned: true })}
         valueColor={getResultColor(figures.grossResult)}

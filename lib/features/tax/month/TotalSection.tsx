@@ -26,7 +26,7 @@ export function TotalSection({ month }: { month: TaxMonth }): ReactElement {
       {pools.map((pool, index) => (
         <LabelValueRow
           key={pool}
-          operator={index === 0 ? undefined : '+'}
+          operator={index === 0 ? '' : '+'}
           label={t(`common:pools.${pool}`)}
           value={formatMoney(month[pool].netTax)}
         />

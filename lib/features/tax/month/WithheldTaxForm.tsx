@@ -10,6 +10,7 @@ import { FormMoneyField } from '@/lib/components/fields/FormFields';
 import { LabelValueRow } from '@/lib/components/LabelValueRow';
 import { Text } from '@/lib/components/Text';
 import type { Centavos } from '@/lib/domain/money';
+import { SALES_WITHHOLDING_WAIVER_LIMIT } from '@/lib/domain/tax/rules';
 import type { TaxMonth } from '@/lib/domain/tax/types';
 import { confirmWithheldTax, type WithheldTaxKind } from '@/lib/domain/withheldTaxConfirmation';
 import { createAmountSchema } from '@/lib/features/tax/amountSchema';
@@ -30,6 +31,7 @@ export function WithheldTaxForm({ month, kind, onSaved }: WithheldTaxFormProps):
   const records = useRecords();
   const { save, isSaving, hasFailed } = useTaxSave(onSaved);
   const withheld = month[kind];
+  const waiverHint = t('withheld.waiver', { limit: formatMoney(SALES_WITHHOLDING_WAIVER_LIMIT) });
 
   function saveAmount(amount: Centavos | null): Promise<void> {
     const message = t(amount === null ? 'withheld.unconfirmed' : 'withheld.confirmed');
@@ -45,7 +47,11 @@ export function WithheldTaxForm({ month, kind, onSaved }: WithheldTaxFormProps):
   return (
     <FormikProvider value={form}>
       <Text color="textSupporting">{t('withheld.message')}</Text>
-      <FormMoneyField name="amount" label={t('withheld.field')} />
+      <FormMoneyField
+        name="amount"
+        label={t('withheld.field')}
+        hint={kind === 'withheldTax' ? waiverHint : undefined}
+      />
       <Card variant="filled">
         {BALANCE_FIELDS.map((field) => (
           <LabelValueRow

@@ -72,14 +72,23 @@ function OverdueLine({ summary }: { summary: TaxSummary }): ReactElement | null 
   );
 }
 
-function UpcomingLine({ month }: { month: TaxMonth }): ReactElement {
+function UpcomingLine({
+  month,
+  isOnlyMonth,
+}: {
+  month: TaxMonth;
+  isOnlyMonth: boolean;
+}): ReactElement {
   const { t } = useTranslation('tax');
   const { formatMoney, formatMonthName } = useFormat();
-  const values = { amount: formatMoney(month.outstandingAmount), month: formatMonthName(month.id) };
+  const monthName = formatMonthName(month.id);
+  const subject = isOnlyMonth
+    ? t('owed.monthTax', { month: monthName })
+    : t('owed.monthAmount', { month: monthName, amount: formatMoney(month.outstandingAmount) });
   return (
     <View>
       <DeadlineLine dueDate={month.dueDate} />
-      <Detail text={t(month.isOpen ? 'owed.partialMonthAmount' : 'owed.monthAmount', values)} />
+      <Detail text={month.isOpen ? t('owed.partial', { subject }) : subject} />
     </View>
   );
 }
@@ -91,15 +100,20 @@ export function AmountToPay({ summary }: { summary: TaxSummary }): ReactElement 
   const [firstMonth] = owedMonths;
   if (!firstMonth) return <NothingOwed carriedAmount={currentMonth?.carriedBelowMin ?? 0} />;
 
-  const buttonLabel =
-    owedMonths.length === 1
-      ? t('actions.generateDarf')
-      : t('owed.generateFor', { month: formatMonthYear(firstMonth.id) });
+  const isOnlyMonth = owedMonths.length === 1;
+  const buttonLabel = isOnlyMonth
+    ? t('actions.generateDarf')
+    : t('owed.generateFor', { month: formatMonthYear(firstMonth.id) });
   return (
     <View style={styles.owed}>
       <HeroAmount caption={t('owed.caption')} value={amountToPay} />
       <OverdueLine summary={summary} />
-      {owedMonths.map((month) => !month.isOverdue && <UpcomingLine key={month.id} month={month} />)}
+      {owedMonths.map(
+        (month) =>
+          !month.isOverdue && (
+            <UpcomingLine key={month.id} month={month} isOnlyMonth={isOnlyMonth} />
+          ),
+      )}
       <Button
         isCompact
         icon="file-text"

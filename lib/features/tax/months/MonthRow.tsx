@@ -47,14 +47,13 @@ function MonthMarks({ month }: { month: TaxMonth }): ReactElement {
 export function MonthRow({ month }: { month: TaxMonth }): ReactElement {
   const { t } = useTranslation('tax');
   const { formatMonthName } = useFormat();
-  const showsTax = month.hasActivity || month.totalTax > 0;
   return (
     <View>
       <Divider />
       <Pressable onPress={() => router.push(getTaxMonthPath(month.id))} style={styles.row}>
         <View style={styles.results}>
           <View style={styles.title}>
-            <Text variant="rowTitle" color={showsTax ? 'textPrimary' : 'textSubtle'}>
+            <Text variant="rowTitle" color={month.hasActivity ? 'textPrimary' : 'textSubtle'}>
               {capitalizeText(formatMonthName(month.id))}
             </Text>
             {month.isOpen && (
@@ -65,14 +64,14 @@ export function MonthRow({ month }: { month: TaxMonth }): ReactElement {
           </View>
           {LOSS_POOLS.filter((pool) => hasPoolActivity(month[pool])).map((pool) => (
             <Text key={pool} variant="caption" color="textSubtle">
-              {t(`row.pools.${pool}`)}{' '}
+              {t(`shortPools.${pool}`)}{' '}
               <Amount variant="caption" isResult value={month[pool].grossResult} />
             </Text>
           ))}
           <MonthMarks month={month} />
         </View>
         <View style={styles.tax}>
-          {showsTax && (
+          {month.hasActivity && (
             <Amount
               value={month.totalTax}
               color={month.taxDue > 0 ? 'textPrimary' : 'textSubtle'}
