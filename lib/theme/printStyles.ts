@@ -25,7 +25,7 @@ const DARF_STYLES = `
 .darf .box p + p { margin-top: 3pt; }
 .darf .inline { display: flex; justify-content: space-between; align-items: center; min-height: 28pt; }
 .darf .inline p + p { margin: 0; }
-.darf .value { font-size: 11.5pt; font-weight: 700; }
+.darf .value { font-size: 11.5pt; font-weight: 700; white-space: pre-line; }
 .darf .tall { flex: 1; min-height: 56pt; }
 .darf .heading { padding: 12pt 8pt; }
 .footer { margin-top: 6pt; }`;
@@ -38,7 +38,8 @@ const REPORT_STYLES = `
 .report .entry-heading { display: flex; justify-content: space-between; padding: 4pt 8pt; background: ${surfaceSecondary}; }
 .report .fields { display: flex; flex-wrap: wrap; padding: 2pt 0; }
 .report .field { width: 25%; padding: 2pt 8pt; }
-.report .wide { width: 100%; order: 1; }
+.report .name { width: 50%; }
+.report .description { width: 100%; order: 1; }
 .report ul { padding-left: 12pt; break-inside: avoid; }
 .report li { margin-top: 3pt; }`;
 

@@ -1,5 +1,6 @@
 import type { Calculation } from '../calculation';
 import { getYear } from '../dates';
+import { createAssetClassResolver } from '../instruments/assetClass';
 import { loadCompanyResolver, type CompanyResolver } from '../instruments/companies';
 import { getBonusEntries } from '../ledger/queries';
 import { sumBy } from '../money';
@@ -62,7 +63,11 @@ function createIncomeSections(
   year: number,
   getCompany: CompanyResolver,
 ): Pick<AnnualReport, 'exemptIncome' | 'exclusiveIncome'> {
-  const incomes = records.income.filter(({ date }) => getYear(date) === year);
+  const getAssetClass = createAssetClassResolver(records.instrument);
+  // A BDR's income is from abroad, so it is neither exempt nor taxed at source.
+  const incomes = records.income.filter(
+    ({ date, ticker }) => getYear(date) === year && getAssetClass(ticker) !== 'bdr',
+  );
   const createSection = (code: string, incomeType: IncomeType): IncomeSection => {
     const receipts = incomes.filter((income) => income.incomeType === incomeType);
     return createIncomeSection(code, receipts, getCompany);

@@ -6,7 +6,6 @@ import { EmptyState, LoadErrorState, RecordGoneState } from '@/lib/components/Em
 import { Header } from '@/lib/components/Header';
 import { Screen } from '@/lib/components/Screen';
 import { Skeleton, SkeletonHero, SkeletonRows } from '@/lib/components/Skeleton';
-import { SlipDrawing } from '@/lib/components/SlipDrawing';
 import { useFormat } from '@/lib/components/useFormat';
 import { getYear } from '@/lib/domain/dates';
 import { MIN_DATE } from '@/lib/domain/recordLimits';
@@ -51,7 +50,7 @@ function YearReport({ year }: { year: number }): ReactElement {
       )}
       {report && (
         <EmptyState
-          drawing={<SlipDrawing />}
+          icon="file-text"
           title={t('empty.title', { year })}
           message={t('empty.message')}
         />

@@ -26,14 +26,15 @@ export function ReportFieldRow({ field }: { field: ReportField }): ReactElement 
   if (field.kind === 'missing') {
     return <LabelValueRow label={label} value={t('questions.missing')} valueColor="due" />;
   }
-  if (field.kind === 'description') {
+  if (field.kind === 'description' || field.kind === 'name') {
+    const isHidden = areAmountsHidden && field.kind === 'description';
     return (
-      <Pressable onPress={() => copyValue(field.text)} style={styles.description}>
+      <Pressable onPress={() => copyValue(field.text)} style={styles.stacked}>
         <View style={styles.texts}>
           <Text variant="label" color="textSubtle">
             {label}
           </Text>
-          <Text variant="caption">{areAmountsHidden ? HIDDEN_DIGITS : field.text}</Text>
+          <Text variant="caption">{isHidden ? HIDDEN_DIGITS : field.text}</Text>
         </View>
         <Icon name="copy" size="sm" color="textSubtle" />
       </Pressable>
@@ -54,7 +55,7 @@ export function ReportFieldRow({ field }: { field: ReportField }): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  description: {
+  stacked: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.lg,

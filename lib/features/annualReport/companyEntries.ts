@@ -16,10 +16,6 @@ export function formatYearEnd(year: number): string {
   return formatDate(`${year}-12-31`);
 }
 
-function createTextField(label: string, text: string): ReportField {
-  return { kind: 'text', label, text, pasteText: text };
-}
-
 function createCnpjField(cnpj: string | null, { t }: ReportContext): ReportField {
   const label = t('fields.cnpj');
   if (cnpj === null) return { kind: 'missing', label };
@@ -54,7 +50,7 @@ export function listAssetEntries(report: AnnualReport, context: ReportContext): 
     title: line.ticker,
     code: line.code ? t('codes.asset', { group: line.group, code: line.code }) : t('codes.unknown'),
     fields: [
-      createTextField(t('fields.ticker'), line.ticker),
+      { kind: 'text', label: t('fields.ticker'), text: line.ticker, pasteText: line.ticker },
       createCnpjField(line.cnpj, context),
       ...listHoldingFields(line, report.year, context),
     ],
@@ -73,8 +69,8 @@ export function listDebtEntries(report: AnnualReport, context: ReportContext): R
 
 function listPayerFields(payer: PayerLine, context: ReportContext): ReportField[] {
   const { t } = context;
-  const nameFields = payer.companyName
-    ? [createTextField(t('fields.payer'), payer.companyName)]
+  const nameFields: ReportField[] = payer.companyName
+    ? [{ kind: 'name', label: t('fields.payer'), text: payer.companyName }]
     : [];
   return [
     createCnpjField(payer.cnpj, context),

@@ -19,10 +19,9 @@ function getFieldText(field: ReportField, t: Translate): string {
 }
 
 function createField(field: ReportField, t: Translate): HtmlElement {
-  const isDescription = field.kind === 'description';
   return createElement(
     'div',
-    isDescription ? 'field wide' : 'field',
+    `field ${field.kind}`,
     createElement('p', 'label muted', field.label),
     createElement('p', field.kind === 'amount' ? 'strong' : '', getFieldText(field, t)),
   );

@@ -10,6 +10,7 @@ export type ReportTab = (typeof REPORT_TABS)[number];
 export type ReportField = { label: string } & (
   | { kind: 'amount'; amount: Centavos }
   | { kind: 'text'; text: string; pasteText: string }
+  | { kind: 'name'; text: string }
   /** A sentence, which may state an amount. */
   | { kind: 'description'; text: string }
   | { kind: 'missing' }

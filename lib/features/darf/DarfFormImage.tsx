@@ -57,6 +57,7 @@ export function DarfFormImage({ form, ref }: { form: DarfForm; ref: Ref<View> })
 const borderColor = lightColors.paperText;
 
 const styles = StyleSheet.create({
+  // `scroll` lets the page be taller than the screen.
   container: { position: 'absolute', inset: 0, overflow: 'scroll', pointerEvents: 'none' },
   page: {
     width: IMAGE_WIDTH,

@@ -7,7 +7,6 @@ import { Button } from '@/lib/components/Button';
 import { EmptyState, RecordGoneState } from '@/lib/components/EmptyState';
 import { Header } from '@/lib/components/Header';
 import { Screen } from '@/lib/components/Screen';
-import { SlipDrawing } from '@/lib/components/SlipDrawing';
 import { useFormat } from '@/lib/components/useFormat';
 import { getTaxMonth } from '@/lib/domain/calculation';
 import { addMonths } from '@/lib/domain/dates';
@@ -34,7 +33,7 @@ function NothingToPayState({ month }: { month: TaxMonth }): ReactElement {
         })
       : t('nothingToPay.message', { month: formatMonthYear(month.id) });
   return (
-    <EmptyState drawing={<SlipDrawing />} title={t('nothingToPay.title')} message={message}>
+    <EmptyState icon="check" title={t('nothingToPay.title')} message={message}>
       <Button
         variant="secondary"
         label={t('nothingToPay.seeMonth')}

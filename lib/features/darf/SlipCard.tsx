@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '@/lib/components/Badge';
 import { HeroAmount } from '@/lib/components/HeroAmount';
-import { Logo } from '@/lib/components/Logo';
 import { Text } from '@/lib/components/Text';
 import { useFormat } from '@/lib/components/useFormat';
 import type { DisplayedSlip } from '@/lib/domain/darf/slip';
@@ -29,6 +28,15 @@ interface SlipCardProps {
   onEditTaxpayer: () => void;
 }
 
+function SlipBadge({ slip, validity }: Pick<SlipCardProps, 'slip' | 'validity'>): ReactElement {
+  const { t } = useTranslation('darf');
+  if (slip.total === null) {
+    return <Badge variant="solid" tone="due" icon="alert-triangle" label={t('card.incomplete')} />;
+  }
+  const label = t(`card.${validity.kind}`, { date: formatDate(validity.date) });
+  return <Badge variant="solid" {...VALIDITY_BADGES[validity.kind]} label={label} />;
+}
+
 export function SlipCard({
   slip,
   validity,
@@ -37,28 +45,26 @@ export function SlipCard({
 }: SlipCardProps): ReactElement {
   const { t } = useTranslation('darf');
   const { colors } = useTheme();
-  const { formatMonthYear } = useFormat();
+  const { formatMonthTitle } = useFormat();
   return (
     <View style={[styles.card, { backgroundColor: colors.receiptBackground }]}>
-      <View style={[styles.block, styles.heading]}>
-        <View style={styles.headingTexts}>
-          <Text variant="monoStrong">{`${t('title')} · ${formatMonthYear(slip.taxMonthId)}`}</Text>
-          <Text variant="monoSmall" color="textSubtle">
-            {t('documentName')}
+      <View style={styles.block}>
+        <View style={styles.heading}>
+          <Text variant="sheetTitle">{t('title')}</Text>
+          <Text variant="mono" color="textSupporting">
+            {formatMonthTitle(slip.taxMonthId)}
           </Text>
         </View>
-        <Logo />
+        <Text variant="footnote" color="textSubtle">
+          {t('documentName')}
+        </Text>
       </View>
       <View style={[styles.block, styles.total]}>
         <Text variant="monoOverline" color="textSubtle">
           {t(slip.total === null ? 'card.principalOnly' : 'card.total')}
         </Text>
         <HeroAmount value={slip.total ?? slip.principal} />
-        <Badge
-          {...VALIDITY_BADGES[validity.kind]}
-          variant="solid"
-          label={t(`card.${validity.kind}`, { date: formatDate(validity.date) })}
-        />
+        <SlipBadge slip={slip} validity={validity} />
       </View>
       <TearLine />
       <View style={styles.block}>
@@ -83,8 +89,13 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   block: { paddingHorizontal: spacing.xl },
-  heading: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.lg },
-  headingTexts: { flex: 1, gap: spacing.xxs },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
   total: {
     alignItems: 'flex-start',
     gap: spacing.xs,

@@ -45,7 +45,7 @@ export function createDarfForm(
   return {
     title: t('title'),
     documentName: t('documentName'),
-    taxpayer: { label: `01 ${t('form.name')}`, value: phone ? `${name} / ${phone}` : name },
+    taxpayer: { label: `01 ${t('form.name')}`, value: phone ? `${name}\n${phone}` : name },
     fields: [
       { label: `02 ${t('form.period')}`, value: formatDate(slip.period) },
       { label: `03 ${t('form.cpf')}`, value: formatCpf(cpf) },

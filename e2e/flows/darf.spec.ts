@@ -1,0 +1,31 @@
+import { buildSwingTrade } from '@/test/roundTrips';
+
+import { downloadFile, readDownload } from '../support/downloads';
+import { expect, openApp, test } from '../support/fixtures';
+
+test.use({ permissions: ['clipboard-read', 'clipboard-write'] });
+
+test('issues and pays a DARF, and the annual report has the payment', async ({ page }) => {
+  const trades = buildSwingTrade('2026-12', { sales: 30_000_00, result: 2_000_00 });
+  await openApp(page, '/darf/2026-12', trades);
+
+  await page.getByRole('button', { name: /^Total/ }).click();
+  await expect(page.getByText('Total copiado')).toBeVisible();
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toBe('298,50');
+
+  await page.getByRole('button', { name: 'Compartilhar', exact: true }).click();
+  await page.getByLabel('Nome completo').fill('Marina Albuquerque');
+  await page.getByLabel('CPF', { exact: true }).fill('52998224725');
+  await page.getByRole('button', { name: 'Salvar' }).click();
+  const html = await readDownload(await downloadFile(page, /^PDF/));
+  expect(html).toContain('529.982.247-25');
+  expect(html).toContain('298,50');
+
+  await page.getByRole('button', { name: 'Marcar como pago' }).click();
+  await page.getByRole('button', { name: 'Confirmar pagamento' }).click();
+  await expect(page.getByText('Pago em 10/01/2027')).toBeVisible();
+
+  await page.goto('/annual-report/2026');
+  await page.getByRole('radio', { name: 'Meses' }).click();
+  await expect(page.getByRole('button', { name: /Imposto pago.*298,50/ })).toBeVisible();
+});
