@@ -1,10 +1,11 @@
 import { memo, useMemo, type ReactElement } from 'react';
-import { Circle, G, Line, Path, Rect } from 'react-native-svg';
+import { Circle, G, Line, Path } from 'react-native-svg';
 
 import type { ColorName } from '@/lib/theme/colors';
 import { useTheme } from '@/lib/theme/ThemeProvider';
 
 import { AreaFill } from './AreaFill';
+import { ChartBand } from './ChartBand';
 import { buildLinePath, downsamplePoints, type ChartPoint, type ChartScale } from './chartGeometry';
 
 const LINE_WIDTH = 2;
@@ -68,15 +69,7 @@ export const ChartPlot = memo(function ChartPlot({
 
   return (
     <G>
-      {band && (
-        <Rect
-          x={scaleX(band.fromX)}
-          y={0}
-          width={scaleX(band.toX) - scaleX(band.fromX)}
-          height={height}
-          fill={colors.lossTint}
-        />
-      )}
+      {band && <ChartBand left={scaleX(band.fromX)} right={scaleX(band.toX)} height={height} />}
       {fillTo !== undefined && (
         <AreaFill
           path={`${linePath}V${scaleY(fillTo)}H${scaleX(firstPoint.x)}Z`}

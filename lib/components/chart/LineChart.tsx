@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Circle, G, Line } from 'react-native-svg';
@@ -20,6 +20,8 @@ interface LineChartProps extends ChartSeriesProps {
   height?: number;
   startLabel?: string;
   endLabel?: string;
+  /** Goes between `startLabel` and `endLabel`. */
+  legend?: ReactNode;
   /** Receives the index in `points` under the finger, and null on release. */
   onScrub?: (index: number | null) => void;
 }
@@ -30,6 +32,7 @@ export function LineChart({
   height = sizes.chartLarge,
   startLabel,
   endLabel,
+  legend,
   onScrub,
   ...series
 }: LineChartProps): ReactElement {
@@ -92,6 +95,7 @@ export function LineChart({
         <Text variant="footnote" color="textSubtle" isTabular>
           {startLabel}
         </Text>
+        {legend}
         <Text variant="footnote" color="textSubtle" isTabular>
           {endLabel}
         </Text>
@@ -102,5 +106,11 @@ export function LineChart({
 
 const styles = StyleSheet.create({
   plot: { marginHorizontal: -spacing.gutter },
-  labels: { flexDirection: 'row', justifyContent: 'space-between', marginTop: spacing.xs },
+  labels: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.sm,
+    justifyContent: 'space-between',
+    marginTop: spacing.xs,
+  },
 });

@@ -7,6 +7,7 @@ import type { ClosedTrade } from '@/lib/domain/ledger/types';
 import type { Performance } from '@/lib/domain/performance/performance';
 import { formatDate } from '@/lib/i18n/formatDate';
 
+import { DrawdownLegend } from './DrawdownLegend';
 import { ResultHero } from './ResultHero';
 
 const ZERO_LINE = [0];
@@ -46,6 +47,7 @@ export function EquitySection({ performance, periodName }: EquitySectionProps): 
         color={metrics.netResult < 0 ? 'chartLoss' : 'chartGain'}
         startLabel={startDate}
         endLabel={endDate}
+        legend={band && <DrawdownLegend />}
         accessibilityLabel={t('chart.label', {
           tradeCount: metrics.tradeCount,
           startDate,

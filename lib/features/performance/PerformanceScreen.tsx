@@ -9,10 +9,10 @@ import { useFormat } from '@/lib/components/useFormat';
 import { MIN_CLOSED_TRADE_COUNT } from '@/lib/domain/performance/performance';
 import { RecordsGate } from '@/lib/features/shell/RecordsGate';
 import { SyncNotice } from '@/lib/features/shell/SyncNotice';
+import { capitalizeText } from '@/lib/i18n/formatDate';
 import { useCalculation } from '@/lib/records/useCalculation';
 import { radii, sizes } from '@/lib/theme/metrics';
 
-import { DrawdownLegend } from './DrawdownLegend';
 import { EmptyRangeState } from './EmptyRangeState';
 import { EquitySection } from './EquitySection';
 import { MetricSections } from './MetricSections';
@@ -34,7 +34,7 @@ function Report(): ReactElement {
   const periodName = t(`range.periods.${selection.option}`);
   const summary = {
     title: formatMoney(netResult, { isSigned: true }),
-    subtitle: `${t('hero.caption')} · ${periodName}`,
+    subtitle: capitalizeText(periodName),
   };
 
   return (
@@ -55,7 +55,6 @@ function Report(): ReactElement {
         tone={netResult < 0 ? 'loss' : 'gain'}
         onChange={setSelection}
       />
-      {hasEnoughTrades && <DrawdownLegend drawdown={performance.largestDrawdown} />}
       {hasEnoughTrades && <MetricSections performance={performance} />}
     </Screen>
   );

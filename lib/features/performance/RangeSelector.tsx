@@ -7,7 +7,7 @@ import type { Option } from '@/lib/components/option';
 import { RangePills } from '@/lib/components/RangePills';
 import { RANGE_PRESETS, type BoundedDateRange } from '@/lib/domain/performance/dateRange';
 import { formatDate } from '@/lib/i18n/formatDate';
-import { spacing } from '@/lib/theme/metrics';
+import { sizes, spacing } from '@/lib/theme/metrics';
 
 import { CustomRangeSheet } from './CustomRangeSheet';
 import type { RangeSelection } from './usePerformance';
@@ -72,7 +72,12 @@ export function RangeSelector({ option, range, tone, onChange }: RangeSelectorPr
 }
 
 const styles = StyleSheet.create({
-  // Seven 44-point targets need the gutters on a 320-point screen.
-  selector: { marginHorizontal: spacing.xs - spacing.gutter, marginTop: spacing.sm },
+  // On a 320-point screen the touch targets extend into the gutters.
+  selector: {
+    alignSelf: 'center',
+    width: '100%',
+    minWidth: (RANGE_PRESETS.length + 1) * sizes.touchTarget,
+    marginTop: spacing.md,
+  },
   dates: { flexDirection: 'row', justifyContent: 'center' },
 });

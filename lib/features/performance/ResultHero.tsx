@@ -12,9 +12,8 @@ import { spacing } from '@/lib/theme/metrics';
 
 function PointDetail({ trade }: { trade: ClosedTrade | undefined }): ReactElement {
   const { t } = useTranslation('performance');
-  // A second line would move the chart under the finger.
   return (
-    <Text variant="label" color="textSubtle" numberOfLines={1} adjustsFontSizeToFit isTabular>
+    <Text variant="label" color="textSubtle" isTabular style={StyleSheet.absoluteFill}>
       {trade ? `${trade.ticker} · ${formatDate(trade.date)} · ` : t('hero.start')}
       {trade && <Amount value={trade.result} variant="labelStrong" isResult />}
     </Text>
@@ -42,15 +41,18 @@ export function ResultHero({
         value={equity ?? metrics.netResult}
         isResult
       />
-      {pointIndex === null ? (
-        <Text variant="label" color="textSubtle">
+      <View>
+        <Text variant="label" color="textSubtle" style={pointIndex !== null && styles.invisible}>
           {t('hero.summary', { count: metrics.tradeCount, period: periodName })}
         </Text>
-      ) : (
-        <PointDetail trade={closedTrades[pointIndex - 1]} />
-      )}
+        {pointIndex !== null && <PointDetail trade={closedTrades[pointIndex - 1]} />}
+      </View>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ hero: { gap: spacing.xxs, marginBottom: spacing.lg } });
+const styles = StyleSheet.create({
+  hero: { gap: spacing.xxs, marginBottom: spacing.lg },
+  // The summary keeps its height during a drag, so that the chart does not move.
+  invisible: { opacity: 0 },
+});
