@@ -38,20 +38,26 @@ interface EventFormScreenProps {
 }
 
 function DeleteButton({ label, title, message, onConfirm }: Deletion): ReactElement {
-  const [isConfirming, setIsConfirming] = useState(false);
+  const [step, setStep] = useState<'idle' | 'asking' | 'confirmed'>('idle');
+
+  // Deleting leaves the screen, which must wait until the native modal is dismissed.
+  function finishClosing(): void {
+    if (step !== 'confirmed') return;
+    setStep('idle');
+    onConfirm();
+  }
+
   return (
     <View style={styles.deletion}>
-      <Button variant="destructive" label={label} onPress={() => setIsConfirming(true)} />
+      <Button variant="destructive" label={label} onPress={() => setStep('asking')} />
       <ConfirmSheet
-        isOpen={isConfirming}
-        onClose={() => setIsConfirming(false)}
+        isOpen={step === 'asking'}
+        onClose={() => setStep('idle')}
+        onClosed={finishClosing}
         title={title}
         message={message}
         confirmLabel={label}
-        onConfirm={() => {
-          setIsConfirming(false);
-          onConfirm();
-        }}
+        onConfirm={() => setStep('confirmed')}
       />
     </View>
   );
