@@ -87,13 +87,6 @@ export function SignInScreen(): ReactElement {
           submitBehavior="submit"
           onSubmitEditing={() => passwordRef.current?.focus()}
         />
-        <PasswordField
-          ref={passwordRef}
-          isNew={isRegistering}
-          error={errorCode === 'wrongCredentials' ? t('errors.wrongCredentials') : undefined}
-          isDisabled={mutation.isPending}
-          onSubmitEditing={() => void form.submitForm()}
-        />
         {errorCode === 'accountExists' && (
           <TextLink
             label={t('errors.signInInstead')}
@@ -101,6 +94,13 @@ export function SignInScreen(): ReactElement {
             onPress={() => changeMode('signIn')}
           />
         )}
+        <PasswordField
+          ref={passwordRef}
+          isNew={isRegistering}
+          error={errorCode === 'wrongCredentials' ? t('errors.wrongCredentials') : undefined}
+          isDisabled={mutation.isPending}
+          onSubmitEditing={() => void form.submitForm()}
+        />
         {!isRegistering && (
           <TextLink
             label={t('password.forgot')}

@@ -49,6 +49,21 @@ export function DeletionRow({ scope, mutation }: DeletionRowProps): ReactElement
     showToast(t(`deletion.${scope}.done`));
   }
 
+  const confirmationField = (
+    <>
+      {' '}
+      <TextField
+        label={t('deletion.wordLabel', { word })}
+        value={typedText}
+        onChange={setTypedText}
+        autoCapitalize="characters"
+        autoComplete="off"
+        isDisabled={mutation.isPending}
+      />
+      <RequestErrorBanner code={mutation.error?.code} />
+    </>
+  );
+
   return (
     <>
       <ListRow
@@ -67,6 +82,7 @@ export function DeletionRow({ scope, mutation }: DeletionRowProps): ReactElement
         title={t(`deletion.${scope}.title`)}
         message={t(`deletion.${scope}.message`)}
         confirmLabel={t(`deletion.${scope}.confirm`)}
+        pinnedContent={confirmationField}
         isConfirmDisabled={typedText.trim().toUpperCase() !== word}
         isLoading={mutation.isPending}
         onConfirm={() =>
@@ -81,15 +97,6 @@ export function DeletionRow({ scope, mutation }: DeletionRowProps): ReactElement
           isDisabled={!hasCompleteCopy || mutation.isPending}
           onPress={() => setPhase('exporting')}
         />
-        <TextField
-          label={t('deletion.wordLabel', { word })}
-          value={typedText}
-          onChange={setTypedText}
-          autoCapitalize="characters"
-          autoComplete="off"
-          isDisabled={mutation.isPending}
-        />
-        <RequestErrorBanner code={mutation.error?.code} />
       </ConfirmSheet>
     </>
   );

@@ -23,7 +23,9 @@ export function IdentityCard({ user }: { user: User }): ReactElement {
         </Text>
       </View>
       <View accessible style={styles.texts}>
-        <Text variant="headerTitle">{user.email}</Text>
+        <Text variant="value" numberOfLines={2}>
+          {user.email}
+        </Text>
         <Text variant="caption" color="textSubtle">
           {t('createdIn', { month: formatMonthYear(creationDate) })}
         </Text>
