@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { render, screen, waitFor } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
+import { Animated } from 'react-native';
 
 import { saveSession } from '@/lib/auth/sessionStorage';
 import type { IsoDate } from '@/lib/domain/dates';
@@ -31,6 +32,19 @@ async function signIn(services: TestServices, records: readonly SyncRecord[]) {
   await saveSession(services.tokenStorage, session);
 }
 
+const createParallelAnimation = Animated.parallel;
+
+/**
+ * When a tab transition ends, the navigator starts a timer that sets state outside `act` at an
+ * unpredictable point of a test. The transition still runs; only its end callback is dropped.
+ */
+function dropTabTransitionCallbacks() {
+  jest.spyOn(Animated, 'parallel').mockImplementation((animations) => {
+    const animation = createParallelAnimation(animations);
+    return { ...animation, start: () => animation.start() };
+  });
+}
+
 function expectScreenToBeReady() {
   expect(screen.queryAllByRole('button').length).toBeGreaterThan(0);
   expect(screen.queryByLabelText(/^(Carregando|Buscando suas operações)$/)).toBeNull();
@@ -44,6 +58,7 @@ export async function renderApp({
   isSignedIn = true,
   services = createTestServices(today),
 }: RenderAppOptions = {}) {
+  dropTabTransitionCallbacks();
   await AsyncStorage.clear();
   if (isSignedIn) await signIn(services, records);
 
