@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -30,10 +30,7 @@ function ClosedTrades({ month }: { month: TaxMonth }): ReactElement {
   const [chosenFilter, setChosenFilter] = useState(params.pool);
   const usedPools = LOSS_POOLS.filter((pool) => month[pool].closedTrades.length > 0);
   const filter: PoolFilter = usedPools.find((pool) => pool === chosenFilter) ?? 'all';
-  const closedTrades = useMemo(
-    () => listClosedTrades(month, filter === 'all' ? LOSS_POOLS : [filter]),
-    [month, filter],
-  );
+  const closedTrades = listClosedTrades(month, filter === 'all' ? LOSS_POOLS : [filter]);
   const result = sumBy(closedTrades, (closedTrade) => closedTrade.result);
   const monthTitle = formatMonthTitle(month.id);
   const options: Option<PoolFilter>[] = [

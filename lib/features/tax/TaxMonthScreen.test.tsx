@@ -4,6 +4,7 @@ import { RecordStore } from '@/lib/db/recordStore';
 import { buildPayment, buildSale, buildTaxMonthRecord } from '@/test/builders';
 import { renderApp } from '@/test/renderApp';
 import { buildDayTrade, buildSwingTrade } from '@/test/roundTrips';
+import { waitForSheetToClose } from '@/test/waitForSheetToClose';
 
 function buildTaxedMonth(monthId) {
   return buildSwingTrade(monthId, { sales: 30_000_00, result: 2_000_00 });
@@ -111,6 +112,7 @@ describe('withheld tax', () => {
     await pressButton(/Sobre vendas/);
     fireEvent.changeText(await screen.findByLabelText('Valor retido'), '3,00');
     await pressButton('Confirmar valor');
+    await waitForSheetToClose();
 
     expect(await screen.findByLabelText('R$ 297,00')).toBeVisible();
     expect(screen.getByText('Confirmado por você')).toBeVisible();
@@ -122,6 +124,7 @@ describe('withheld tax', () => {
 
     await pressButton(/Sobre vendas/);
     await pressButton('Voltar ao valor automático');
+    await waitForSheetToClose();
 
     expect(await screen.findByLabelText('R$ 298,50')).toBeVisible();
   });
@@ -149,6 +152,7 @@ describe('payments', () => {
     await pressButton(/Data do pagamento/);
     fireEvent.changeText(await screen.findByLabelText('Digite a data'), '05/01/2027');
     await pressButton('Confirmar pagamento');
+    await waitForSheetToClose();
 
     expect(await screen.findByText('Pago em 05/01/2027')).toBeVisible();
   });
@@ -169,6 +173,7 @@ describe('payments', () => {
 
     await pressButton('Marcar como pago');
     await pressButton('Confirmar pagamento');
+    await waitForSheetToClose();
 
     expect(await screen.findByText('R$ 308,37, com R$ 9,87 de multa e juros')).toBeVisible();
   });
@@ -187,6 +192,7 @@ describe('payments', () => {
 
     await pressButton('Desfazer pagamento');
     await pressButton('Desfazer');
+    await waitForSheetToClose();
 
     expect(await screen.findByText('A pagar')).toBeVisible();
   });
@@ -204,6 +210,7 @@ describe('payments', () => {
 
     await pressButton('Marcar como pago');
     await pressButton('Confirmar pagamento');
+    await waitForSheetToClose();
 
     expect(await screen.findByText('Pago em 10/01/2027')).toBeVisible();
     expect(screen.getByText('Pago em 05/01/2027')).toBeVisible();

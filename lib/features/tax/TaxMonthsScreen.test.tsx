@@ -3,6 +3,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 import { buildPayment, buildSale, buildTaxpayer } from '@/test/builders';
 import { renderApp } from '@/test/renderApp';
 import { buildSwingTrade } from '@/test/roundTrips';
+import { waitForSheetToClose } from '@/test/waitForSheetToClose';
 
 function buildTaxedMonth(monthId) {
   return buildSwingTrade(monthId, { sales: 30_000_00, result: 2_000_00 });
@@ -44,6 +45,7 @@ describe('amount to pay', () => {
     await userEvent.press(getButton(/Marcar meses anteriores como pagos/));
     await userEvent.press(await screen.findByRole('checkbox', { name: /Novembro de 2026/ }));
     await userEvent.press(getButton('Marcar 1 mês como pago'));
+    await waitForSheetToClose();
 
     expect(await screen.findByText('R$ 298,50 em atraso desde 30/12/2026')).toBeVisible();
     expect(getButton(/Outubro/)).toHaveTextContent(/Pago/);
