@@ -17,9 +17,9 @@ test('adds, edits and deletes a trade', async ({ page }) => {
   await page.getByRole('button', { name: 'Salvar' }).click();
 
   await swipeLeft(page, page.getByRole('button', { name: /^PETR4, Compra · 200/ }));
-  await page.getByRole('button', { name: 'Excluir' }).click();
+  await page.getByRole('button', { name: 'Excluir', exact: true }).click();
   await expect(page.getByText('Excluir compra de 200 PETR4?')).toBeVisible();
-  await page.getByRole('dialog').getByRole('button', { name: 'Excluir' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Excluir', exact: true }).click();
 
   await expect(page.getByText('Nenhuma operação ainda')).toBeVisible();
 });

@@ -44,7 +44,7 @@ test('trade list, filters and deletion', async ({ page }) => {
 
   await swipeLeft(page, page.getByRole('button', { name: /^PETR4, Venda/ }));
   await captureScreen(page, 'trades-swiped');
-  await page.getByRole('button', { name: 'Excluir' }).click();
+  await page.getByRole('button', { name: 'Excluir', exact: true }).click();
   await captureScreen(page, 'trades-delete');
   await page.getByRole('button', { name: 'Cancelar' }).click();
 
@@ -65,4 +65,10 @@ test('empty, offline and narrow trade list', async ({ page, context }) => {
   await page.getByRole('button', { name: 'Salvar' }).click();
   await expect(page.getByRole('button', { name: /aguardando sincronização/ })).toBeVisible();
   await captureScreen(page, 'trades-offline-narrow', { width: 320 });
+
+  const json = { code: 'invalid_records', errors: [{ index: 0 }] };
+  await page.route('**/sync/push', (route) => route.fulfill({ status: 422, json }));
+  await context.setOffline(false);
+  await expect(page.getByRole('button', { name: /recusada pelo servidor/ })).toBeVisible();
+  await captureScreen(page, 'trades-refused');
 });

@@ -9,58 +9,44 @@ import {
   FormMoneyField,
   FormQuantityField,
 } from '@/lib/components/fields/FormFields';
-import { MoneyField, QuantityField } from '@/lib/components/fields/NumberFields';
+import { PriceField } from '@/lib/components/fields/PriceField';
 import { useFormField, useFormInput } from '@/lib/components/fields/useFormField';
 import { Segments } from '@/lib/components/Segments';
 import { Text } from '@/lib/components/Text';
 import { getFuturePointValue } from '@/lib/domain/instruments/derivatives';
-import { CENTAVOS_PER_REAL } from '@/lib/domain/money';
+import type { Centavos } from '@/lib/domain/money';
 import { CURRENCY_SYMBOL, formatMoneyDigits } from '@/lib/i18n/formatNumber';
 import { spacing } from '@/lib/theme/metrics';
 
-import { getPriceField, type CostField, type TradeFormValues } from './formValues';
+import { getPriceFieldName, type CostField, type TradeFormValues } from './formValues';
 
-/** The index futures are quoted in whole points; the others have decimals. */
-const WHOLE_POINT_FUTURE_PATTERN = /^(WIN|IND)/;
-
-/** The form's `unitPrice` is the quoted price times 100. */
-function PointsField({ ticker }: { ticker: string }): ReactElement {
-  const { t } = useTranslation('tradeForm');
-  const binding = useFormInput<number | null>('unitPrice');
-  const label = t('fields.points');
-  if (!WHOLE_POINT_FUTURE_PATTERN.test(ticker)) {
-    return <MoneyField {...binding} label={label} prefix={undefined} />;
-  }
-  return (
-    <QuantityField
-      {...binding}
-      label={label}
-      value={binding.value && binding.value / CENTAVOS_PER_REAL}
-      onChange={(points) => binding.onChange(points && points * CENTAVOS_PER_REAL)}
-    />
-  );
+function UnitPriceInput(): ReactElement {
+  const { t } = useTranslation(['tradeForm', 'common']);
+  const { ticker, tradeType } = useFormikContext<TradeFormValues>().values;
+  const binding = useFormInput<Centavos | null>('unitPrice');
+  const moneyLabel = tradeType === 'exercise' ? t('fields.strike') : t('common:terms.price');
+  const label = getFuturePointValue(ticker) === null ? moneyLabel : t('fields.points');
+  return <PriceField {...binding} ticker={ticker} label={label} />;
 }
 
 function PriceInput(): ReactElement {
   const { t } = useTranslation(['tradeForm', 'common']);
-  const { values } = useFormikContext<TradeFormValues>();
-  if (getFuturePointValue(values.ticker) !== null) return <PointsField ticker={values.ticker} />;
-
-  const name = getPriceField(values);
-  if (name === 'averagePrice') {
-    return (
-      <FormDecimalField
-        name={name}
-        label={t('common:terms.averagePrice')}
-        prefix={CURRENCY_SYMBOL}
-        placeholder={formatMoneyDigits(0)}
-      />
-    );
+  const name = getPriceFieldName(useFormikContext<TradeFormValues>().values);
+  switch (name) {
+    case 'unitPrice':
+      return <UnitPriceInput />;
+    case 'totalCost':
+      return <FormMoneyField name={name} label={t('fields.totalCost')} />;
+    case 'averagePrice':
+      return (
+        <FormDecimalField
+          name={name}
+          label={t('common:terms.averagePrice')}
+          prefix={CURRENCY_SYMBOL}
+          placeholder={formatMoneyDigits(0)}
+        />
+      );
   }
-  const unitPriceLabel =
-    values.tradeType === 'exercise' ? t('fields.strike') : t('common:terms.price');
-  const label = name === 'totalCost' ? t('fields.totalCost') : unitPriceLabel;
-  return <FormMoneyField name={name} label={label} />;
 }
 
 function CostFieldSelector(): ReactElement {
@@ -98,7 +84,7 @@ export function PriceFields(): ReactElement {
         />
         <PriceInput />
       </FieldRow>
-      {getPriceField(values) !== 'unitPrice' && <CostFieldSelector />}
+      {getPriceFieldName(values) !== 'unitPrice' && <CostFieldSelector />}
     </>
   );
 }

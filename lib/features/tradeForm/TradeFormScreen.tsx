@@ -2,11 +2,9 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { AmountVisibilityProvider } from '@/lib/components/AmountVisibility';
-import { RecordGoneState } from '@/lib/components/EmptyState';
-import { Header } from '@/lib/components/Header';
-import { Screen } from '@/lib/components/Screen';
 import { getTradePortfolioId } from '@/lib/domain/calculation';
 import { navigateBack } from '@/lib/features/shell/navigateBack';
+import { RecordGoneScreen } from '@/lib/features/shell/RecordGoneScreen';
 import { RecordsGate } from '@/lib/features/shell/RecordsGate';
 import type { TradeDefaults } from '@/lib/features/shell/routes';
 import { DeleteTradeSheet } from '@/lib/features/trades/DeleteTradeSheet';
@@ -38,7 +36,7 @@ function NewTrade({ defaults }: { defaults: TradeDefaults | null }): ReactElemen
   const records = useRecords();
   const today = useToday();
   const selectedPortfolio = useSelectedPortfolio();
-  if (defaults === null) return <TradeGone />;
+  if (defaults === null) return <RecordGoneScreen />;
 
   const portfolioId = getTradePortfolioId(records, {
     portfolioId: defaults.portfolioId ?? selectedPortfolio.id,
@@ -52,7 +50,7 @@ function StoredTrade({ tradeId }: { tradeId: string }): ReactElement {
   const deletion = useTradeDeletion();
   // A trade that was deleted here stays on screen until the form has closed.
   const trade = records.trade.find(({ id }) => id === tradeId) ?? deletion.trade;
-  if (trade === null) return <TradeGone />;
+  if (trade === null) return <RecordGoneScreen />;
 
   const portfolioId = getTradePortfolioId(records, trade);
   return (
@@ -65,13 +63,5 @@ function StoredTrade({ tradeId }: { tradeId: string }): ReactElement {
       />
       <DeleteTradeSheet deletion={deletion} onDeleted={navigateBack} />
     </>
-  );
-}
-
-function TradeGone(): ReactElement {
-  return (
-    <Screen header={<Header onClose={navigateBack} />}>
-      <RecordGoneState onBack={navigateBack} />
-    </Screen>
   );
 }

@@ -14,7 +14,7 @@ import { formatNumber } from '@/lib/i18n/formatNumber';
 import { parseDecimal } from '@/lib/i18n/parseInput';
 
 export type CostField = 'averagePrice' | 'totalCost';
-export type PriceField = CostField | 'unitPrice';
+export type PriceFieldName = CostField | 'unitPrice';
 
 export interface TradeFormValues {
   tradeType: TradeType;
@@ -83,7 +83,11 @@ export function getStoredTradeValues(trade: Trade): TradeFormValues {
   };
 }
 
-export function getPriceField({ tradeType, ticker, costField }: TradeFormValues): PriceField {
+export function getPriceFieldName({
+  tradeType,
+  ticker,
+  costField,
+}: TradeFormValues): PriceFieldName {
   const isFuture = getFuturePointValue(ticker) !== null;
   return tradeType === 'openingBalance' && !isFuture ? costField : 'unitPrice';
 }
@@ -95,7 +99,7 @@ export function getPricing(
 ): TradePricing | null {
   const { ticker, quantity, unitPrice, totalCost } = values;
   if (!quantity) return null;
-  switch (getPriceField(values)) {
+  switch (getPriceFieldName(values)) {
     case 'averagePrice':
       return parseAveragePricing(quantity, values.averagePrice);
     case 'totalCost':

@@ -15,7 +15,7 @@ import { isExercisableClass } from '@/lib/domain/trades/tradeHints';
 import { formatMoney, formatQuantity } from '@/lib/i18n/formatNumber';
 import { parseDecimal } from '@/lib/i18n/parseInput';
 
-import { getPriceField, getPricing, type TradeFormValues } from './formValues';
+import { getPriceFieldName, getPricing, type TradeFormValues } from './formValues';
 import { createTickerSchema } from './TickerField';
 
 /** Trading platforms name the current contract this way, which would be read as a stock. */
@@ -52,7 +52,7 @@ export function createTradeSchema(
       .required(t('errors.quantityRequired'))
       .min(1, t('errors.quantityRequired'))
       .max(MAX_QUANTITY, t('errors.maximum', { maximum: formatQuantity(MAX_QUANTITY) })),
-    [getPriceField(values)]: createPriceSchema(values, context),
+    [getPriceFieldName(values)]: createPriceSchema(values, context),
     fees: number()
       .nullable()
       .max(MAX_AMOUNT, t('errors.maximum', { maximum: formatMoney(MAX_AMOUNT) })),
@@ -107,7 +107,7 @@ function createPriceFormatSchema(
   values: TradeFormValues,
   { t, storedTrade }: TradeSchemaContext,
 ): Schema {
-  switch (getPriceField(values)) {
+  switch (getPriceFieldName(values)) {
     case 'averagePrice':
       return string().test('decimal', t('errors.averagePriceRequired'), (text = '') =>
         DECIMAL_PATTERN.test(parseDecimal(text) ?? ''),

@@ -26,7 +26,8 @@ interface SwipeToDeleteProps {
   /** Shared by the rows of a list, so that opening one closes the other. */
   openRowRef: OpenRowRef;
   onDelete: () => void;
-  children: ReactNode;
+  /** The row must ignore presses while `isSwiped`, since releasing the swipe can count as one. */
+  children: (isSwiped: boolean) => ReactNode;
 }
 
 /** A screen reader cannot swipe: give `children` an accessibility action that deletes. */
@@ -67,9 +68,7 @@ export function SwipeToDelete({
         </View>
       )}
     >
-      <View style={isSwiped && styles.inert} collapsable={false}>
-        {children}
-      </View>
+      {children(isSwiped)}
     </Swipeable>
   );
 }
@@ -98,5 +97,4 @@ function DeleteAction({ onPress }: { onPress: () => void }): ReactElement {
 const styles = StyleSheet.create({
   actionSlot: { width: sizes.swipeAction },
   action: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xxs },
-  inert: { pointerEvents: 'none' },
 });

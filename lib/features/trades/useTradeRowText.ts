@@ -7,7 +7,7 @@ import { formatDate } from '@/lib/i18n/formatDate';
 
 import { useTradeTerms } from './useTradeTerms';
 
-interface TradeRowText {
+export interface TradeRowText {
   badge: string | null;
   description: string;
   accessibilityLabel: string;
