@@ -32,7 +32,7 @@ const TAXPAYER: RecordDraft<'taxpayer'> = {
   recordType: 'taxpayer',
   id: TAXPAYER_ID,
   deleted: false,
-  name: 'Contribuinte de Demonstração',
+  name: 'Investidor Fictício',
   cpf: '11144477735',
   phone: null,
   countsDayTradeSales: false,

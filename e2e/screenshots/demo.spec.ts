@@ -7,7 +7,6 @@ const DEMO_SCREENS = [
   { name: 'demo-portfolio', path: '/', loadedText: 'Valor da carteira' },
   { name: 'demo-position', path: '/position/PETR4', loadedText: 'Preço médio' },
   { name: 'demo-trades', path: '/trades', loadedText: 'Janeiro de 2027' },
-  { name: 'demo-tax-months', path: '/tax', loadedText: 'Prejuízo a compensar' },
   { name: 'demo-tax-month', path: '/tax-month/2026-12', loadedText: 'Dezembro de 2026' },
   { name: 'demo-darf', path: '/darf/2026-12', loadedText: '6015' },
   { name: 'demo-performance', path: '/performance', loadedText: 'Taxa de acerto' },
@@ -20,3 +19,13 @@ for (const { name, path, loadedText } of DEMO_SCREENS) {
     await captureScreen(page, name);
   });
 }
+
+test('demo-tax-months', async ({ page }) => {
+  await openApp(page, '/tax', buildDemoRecords(E2E_TODAY));
+  // The reminder offer would push the exemption meter off the screen.
+  await page.getByRole('button', { name: 'Dispensar' }).click();
+  const toast = page.getByText('Você pode ativar os lembretes');
+  await expect(toast).toBeVisible();
+  await expect(toast).toBeHidden();
+  await captureScreen(page, 'demo-tax-months');
+});

@@ -74,3 +74,30 @@ test('fewer than two closed trades', async ({ page }) => {
   await openApp(page, '/performance', buildClosedTrades([100_00]));
   await captureScreen(page, 'performance-empty');
 });
+
+test('hidden amounts', async ({ page }) => {
+  await openApp(page, '/', buildDemoRecords(E2E_TODAY));
+  await page.getByRole('button', { name: 'Ocultar valores' }).click();
+  await page.getByRole('tab', { name: 'Desempenho' }).click();
+  await selectRange(page, '12M');
+  await captureScreen(page, 'performance-hidden', { height: FULL_HEIGHT });
+});
+
+test('first sync', async ({ page }) => {
+  // An unanswered request keeps the first sync running until the client's timeout.
+  await page.route('**/sync/pull*', () => undefined);
+  await openApp(page, '/settings');
+  await page.getByRole('tab', { name: 'Desempenho' }).click();
+  await expect(page.getByRole('progressbar', { name: 'Buscando suas operações' })).toBeVisible();
+  await captureScreen(page, 'performance-loading');
+});
+
+test.describe('in English', () => {
+  test.use({ locale: 'en-US' });
+
+  test('report', async ({ page }) => {
+    await openApp(page, '/performance', buildDemoRecords(E2E_TODAY));
+    await expect(page.getByText('Win rate')).toBeVisible();
+    await captureScreen(page, 'performance-english', { height: FULL_HEIGHT });
+  });
+});

@@ -192,3 +192,14 @@ it('shows the progress instead of a report below two closed trades', async () =>
   expect(screen.getByText('1 de 2')).toBeOnTheScreen();
   expect(screen.queryByText('Taxa de acerto')).toBeNull();
 });
+
+it('masks every amount while amounts are hidden', async () => {
+  await renderApp({ records: buildClosedTrades(MIXED_RESULTS) });
+  fireEvent.press(screen.getByRole('button', { name: 'Ocultar valores' }));
+
+  fireEvent.press(screen.getByRole('tab', { name: 'Desempenho' }));
+
+  expect(await screen.findByText('Taxa de acerto')).toBeOnTheScreen();
+  expect(screen.queryByText(/R\$\s\d/)).toBeNull();
+  expect(screen.queryByLabelText(/R\$\s\d/)).toBeNull();
+});
