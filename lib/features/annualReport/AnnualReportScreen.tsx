@@ -1,7 +1,8 @@
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '@/lib/components/Button';
 import { EmptyState, LoadErrorState, RecordGoneState } from '@/lib/components/EmptyState';
 import { Header } from '@/lib/components/Header';
 import { Screen } from '@/lib/components/Screen';
@@ -11,6 +12,7 @@ import { getYear } from '@/lib/domain/dates';
 import { MIN_DATE } from '@/lib/domain/recordLimits';
 import { navigateBack } from '@/lib/features/shell/navigateBack';
 import { RecordsGate } from '@/lib/features/shell/RecordsGate';
+import { IMPORT_PATH } from '@/lib/features/shell/routes';
 import { useRecords } from '@/lib/records/useRecords';
 import { useToday } from '@/lib/records/useToday';
 
@@ -53,7 +55,9 @@ function YearReport({ year }: { year: number }): ReactElement {
           icon="file-text"
           title={t('empty.title', { year })}
           message={t('empty.message')}
-        />
+        >
+          <Button label={t('empty.import')} onPress={() => router.push(IMPORT_PATH)} />
+        </EmptyState>
       )}
     </StateScreen>
   );
