@@ -5,8 +5,10 @@ import { registerRootComponent } from 'expo';
 
 import { Root } from '@/lib/Root';
 
+import { keepInactiveScreenLayout } from './inactiveScreens';
 import { createDevServices } from './services/devServices';
 
+keepInactiveScreenLayout();
 const services = createDevServices();
 
 registerRootComponent(() => <Root services={services} />);

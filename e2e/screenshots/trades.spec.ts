@@ -67,8 +67,16 @@ test('empty, offline and narrow trade list', async ({ page, context }) => {
   await captureScreen(page, 'trades-offline-narrow', { width: 320 });
 
   const json = { code: 'invalid_records', errors: [{ index: 0 }] };
-  await page.route('**/sync/push', (route) => route.fulfill({ status: 422, json }));
+  await page.route('**/sync/push*', (route) => route.fulfill({ status: 422, json }));
   await context.setOffline(false);
   await expect(page.getByRole('button', { name: /recusada pelo servidor/ })).toBeVisible();
   await captureScreen(page, 'trades-refused');
+});
+
+test('trade list during the first sync', async ({ page }) => {
+  await page.route('**/sync/pull*', () => undefined);
+  await openApp(page, '/settings');
+  await page.getByRole('tab', { name: 'Operações' }).click();
+  await expect(page.getByRole('progressbar', { name: 'Buscando suas operações' })).toBeVisible();
+  await captureScreen(page, 'trades-loading');
 });

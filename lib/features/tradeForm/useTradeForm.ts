@@ -1,8 +1,9 @@
 import { useFormik, validateYupSchema, yupToFormErrors, type FormikContextType } from 'formik';
-import { useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useToast } from '@/lib/components/OverlayProvider';
+import { useDebouncedValue } from '@/lib/components/useDebouncedValue';
 import { createAssetClassResolver } from '@/lib/domain/instruments/assetClass';
 import { buildAssetClassDraft } from '@/lib/domain/position/positionDrafts';
 import { createRandomId } from '@/lib/domain/recordIds';
@@ -18,6 +19,9 @@ import { useIsOnline } from '@/lib/sync/useSyncStatus';
 import { getPricing, toTradeInput, type TradeFormValues } from './formValues';
 import { createTradeSchema, isAssetClassUnknown, type TradeSchemaContext } from './tradeSchema';
 
+/** A preview can run the full calculation, which is too slow for every keystroke. */
+const PREVIEW_DEBOUNCE_MS = 250;
+
 export interface TradeDrafts {
   trade: RecordDraft<'trade'>;
   /** The class that the user chose for an unknown ticker. */
@@ -27,7 +31,7 @@ export interface TradeDrafts {
 interface TradeFormState {
   formik: FormikContextType<TradeFormValues>;
   status: SaveStatus;
-  /** What a save would write; null while a field is invalid. It can lag a keystroke behind. */
+  /** What a save would write; null while a field is invalid. Debounced. */
   drafts: TradeDrafts | null;
 }
 
@@ -93,11 +97,11 @@ export function useTradeForm(
     if (status === 'saved') navigateBack();
   }, [status]);
 
-  const deferredValues = useDeferredValue(formik.values);
+  const debouncedValues = useDebouncedValue(formik.values, PREVIEW_DEBOUNCE_MS);
   const drafts = useMemo(() => {
-    const isValid = createTradeSchema(deferredValues, context).isValidSync(deferredValues);
-    return isValid ? buildDrafts(deferredValues, records, tradeId, context) : null;
-  }, [deferredValues, records, tradeId, context]);
+    const isValid = createTradeSchema(debouncedValues, context).isValidSync(debouncedValues);
+    return isValid ? buildDrafts(debouncedValues, records, tradeId, context) : null;
+  }, [debouncedValues, records, tradeId, context]);
 
   return { formik, status, drafts };
 }

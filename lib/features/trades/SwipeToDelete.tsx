@@ -18,6 +18,9 @@ import { sizes, spacing } from '@/lib/theme/metrics';
 import { useTheme } from '@/lib/theme/ThemeProvider';
 import { maxFontScales } from '@/lib/theme/typography';
 
+/** The default spring takes seconds to settle, and the row ignores presses until it has. */
+const SWIPE_SPRING = { mass: 1, stiffness: 600, damping: 45 };
+
 export type OpenRowRef = RefObject<SwipeableMethods | null>;
 
 interface SwipeToDeleteProps {
@@ -59,6 +62,7 @@ export function SwipeToDelete({
     <Swipeable
       ref={swipeableRef}
       overshootRight={false}
+      animationOptions={SWIPE_SPRING}
       onSwipeableOpenStartDrag={startSwipe}
       onSwipeableClose={endSwipe}
       childrenContainerStyle={{ backgroundColor: colors.background }}
