@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useSession } from '@/lib/auth/useSession';
-import { Card } from '@/lib/components/Card';
 import { Icon } from '@/lib/components/Icon';
 import { Text } from '@/lib/components/Text';
 import { spacing } from '@/lib/theme/metrics';
@@ -17,7 +16,7 @@ export function DeletedItemList({ scope }: { scope: DeletionScope }): ReactEleme
   const { t } = useTranslation('settings');
   const { user } = useSession();
   return (
-    <Card style={styles.list}>
+    <View style={styles.list}>
       {ITEMS_BY_SCOPE[scope].map((item) => (
         <View key={item} style={styles.item}>
           <Icon name="x" size="sm" color="loss" />
@@ -26,12 +25,12 @@ export function DeletedItemList({ scope }: { scope: DeletionScope }): ReactEleme
           </Text>
         </View>
       ))}
-    </Card>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  list: { gap: spacing.sm },
+  list: { gap: spacing.sm, marginBottom: spacing.xs },
   item: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   label: { flex: 1 },
 });
