@@ -2,13 +2,14 @@ import '@expo/metro-runtime';
 import 'react-native-get-random-values';
 
 import { registerRootComponent } from 'expo';
+import { Platform } from 'react-native';
 
 import { Root } from '@/lib/Root';
 
 import { keepInactiveScreenLayout } from './inactiveScreens';
 import { createDevServices } from './services/devServices';
 
-keepInactiveScreenLayout();
+if (Platform.OS === 'web') keepInactiveScreenLayout();
 const services = createDevServices();
 
 registerRootComponent(() => <Root services={services} />);
