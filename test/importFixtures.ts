@@ -31,6 +31,24 @@ export const AMBIGUOUS_NAME_NOTE: NoteFixture = {
   lines: [{ side: 'buy', security: 'ALPHABET  DRN', quantity: 20, unitPrice: 8810 }],
 };
 
+export const SETTLEMENT_ONLY_NOTE: NoteFixture = {
+  layout: 'xpFutures',
+  noteNumber: '1005',
+  tradeDate: '2026-12-14',
+  lines: [
+    {
+      side: 'buy',
+      security: 'WIN G27',
+      market: 'AJUPOS',
+      quantity: 2,
+      unitPrice: 12_500_000,
+      amount: 4000,
+      expiryDate: '2027-02-17',
+    },
+  ],
+  fees: { 'Taxa registro BM&F': 45 },
+};
+
 export const THREE_TRADE_ROWS: TradeRowInput[] = [
   { date: '2026-10-05', ticker: 'WEGE3', quantity: 200, unitPrice: 40 },
   { date: '2026-10-06', ticker: 'ITSA4', quantity: 500, unitPrice: 10 },

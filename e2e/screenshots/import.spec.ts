@@ -8,6 +8,7 @@ import {
   MOVEMENT_ROWS,
   PURCHASE_NOTE,
   SALE_NOTE,
+  SETTLEMENT_ONLY_NOTE,
   THREE_TRADE_ROWS,
   UNKNOWN_NAME_NOTE,
 } from '@/test/importFixtures';
@@ -151,8 +152,8 @@ test.describe('in English', () => {
     await captureAfter(page, 'Brokerage note', 'choose-english');
     await chooseFiles(page, 'B3 spreadsheet', {
       'negociacao.xlsx': sheet,
-      'novembro.pdf': await buildNotePdf([PURCHASE_NOTE]),
+      'notas.pdf': await buildNotePdf([PURCHASE_NOTE, SETTLEMENT_ONLY_NOTE]),
     });
-    await captureAfter(page, 'new trades', 'review-english', { height: 1100 });
+    await captureAfter(page, 'new trades', 'review-english', { height: 1450 });
   });
 });

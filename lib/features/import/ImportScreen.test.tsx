@@ -195,6 +195,22 @@ describe('confirming', () => {
     expect(await screen.findByText('Venda sem compra anterior: VALE3')).toBeOnTheScreen();
   });
 
+  it('points to a future that is left open past its expiry', async () => {
+    const { pickFiles } = await openImport();
+    const row = {
+      market: 'Futuro',
+      ticker: 'WINJ25',
+      quantity: 1,
+      unitPrice: 125_000,
+      amount: 25_000,
+    };
+    await pickFiles(buildTradesSheet([row]));
+
+    await pressButton('Importar 1 operação');
+
+    expect(await screen.findByText(/WINJ25.*venc/)).toBeOnTheScreen();
+  });
+
   it('points to earlier months with unpaid tax', async () => {
     const { pickFiles } = await openImport([
       buildPurchase('2025-01-10', 1000, 2000, { ticker: 'PETR4' }),

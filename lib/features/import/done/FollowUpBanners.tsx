@@ -1,10 +1,11 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '@/lib/components/Banner';
 import type { Ledger } from '@/lib/domain/ledger/types';
+import { LedgerWarningBanner } from '@/lib/features/position/LedgerWarningBanner';
 import { STARTING_POINT_PATH, TAX_PATH } from '@/lib/features/shell/routes';
 import type { ChangedPosition } from '@/lib/import/importSummary';
 import type { ImportPreview } from '@/lib/import/preview/types';
@@ -14,17 +15,24 @@ import { spacing } from '@/lib/theme/metrics';
 import { countUnresolvedProposals } from '../review/proposalStatus';
 
 const MAX_LISTED_NAME_COUNT = 4;
+/** Each position's own screen lists all of its warnings. */
+const MAX_WARNING_COUNT = 3;
 
 function joinNames(names: readonly string[]): string {
   const listedNames = names.slice(0, MAX_LISTED_NAME_COUNT).join(', ');
   return names.length > MAX_LISTED_NAME_COUNT ? `${listedNames}…` : listedNames;
 }
 
-function listShortSoldTickers(ledger: Ledger, positions: readonly ChangedPosition[]): string[] {
-  const shortSoldTickers = new Set(
-    ledger.warnings.filter(({ code }) => code === 'shortPosition').map(({ ticker }) => ticker),
-  );
-  return positions.map(({ ticker }) => ticker).filter((ticker) => shortSoldTickers.has(ticker));
+function selectWarnings(ledger: Ledger, positions: readonly ChangedPosition[]) {
+  const changedTickers = new Set(positions.map(({ ticker }) => ticker));
+  const warnings = ledger.warnings.filter(({ ticker }) => changedTickers.has(ticker));
+  const shortSales = warnings.filter(({ code }) => code === 'shortPosition');
+  return {
+    shortSoldTickers: [...new Set(shortSales.map(({ ticker }) => ticker))],
+    otherWarnings: warnings
+      .filter(({ code }) => code !== 'shortPosition')
+      .slice(0, MAX_WARNING_COUNT),
+  };
 }
 
 interface FollowUpBannersProps {
@@ -45,7 +53,7 @@ export function FollowUpBanners({
     .filter((file) => file.failures.length > 0 || file.unansweredQuestions.length > 0)
     .map(({ name }) => name);
   const unresolvedProposalCount = countUnresolvedProposals(preview);
-  const shortSoldTickers = listShortSoldTickers(ledger, changedPositions);
+  const { shortSoldTickers, otherWarnings } = selectWarnings(ledger, changedPositions);
   const overdueMonthCount = taxSummary.owedMonths.filter(({ isOverdue }) => isOverdue).length;
 
   return (
@@ -81,6 +89,11 @@ export function FollowUpBanners({
           style={styles.banner}
         />
       )}
+      {otherWarnings.map((warning) => (
+        <View key={`${warning.code}/${warning.recordId}`} style={styles.banner}>
+          <LedgerWarningBanner warning={warning} />
+        </View>
+      ))}
       {overdueMonthCount > 0 && (
         <Banner
           tone="due"

@@ -2,6 +2,9 @@ import type { ReadOptions, ReadProgress } from '@/lib/import/reading/types';
 
 import type { ImportStep, PasswordPrompt } from '../types';
 
+/** Rendering every page's progress would compete with pdf.js for the JavaScript thread. */
+const PAGE_PROGRESS_INTERVAL_MS = 100;
+
 /** Turns the reader's progress and password requests into `read` steps, until `signal` aborts. */
 export function createReadCallbacks(
   fileNames: string[],
@@ -9,13 +12,17 @@ export function createReadCallbacks(
   setStep: (step: ImportStep) => void,
 ): Pick<ReadOptions, 'onProgress' | 'requestPassword'> {
   let progress: ReadProgress = { fileIndex: 0, pages: null };
+  let publishedAt = 0;
 
   function publishStep(passwordPrompt: PasswordPrompt | null): void {
+    publishedAt = performance.now();
     if (!signal.aborted) setStep({ name: 'read', fileNames, progress, passwordPrompt });
   }
 
   return {
     onProgress(nextProgress) {
+      const isLaterPage = progress.pages !== null && nextProgress.pages !== null;
+      if (isLaterPage && performance.now() - publishedAt < PAGE_PROGRESS_INTERVAL_MS) return;
       progress = nextProgress;
       publishStep(null);
     },

@@ -7,6 +7,7 @@ import {
   AMBIGUOUS_NAME_NOTE,
   MOVEMENT_ROWS,
   PURCHASE_NOTE,
+  SETTLEMENT_ONLY_NOTE,
   THREE_TRADE_ROWS,
   UNKNOWN_NAME_NOTE,
 } from '@/test/importFixtures';
@@ -59,6 +60,14 @@ describe('notes and spreadsheets', () => {
 
     expect(await screen.findByText('Nº 1001 · 03/11/2026')).toBeOnTheScreen();
     expect(screen.getByText('R$ 9,93')).toBeOnTheScreen();
+  });
+
+  it('explains the skipped line and the unused fees of a note with no trades', async () => {
+    const { pickFiles } = await openImport();
+    await pickFiles(await buildNotePdf([SETTLEMENT_ONLY_NOTE]));
+
+    expect(await screen.findByText(/Ajuste diário de posição/)).toBeOnTheScreen();
+    expect(screen.getByText(/a nota não tem operações/)).toBeOnTheScreen();
   });
 
   it('says that a spreadsheet has no fees', async () => {

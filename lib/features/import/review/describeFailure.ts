@@ -1,8 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import type { ImportFailure } from '@/lib/import/errors';
-
-const BYTES_PER_MEGABYTE = 1024 * 1024;
+import { BYTES_PER_MEGABYTE } from '@/lib/import/reading/fileType';
 
 function getTitle({ code, page, row, column }: ImportFailure, t: TFunction<'import'>): string {
   if (page !== undefined) return t('failures.pageTitle', { page });

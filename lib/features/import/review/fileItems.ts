@@ -9,7 +9,7 @@ function toTradeRows(trades: readonly TradePreview[], hasDate: boolean): ItemCon
 }
 
 function buildNoteCard(
-  { note, trades, skippedLines }: NotePreview,
+  { note, trades, skippedLines, unallocatedFees }: NotePreview,
   key: string,
   expandedKeys: ExpandedKeys,
 ): ReviewItem[] {
@@ -17,7 +17,7 @@ function buildNoteCard(
     { type: 'noteHeader', note },
     ...collapseRows(key, toTradeRows(trades, false), expandedKeys),
     ...skippedLines.map((line) => ({ type: 'skippedLine', line }) as const),
-    { type: 'noteTotals', note },
+    { type: 'noteTotals', note, hasUnallocatedFees: unallocatedFees > 0 },
   ]);
 }
 

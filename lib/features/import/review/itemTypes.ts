@@ -23,7 +23,7 @@ export type ItemContent =
   | { type: 'proposal'; proposal: Proposal }
   | { type: 'fileName'; file: FilePreview }
   | { type: 'noteHeader'; note: NotePreview['note'] }
-  | { type: 'noteTotals'; note: NotePreview['note'] }
+  | { type: 'noteTotals'; note: NotePreview['note']; hasUnallocatedFees: boolean }
   | { type: 'sheetHeader'; file: FilePreview }
   | { type: 'restore'; restore: RestorePreview }
   | { type: 'trade'; trade: TradePreview; hasDate: boolean }

@@ -43,12 +43,20 @@ export function SkippedLineRow({ line }: { line: SkippedNoteLine }): ReactElemen
   );
 }
 
-export function NoteTotals({ note }: NoteProps): ReactElement {
+export function NoteTotals({
+  note,
+  hasUnallocatedFees,
+}: NoteProps & { hasUnallocatedFees: boolean }): ReactElement {
   const { t } = useTranslation(['import', 'common']);
   const { formatMoney } = useFormat();
   return (
     <View style={styles.totals}>
-      <LabelValueRow isCompact label={t('common:terms.fees')} value={formatMoney(note.fees)} />
+      <LabelValueRow
+        isCompact
+        label={t('common:terms.fees')}
+        hint={hasUnallocatedFees ? t('note.unallocatedFees') : undefined}
+        value={formatMoney(note.fees)}
+      />
       <LabelValueRow
         isCompact
         label={t('common:terms.withheldTax')}
