@@ -12,8 +12,10 @@ test('sale of a stock', async ({ page }) => {
   ]);
   await captureScreen(page, 'simulator-incomplete');
   await page.getByLabel('Preço de venda').fill('35,10');
+  await expect(page.getByText('Com esta venda')).toBeVisible();
   await captureScreen(page, 'simulator-taxable', { height: 1350 });
   await page.getByRole('button', { name: 'Simular com 216' }).click();
+  await expect(page.getByText('O imposto de janeiro não muda')).toBeVisible();
   await page.getByRole('heading', { name: 'PETR4' }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'simulator-exempt', { height: 1150 });
 
@@ -27,5 +29,6 @@ test('large sale of a fund on a narrow phone', async ({ page }) => {
     buildPurchase('2026-02-10', 999_999, 10_00, { ticker: 'HGLG11' }),
   ]);
   await page.getByLabel('Preço de venda').fill('110,00');
+  await expect(page.getByText('Com esta venda')).toBeVisible();
   await captureScreen(page, 'simulator-narrow', { width: 320, height: 1250 });
 });

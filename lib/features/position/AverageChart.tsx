@@ -16,6 +16,8 @@ import { sizes, spacing } from '@/lib/theme/metrics';
 import { ChartLegend } from './ChartLegend';
 
 const MIN_TRADE_COUNT = 2;
+/** More markers than this would cover the line. */
+const MAX_MARKER_COUNT = 60;
 
 function listMarkers(steps: readonly AverageStep[]): ChartMarker[] {
   return steps.flatMap(({ trade }, index): ChartMarker[] =>
@@ -40,6 +42,7 @@ export function AverageChart({ detail }: { detail: PositionDetail }): ReactEleme
   const firstStep = steps[0];
   const lastStep = steps[steps.length - 1];
   if (!firstStep || !lastStep || markers.length < MIN_TRADE_COUNT) return null;
+  const hasMarkers = markers.length <= MAX_MARKER_COUNT;
   const activeStep = activeIndex === null ? undefined : steps[activeIndex];
 
   function describeStep({ date, quantity, averagePrice }: AverageStep): string {
@@ -59,7 +62,7 @@ export function AverageChart({ detail }: { detail: PositionDetail }): ReactEleme
             {describeStep(activeStep)}
           </Text>
         ) : (
-          <ChartLegend hasLastPrice={lastPrice !== null} />
+          <ChartLegend hasMarkers={hasMarkers} hasLastPrice={lastPrice !== null} />
         )}
       </View>
       <LineChart
@@ -67,7 +70,7 @@ export function AverageChart({ detail }: { detail: PositionDetail }): ReactEleme
         fillTo={0}
         height={sizes.chartSmall}
         points={points}
-        markers={markers}
+        markers={hasMarkers ? markers : undefined}
         referenceValues={referenceValues}
         startLabel={formatDate(firstStep.date)}
         endLabel={lastStep.date === today ? t('common:calendar.today') : formatDate(lastStep.date)}

@@ -18,8 +18,13 @@ function LegendItem({ label, symbol }: { label: string; symbol: ReactElement }):
   );
 }
 
+interface ChartLegendProps {
+  hasMarkers: boolean;
+  hasLastPrice: boolean;
+}
+
 /** Hidden from screen readers, which get the chart's text alternative. */
-export function ChartLegend({ hasLastPrice }: { hasLastPrice: boolean }): ReactElement {
+export function ChartLegend({ hasMarkers, hasLastPrice }: ChartLegendProps): ReactElement {
   const { t } = useTranslation(['position', 'common']);
   const { colors } = useTheme();
   const fill = { backgroundColor: colors.chartGain };
@@ -30,11 +35,15 @@ export function ChartLegend({ hasLastPrice }: { hasLastPrice: boolean }): ReactE
         label={t('common:terms.averagePrice')}
         symbol={<View style={[styles.line, fill]} />}
       />
-      <LegendItem label={t('common:sides.buy')} symbol={<View style={[styles.dot, fill]} />} />
-      <LegendItem
-        label={t('common:sides.sell')}
-        symbol={<View style={[styles.dot, styles.ring, outline]} />}
-      />
+      {hasMarkers && (
+        <>
+          <LegendItem label={t('common:sides.buy')} symbol={<View style={[styles.dot, fill]} />} />
+          <LegendItem
+            label={t('common:sides.sell')}
+            symbol={<View style={[styles.dot, styles.ring, outline]} />}
+          />
+        </>
+      )}
       {hasLastPrice && (
         <LegendItem
           label={t('lastPrice.label')}
