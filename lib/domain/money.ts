@@ -32,16 +32,26 @@ export function multiplyDivideTruncated(
   return Number((BigInt(value) * BigInt(numerator)) / BigInt(denominator));
 }
 
+function multiplyModulo(value: number, factor: number, modulus: number): number {
+  const product = value * factor;
+  return Number.isSafeInteger(product)
+    ? product % modulus
+    : Number((BigInt(value) * BigInt(factor)) % BigInt(modulus));
+}
+
 /**
  * Splits `total` in proportion to the non-negative integer `weights`, so that the parts add up to
  * it. Equal remainders favour the lower index. If every weight is zero, the split is even.
  */
 export function allocateByLargestRemainder(total: number, weights: readonly number[]): number[] {
+  if (weights.length === 1) {
+    return [total];
+  }
   const effectiveWeights = weights.some((weight) => weight > 0) ? weights : weights.map(() => 1);
   const weightSum = sumBy(effectiveWeights, (weight) => weight);
   const shares = effectiveWeights.map((weight) => ({
     part: multiplyDivideTruncated(total, weight, weightSum),
-    remainder: Number((BigInt(Math.abs(total)) * BigInt(weight)) % BigInt(weightSum)),
+    remainder: multiplyModulo(Math.abs(total), weight, weightSum),
   }));
   const unallocatedUnits = Math.abs(total - sumBy(shares, (share) => share.part));
   const sharesByRemainder = [...shares].sort((left, right) => right.remainder - left.remainder);

@@ -27,28 +27,18 @@ export interface LedgerInput {
   today: IsoDate;
 }
 
-interface Day {
-  date: IsoDate;
-  actions: CorporateAction[];
-  trades: readonly Trade[];
-}
-
 export function buildLedger({ trades, actions, getAssetClass, today }: LedgerInput): Ledger {
   // A trade always counts, even when a wrong device clock dates it after today.
   const lastTradeDate = trades[trades.length - 1]?.date ?? today;
   const endDate = lastTradeDate > today ? lastTradeDate : today;
-  const sortedActions = [...actions].sort(compareActions);
-  const dueActions = sortedActions.filter((action) => action.date <= endDate);
+  const pendingActions = [...actions].sort(compareActions);
 
   const state = createLedgerState(getAssetClass);
-  for (const day of groupByDay(trades, dueActions)) {
-    expirePositionsBefore(state, day.date);
-    for (const action of day.actions) {
-      applyCorporateAction(state, action);
-    }
+  for (const day of iterateDays(trades)) {
+    advanceToDate(state, pendingActions, day.date);
     applyTradesOfDay(state, day.trades);
   }
-  expirePositionsBefore(state, endDate);
+  advanceToDate(state, pendingActions, endDate);
   warnOfExpiredFutures(state, endDate);
 
   return {
@@ -56,25 +46,40 @@ export function buildLedger({ trades, actions, getAssetClass, today }: LedgerInp
     closedTrades: state.closedTrades,
     positions: [...state.positions.values()].map(toPosition).sort(compareTickers),
     warnings: state.warnings.sort((first, second) => compareStrings(first.date, second.date)),
-    scheduledActions: sortedActions.slice(dueActions.length),
+    scheduledActions: pendingActions,
   };
 }
 
-function groupByDay(trades: readonly Trade[], actions: readonly CorporateAction[]): Day[] {
-  const days = new Map<IsoDate, Day>();
+/** Lazy, so that a day's trades are still in the processor's cache when they are applied. */
+function* iterateDays(trades: readonly Trade[]): Generator<{ date: IsoDate; trades: Trade[] }> {
   let startIndex = 0;
-  trades.forEach(({ date }, index) => {
-    if (trades[index + 1]?.date !== date) {
-      days.set(date, { date, actions: [], trades: trades.slice(startIndex, index + 1) });
-      startIndex = index + 1;
+  let firstTrade = trades[0];
+  while (firstTrade !== undefined) {
+    const { date } = firstTrade;
+    let endIndex = startIndex + 1;
+    while (trades[endIndex]?.date === date) {
+      endIndex += 1;
     }
-  });
-  for (const action of actions) {
-    const day = days.get(action.date) ?? { date: action.date, actions: [], trades: [] };
-    day.actions.push(action);
-    days.set(action.date, day);
+    yield { date, trades: trades.slice(startIndex, endIndex) };
+    startIndex = endIndex;
+    firstTrade = trades[startIndex];
   }
-  return [...days.values()].sort((first, second) => compareStrings(first.date, second.date));
+}
+
+/** Starts each earlier day that has an action, then `date`. Removes the actions that it applies. */
+function advanceToDate(state: LedgerState, pendingActions: CorporateAction[], date: IsoDate): void {
+  while (pendingActions[0] !== undefined && pendingActions[0].date < date) {
+    startDay(state, pendingActions, pendingActions[0].date);
+  }
+  startDay(state, pendingActions, date);
+}
+
+function startDay(state: LedgerState, pendingActions: CorporateAction[], date: IsoDate): void {
+  expirePositionsBefore(state, date);
+  while (pendingActions[0]?.date === date) {
+    applyCorporateAction(state, pendingActions[0]);
+    pendingActions.shift();
+  }
 }
 
 /** Runs opening balances, day-trade matching, exercises, purchases and sales, in that order. */
@@ -82,10 +87,15 @@ function applyTradesOfDay(state: LedgerState, trades: readonly Trade[]): void {
   const fills = trades.map((trade, index) =>
     createFill(trade, ensurePosition(state, trade.ticker, trade), index),
   );
+  if (trades.every((trade) => trade.tradeType === 'regular')) {
+    matchDayTrades(state, fills);
+    applyFills(state, fills);
+    return;
+  }
+
   const regularFills = fills.filter((fill) => fill.trade.tradeType === 'regular');
   const openingBalances = fills.filter((fill) => fill.trade.tradeType === 'openingBalance');
   const exercises = fills.filter((fill) => fill.trade.tradeType === 'exercise');
-
   applyFills(state, openingBalances);
   matchDayTrades(state, regularFills);
   // Every premium moves before any pairing, because two exercises can pair with each other.

@@ -1,15 +1,17 @@
-import type { Side } from '../records';
+import { compareStrings } from '../ordering';
 import { consumeFill, type Fill } from './fill';
 import { addClosedTrade, type LedgerState } from './ledgerState';
 
-/** Matches a day's regular `fills` of the same ticker and broker, first with first (QA 705). */
+/**
+ * Matches a day's regular `fills` of the same ticker and broker, first with first (QA 705).
+ * `fills` are sorted by broker.
+ */
 export function matchDayTrades(state: LedgerState, fills: readonly Fill[]): void {
-  for (const group of groupFills(fills)) {
-    if (group.length > 1) {
-      matchInOrder(listMarkedFirst(group, 'buy'), listMarkedFirst(group, 'sell'));
-    }
+  for (const fill of sortMarkedFirst(fills)) {
+    matchOrEnqueueFill(fill);
   }
   for (const { trade, position, dayTradeClosedQuantity, dayTradeResult } of fills) {
+    position.unmatchedFills = null;
     if (dayTradeClosedQuantity > 0) {
       addClosedTrade(state, position, {
         date: trade.date,
@@ -23,53 +25,42 @@ export function matchDayTrades(state: LedgerState, fills: readonly Fill[]): void
   }
 }
 
-/** Groups by ticker and broker. `fills` are sorted by broker, so a new broker ends the group. */
-function groupFills(fills: readonly Fill[]): Fill[][] {
-  const groups: Fill[][] = [];
-  const lastGroupByTicker = new Map<string, Fill[]>();
-  for (const fill of fills) {
-    const { ticker, brokerId } = fill.trade;
-    const group = lastGroupByTicker.get(ticker);
-    if (group !== undefined && group[0]?.trade.brokerId === brokerId) {
-      group.push(fill);
-    } else {
-      const newGroup = [fill];
-      groups.push(newGroup);
-      lastGroupByTicker.set(ticker, newGroup);
-    }
-  }
-  return groups;
-}
-
-function listMarkedFirst(group: readonly Fill[], side: Side): readonly Fill[] {
-  const fills = group.filter((fill) => fill.trade.side === side);
-  if (!fills.some(isMarked)) {
+/** Within each broker, the trades that a note marks as day trades are matched first. */
+function sortMarkedFirst(fills: readonly Fill[]): readonly Fill[] {
+  if (!fills.some((fill) => fill.trade.isMarkedDayTrade)) {
     return fills;
   }
-  return [...fills.filter(isMarked), ...fills.filter((fill) => !isMarked(fill))];
+  return [...fills].sort(
+    ({ trade: first }, { trade: second }) =>
+      compareStrings(first.brokerId ?? '', second.brokerId ?? '') ||
+      Number(second.isMarkedDayTrade) - Number(first.isMarkedDayTrade),
+  );
 }
 
-function isMarked(fill: Fill): boolean {
-  return fill.trade.isMarkedDayTrade;
-}
-
-function matchInOrder(purchases: readonly Fill[], sales: readonly Fill[]): void {
-  let saleIndex = 0;
-  for (const purchase of purchases) {
-    while (purchase.remainingQuantity > 0) {
-      const sale = sales[saleIndex];
-      if (sale === undefined) {
-        return;
-      }
-      matchPair(purchase, sale);
-      if (sale.remainingQuantity === 0) {
-        saleIndex += 1;
-      }
+/** Matches `fill` with its position's unmatched fills of the other side, and queues what remains. */
+function matchOrEnqueueFill(fill: Fill): void {
+  const { position, trade } = fill;
+  const queue = position.unmatchedFills;
+  if (queue === null || queue[0]?.trade.brokerId !== trade.brokerId) {
+    position.unmatchedFills = [fill];
+    return;
+  }
+  while (fill.remainingQuantity > 0) {
+    const queuedFill: Fill | undefined = queue[0];
+    if (queuedFill === undefined || queuedFill.trade.side === trade.side) {
+      queue.push(fill);
+      return;
+    }
+    matchPair(queuedFill, fill);
+    if (queuedFill.remainingQuantity === 0) {
+      queue.shift();
     }
   }
 }
 
-function matchPair(purchase: Fill, sale: Fill): void {
+function matchPair(first: Fill, second: Fill): void {
+  const purchase = first.trade.side === 'buy' ? first : second;
+  const sale = purchase === first ? second : first;
   const quantity = Math.min(purchase.remainingQuantity, sale.remainingQuantity);
   const closingFill = sale.index > purchase.index ? sale : purchase;
   closingFill.dayTradeResult += consumeFill(sale, quantity) - consumeFill(purchase, quantity);

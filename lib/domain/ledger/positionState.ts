@@ -2,6 +2,7 @@ import type { IsoDate, MonthId } from '../dates';
 import { getFuturePointValue } from '../instruments/derivatives';
 import { CENTAVOS_PER_REAL, multiplyDivide, type Centavos } from '../money';
 import type { AssetClass } from '../records';
+import type { Fill } from './fill';
 import type { Holding, Market, Position, ShortPositionWarning } from './types';
 
 const AVERAGE_PRICE_SCALE = 100;
@@ -24,6 +25,8 @@ export interface PositionState extends Position {
   shortSince: IsoDate;
   lastShortWarning: ShortPositionWarning | null;
   lastTradeId: string | null;
+  /** While day trades are matched: one broker's fills of one side that await the other side. */
+  unmatchedFills: Fill[] | null;
 }
 
 export function getMarket(assetClass: AssetClass | null): Market {
@@ -51,6 +54,7 @@ export function createPositionState(ticker: string, assetClass: AssetClass | nul
     shortSince: '',
     lastShortWarning: null,
     lastTradeId: null,
+    unmatchedFills: null,
   };
 }
 

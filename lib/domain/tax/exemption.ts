@@ -26,6 +26,7 @@ export function calculateExemptGain(
   isWithinLimit: (saleMonthId: MonthId) => boolean,
 ): Centavos {
   const resultsBySaleMonth = new Map<MonthId | null, Centavos>();
+  const isOwnMonthWithinLimit = isWithinLimit(monthId);
   let ownMonthResult = 0;
   for (const { assetClass, trade, result, shortSaleResults } of swingClosedTrades) {
     if (assetClass !== 'stock') {
@@ -35,7 +36,7 @@ export function calculateExemptGain(
       for (const part of shortSaleResults) {
         addAmount(resultsBySaleMonth, part.saleMonthId, part.result);
       }
-    } else if (trade === null || trade.tradeType === 'regular') {
+    } else if (isOwnMonthWithinLimit && (trade === null || trade.tradeType === 'regular')) {
       ownMonthResult += result;
     }
   }

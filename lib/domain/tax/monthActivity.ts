@@ -2,21 +2,25 @@ import { getMonthId, type IsoDate, type MonthId } from '../dates';
 import { getMarket } from '../ledger/positionState';
 import type { ActionEntry, ClosedTrade, Ledger, LedgerWarning, TradeEntry } from '../ledger/types';
 import type { Centavos } from '../money';
-import type { AssetClass, LossPool, Note } from '../records';
+import type { AssetClass, LossPool, Note, Trade } from '../records';
+import { createPoolActivity, mapPools, type PoolActivity } from './pools';
 import { getLossPool } from './rules';
 
-export type BrokerAmounts = Map<string | null, Centavos>;
+interface DailyBrokerAmount {
+  date: IsoDate;
+  brokerId: string | null;
+  amount: Centavos;
+}
 
 /** What happened in one month, before any rule that depends on another month. */
 export interface MonthActivity {
-  salesVolume: Record<LossPool, Centavos>;
-  closedTrades: Record<LossPool, ClosedTrade[]>;
+  pools: Record<LossPool, PoolActivity>;
   swingStockSales: Centavos;
   dayTradeStockSales: Centavos;
   /** Spot sales that are not day trades and have no note to state their withheld tax. */
-  salesWithoutNote: BrokerAmounts;
-  /** Day-trade results that have no note to state their withheld tax, by day. */
-  dayTradeResultsWithoutNote: Map<IsoDate, BrokerAmounts>;
+  salesWithoutNote: DailyBrokerAmount[];
+  /** Day-trade results that have no note to state their withheld tax. */
+  dayTradeResultsWithoutNote: DailyBrokerAmount[];
   notes: Note[];
   warnings: LedgerWarning[];
 }
@@ -30,12 +34,11 @@ interface ActivityIndex {
 
 export function createMonthActivity(): MonthActivity {
   return {
-    salesVolume: { swing: 0, dayTrade: 0, realEstateFund: 0 },
-    closedTrades: { swing: [], dayTrade: [], realEstateFund: [] },
+    pools: mapPools(createPoolActivity),
     swingStockSales: 0,
     dayTradeStockSales: 0,
-    salesWithoutNote: new Map(),
-    dayTradeResultsWithoutNote: new Map(),
+    salesWithoutNote: [],
+    dayTradeResultsWithoutNote: [],
     notes: [],
     warnings: [],
   };
@@ -91,12 +94,12 @@ function addTradeSales(activity: MonthActivity, entry: TradeEntry): void {
   }
   const swingAmount = trade.amount - dayTradeAmount;
   addSwingSale(activity, assetClass, swingAmount);
-  activity.salesVolume[dayTradePool] += dayTradeAmount;
+  activity.pools[dayTradePool].salesVolume += dayTradeAmount;
   if (assetClass === 'stock') {
     activity.dayTradeStockSales += dayTradeAmount;
   }
   if (trade.source !== 'pdf' && getMarket(assetClass) === 'spot') {
-    addAmount(activity.salesWithoutNote, trade.brokerId, swingAmount);
+    addBrokerAmount(activity.salesWithoutNote, trade, swingAmount);
   }
 }
 
@@ -111,7 +114,7 @@ function addSwingSale(
 ): void {
   const pool = getLossPool(assetClass, 'swing');
   if (pool !== null) {
-    activity.salesVolume[pool] += amount;
+    activity.pools[pool].salesVolume += amount;
   }
   if (assetClass === 'stock') {
     activity.swingStockSales += amount;
@@ -119,14 +122,25 @@ function addSwingSale(
 }
 
 function addResult(activity: MonthActivity, closedTrade: ClosedTrade): void {
-  const { pool, kind, trade, date, result } = closedTrade;
+  const { pool, market, kind, trade, result } = closedTrade;
   if (pool === null) {
     return;
   }
-  activity.closedTrades[pool].push(closedTrade);
+  const poolActivity = activity.pools[pool];
+  poolActivity.resultsByMarket[market] += result;
+  poolActivity.closedTrades.push(closedTrade);
   if (kind === 'dayTrade' && trade !== null && trade.source !== 'pdf') {
-    const dayResults: BrokerAmounts = activity.dayTradeResultsWithoutNote.get(date) ?? new Map();
-    addAmount(dayResults, trade.brokerId, result);
-    activity.dayTradeResultsWithoutNote.set(date, dayResults);
+    addBrokerAmount(activity.dayTradeResultsWithoutNote, trade, result);
+  }
+}
+
+/** Extends the last of `totals`, since a day's regular trades are in broker order. */
+function addBrokerAmount(totals: DailyBrokerAmount[], trade: Trade, amount: Centavos): void {
+  const { date, brokerId } = trade;
+  const lastTotal = totals.at(-1);
+  if (lastTotal?.date === date && lastTotal.brokerId === brokerId) {
+    lastTotal.amount += amount;
+  } else {
+    totals.push({ date, brokerId, amount });
   }
 }

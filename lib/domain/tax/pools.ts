@@ -1,8 +1,15 @@
+import type { ClosedTrade, Market } from '../ledger/types';
 import { multiplyDivide, type Centavos } from '../money';
 import type { LossPool } from '../records';
-import type { MonthActivity } from './monthActivity';
 import { POOL_RATES } from './rules';
 import type { PoolMonth } from './types';
+
+/** What happened in one pool in one month. */
+export interface PoolActivity {
+  salesVolume: Centavos;
+  resultsByMarket: Record<Market, Centavos>;
+  closedTrades: ClosedTrade[];
+}
 
 /** A pool's month before withheld tax is deducted. */
 export type PoolTax = Omit<PoolMonth, 'withheld' | 'netTax'>;
@@ -15,23 +22,25 @@ export function mapPools<Value>(getValue: (pool: LossPool) => Value): Record<Los
   };
 }
 
+export function createPoolActivity(): PoolActivity {
+  return { salesVolume: 0, resultsByMarket: { spot: 0, options: 0, futures: 0 }, closedTrades: [] };
+}
+
 /** Losses stay in their pool and never expire (QA 709-711). An exempt gain consumes none. */
 export function calculatePoolTax(
   pool: LossPool,
-  activity: MonthActivity,
+  activity: PoolActivity,
   lossIn: Centavos,
   exemptGain: Centavos,
 ): PoolTax {
-  const closedTrades = activity.closedTrades[pool];
-  const resultsByMarket = { spot: 0 - exemptGain, options: 0, futures: 0 };
-  for (const { market, result } of closedTrades) {
-    resultsByMarket[market] += result;
-  }
+  const { salesVolume, closedTrades } = activity;
+  const { spot, options, futures } = activity.resultsByMarket;
+  const resultsByMarket = { spot: spot - exemptGain, options, futures };
   const taxableResult = resultsByMarket.spot + resultsByMarket.options + resultsByMarket.futures;
   const base = Math.max(0, taxableResult - lossIn);
   const { numerator, denominator } = POOL_RATES[pool];
   return {
-    salesVolume: activity.salesVolume[pool],
+    salesVolume,
     grossResult: taxableResult + exemptGain,
     taxableResult,
     resultsByMarket,

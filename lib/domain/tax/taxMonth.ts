@@ -30,7 +30,12 @@ interface MonthInput {
 export function calculateTaxMonth(input: MonthInput, balances: Balances): TaxMonth {
   const { id, activity, exemption, exemptGain, confirmed, payments, today } = input;
   const poolTaxes = mapPools((pool) =>
-    calculatePoolTax(pool, activity, balances.losses[pool], pool === 'swing' ? exemptGain : 0),
+    calculatePoolTax(
+      pool,
+      activity.pools[pool],
+      balances.losses[pool],
+      pool === 'swing' ? exemptGain : 0,
+    ),
   );
   const dayTradeWithheldTax = deductWithheldTax(
     getDayTradeWithholding(activity, confirmed?.dayTradeWithheldTax ?? null),

@@ -62,7 +62,7 @@ function calculateMonthSequence(history: History, countsDayTradeSales: boolean):
       id,
       activity,
       exemption: getExemption(activity, countsDayTradeSales),
-      exemptGain: calculateExemptGain(id, activity.closedTrades.swing, isWithinLimit),
+      exemptGain: calculateExemptGain(id, activity.pools.swing.closedTrades, isWithinLimit),
       confirmed: confirmedByMonth.get(id),
       payments: payments.filter((payment) => payment.taxMonthId === id),
       today,

@@ -1,12 +1,14 @@
 import { multiplyDivideTruncated, sumBy, type Centavos, type Ratio } from '../money';
 import type { LossPool } from '../records';
-import { addAmount, type BrokerAmounts, type MonthActivity } from './monthActivity';
+import { addAmount, type MonthActivity } from './monthActivity';
 import {
   DAY_TRADE_WITHHOLDING_RATE,
   SALES_WITHHOLDING_RATE,
   SALES_WITHHOLDING_WAIVER_LIMIT,
 } from './rules';
 import type { WithheldTaxMonth, WithheldTaxSource } from './types';
+
+type BrokerAmounts = Map<string | null, Centavos>;
 
 /** What was withheld in one month. */
 export type Withholding = Pick<WithheldTaxMonth, 'source' | 'amount' | 'estimatedAmount'>;
@@ -16,8 +18,12 @@ export function getSalesWithholding(
   activity: MonthActivity,
   confirmedAmount: Centavos | null,
 ): Withholding {
+  const salesByBroker: BrokerAmounts = new Map();
+  for (const { brokerId, amount } of activity.salesWithoutNote) {
+    addAmount(salesByBroker, brokerId, amount);
+  }
   const estimates: BrokerAmounts = new Map();
-  for (const [brokerId, sales] of activity.salesWithoutNote) {
+  for (const [brokerId, sales] of salesByBroker) {
     estimates.set(brokerId, applyRate(sales, SALES_WITHHOLDING_RATE));
   }
   const totals: BrokerAmounts = new Map(estimates);
@@ -35,12 +41,9 @@ export function getDayTradeWithholding(
   activity: MonthActivity,
   confirmedAmount: Centavos | null,
 ): Withholding {
-  let estimatedAmount = 0;
-  for (const resultsByBroker of activity.dayTradeResultsWithoutNote.values()) {
-    for (const result of resultsByBroker.values()) {
-      estimatedAmount += applyRate(Math.max(0, result), DAY_TRADE_WITHHOLDING_RATE);
-    }
-  }
+  const estimatedAmount = sumBy(activity.dayTradeResultsWithoutNote, ({ amount }) =>
+    applyRate(Math.max(0, amount), DAY_TRADE_WITHHOLDING_RATE),
+  );
   const noteAmount = sumBy(activity.notes, (note) => note.dayTradeWithheldTax);
   return createWithholding(noteAmount, estimatedAmount, confirmedAmount);
 }
