@@ -18,6 +18,8 @@ export type SessionServices = Pick<
   'api' | 'clock' | 'connectivity' | 'database' | 'errorReporter' | 'tokenStorage'
 >;
 
+type SessionEndReason = SessionErrorCode | 'signedOut';
+
 interface UserData {
   store: RecordStore;
   syncEngine: SyncEngine;
@@ -82,11 +84,14 @@ export class SessionManager {
     return this.runAuthorized(() => this.getUserData().syncEngine.deleteAllData());
   }
 
+  /** One queued task, so a sign-out during the request cannot leave the database behind. */
   deleteAccount(): Promise<void> {
-    return this.runAuthorized(async (session) => {
-      await this.services.api.deleteAccount({ token: session.token });
-      await this.endSession(session, 'accountDeleted');
-    });
+    return this.runAuthorized((session) =>
+      this.enqueue(async () => {
+        await this.services.api.deleteAccount({ token: session.token });
+        await this.removeSession(session, 'accountDeleted');
+      }),
+    );
   }
 
   /** Stops syncing and closes the database. The stored session stays. */
@@ -142,23 +147,25 @@ export class SessionManager {
     this.userData = null;
   }
 
+  private endSession(session: Session, reason: SessionEndReason): Promise<void> {
+    return this.enqueue(() => this.removeSession(session, reason));
+  }
+
   /** Ignores a late failure of a session that has already ended. */
-  private endSession(session: Session, reason: SessionErrorCode | 'signedOut'): Promise<void> {
+  private async removeSession(session: Session, reason: SessionEndReason): Promise<void> {
     const { database, tokenStorage } = this.services;
-    return this.enqueue(async () => {
-      if (session !== this.session) return;
-      if (reason === 'accountDeleted') {
-        // The file goes before the token: after a crash in between, the next 401 repeats both.
-        await this.closeUserData();
-        await database.deleteDatabase(session.user.id).catch(() => this.reportError('wipeFailed'));
-      }
-      await tokenStorage.deleteToken();
+    if (session !== this.session) return;
+    if (reason === 'accountDeleted') {
+      // The file goes before the token: after a crash in between, the next 401 repeats both.
       await this.closeUserData();
-      this.session = null;
-      this.queryClient.clear();
-      const expiredEmail = reason === 'unauthorized' ? session.user.email : null;
-      this.appStore.dispatch(sessionEnded({ expiredEmail }));
-    });
+      await database.deleteDatabase(session.user.id).catch(() => this.reportError('wipeFailed'));
+    }
+    await tokenStorage.deleteToken();
+    await this.closeUserData();
+    this.session = null;
+    this.queryClient.clear();
+    const expiredEmail = reason === 'unauthorized' ? session.user.email : null;
+    this.appStore.dispatch(sessionEnded({ expiredEmail }));
   }
 
   private reportError(code: string): void {

@@ -29,6 +29,11 @@ export class RecordCache {
     return this.recordSet;
   }
 
+  /** True when there is no record or tombstone besides the seeded default portfolio. */
+  isEmpty(): boolean {
+    return this.recordsByKey.size === 1 && this.findRecord(DEFAULT_PORTFOLIO) === DEFAULT_PORTFOLIO;
+  }
+
   /** Finds tombstones too. */
   findRecord(reference: RecordReference): SyncRecord | undefined {
     return this.recordsByKey.get(getRecordKey(reference));

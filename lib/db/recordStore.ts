@@ -97,6 +97,16 @@ export class RecordStore {
     return this.enqueue(() => this.commit([], 'synced', changes));
   }
 
+  /** An empty store has nothing to export or to bring back, so it adopts `dataGeneration`. */
+  handleGenerationChange(dataGeneration: number): Promise<void> {
+    return this.enqueue(() => {
+      const changes = this.cache.isEmpty()
+        ? { ...INITIAL_SYNC_STATE, dataGeneration }
+        : { conflictingGeneration: dataGeneration };
+      return this.commit([], 'synced', changes);
+    });
+  }
+
   /** Drops an unsent version and rewinds the cursor, so the next pull fetches the server's. */
   discardRecord(version: SyncRecord): Promise<void> {
     return this.enqueue(async () => {

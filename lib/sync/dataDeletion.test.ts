@@ -105,3 +105,27 @@ test('clearing does nothing when no data was deleted', async () => {
 
   expect(device.records.trade).toHaveLength(1);
 });
+
+test('a device with no records accepts a deletion without being cleared', async () => {
+  const phone = await createRegisteredDevice();
+  const tablet = await createSecondDevice(phone);
+  await phone.sessionManager.deleteAllData();
+
+  await phone.saveAndSync([buildTrade({ ticker: 'ITUB4' })]);
+  await tablet.syncEngine.syncNow();
+
+  expect(tablet.records.trade).toMatchObject([{ ticker: 'ITUB4' }]);
+});
+
+test('a session that outlives its database downloads the records saved after a deletion', async () => {
+  const device = await createRegisteredDevice();
+  await device.sessionManager.deleteAllData();
+  await device.saveAndSync([buildTrade({ ticker: 'ITUB4' })]);
+  await device.sessionManager.close();
+  await device.database.deleteDatabase(String(device.session.user?.id));
+
+  await device.restart();
+  await device.syncEngine.syncNow();
+
+  expect(device.records.trade).toMatchObject([{ ticker: 'ITUB4' }]);
+});

@@ -29,7 +29,7 @@ async function pushBatch(
   await store.setStatus(batch, 'synced');
 }
 
-async function pushPendingRecords(context: ReplicationContext): Promise<void> {
+export async function pushPendingRecords(context: ReplicationContext): Promise<void> {
   const { dataGeneration, conflictingGeneration } = context.store.getSnapshot().syncState;
   if (dataGeneration === null || conflictingGeneration !== null) return;
 
@@ -40,7 +40,7 @@ async function pushPendingRecords(context: ReplicationContext): Promise<void> {
   }
 }
 
-async function pullRecords({
+export async function pullRecords({
   api,
   authorization,
   clock,
@@ -51,8 +51,9 @@ async function pullRecords({
     const { dataGeneration, nextSince, lastSyncedAt } = store.getSnapshot().syncState;
     const page = await api.pull(authorization, nextSince);
     if (page.dataGeneration !== dataGeneration) {
-      await store.updateSyncState({ conflictingGeneration: page.dataGeneration });
-      return;
+      await store.handleGenerationChange(page.dataGeneration);
+      if (store.getSnapshot().syncState.conflictingGeneration !== null) return;
+      continue;
     }
     hasMore = page.hasMore;
     await store.applyPulledRecords(page.records, {
