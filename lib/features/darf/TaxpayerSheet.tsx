@@ -13,6 +13,7 @@ import { Text } from '@/lib/components/Text';
 import { formatCpf, parseCpf } from '@/lib/domain/darf/taxpayerIds';
 import { MAX_NAME_LENGTH, MAX_PHONE_LENGTH } from '@/lib/domain/recordLimits';
 import { buildTaxpayerDraft } from '@/lib/domain/taxpayer';
+import { DownloadGate } from '@/lib/features/shell/DownloadGate';
 import { useRecords } from '@/lib/records/useRecords';
 import { useSaveStatus } from '@/lib/records/useSaveStatus';
 
@@ -95,7 +96,9 @@ export function TaxpayerSheet({
   const { t } = useTranslation('darf');
   return (
     <Sheet isOpen={isOpen} onClose={onClose} title={t('taxpayer.title')}>
-      <TaxpayerForm onSaved={onSaved} />
+      <DownloadGate>
+        <TaxpayerForm onSaved={onSaved} />
+      </DownloadGate>
     </Sheet>
   );
 }

@@ -9,6 +9,7 @@ import { Text } from '@/lib/components/Text';
 import { useFormat } from '@/lib/components/useFormat';
 import { LOSS_POOLS, type LossPool } from '@/lib/domain/records';
 import { getOpeningLosses } from '@/lib/domain/tax/taxMonths';
+import { DownloadGate } from '@/lib/features/shell/DownloadGate';
 import { useCalculation } from '@/lib/records/useCalculation';
 import { spacing } from '@/lib/theme/metrics';
 
@@ -32,16 +33,18 @@ export function OpeningLosses(): ReactElement {
       <Text variant="label" color="textSubtle">
         {t('startingPoint.losses.explanation')}
       </Text>
-      <Card variant="rows">
-        {LOSS_POOLS.map((pool) => (
-          <AmountRow
-            key={pool}
-            title={t(`common:pools.${pool}`)}
-            amount={losses[pool]}
-            onPress={() => setEditedPool(pool)}
-          />
-        ))}
-      </Card>
+      <DownloadGate>
+        <Card variant="rows">
+          {LOSS_POOLS.map((pool) => (
+            <AmountRow
+              key={pool}
+              title={t(`common:pools.${pool}`)}
+              amount={losses[pool]}
+              onPress={() => setEditedPool(pool)}
+            />
+          ))}
+        </Card>
+      </DownloadGate>
       <Sheet
         isOpen={editedPool !== null}
         onClose={() => setEditedPool(null)}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { SaveErrorBanner } from '@/lib/components/Banner';
 import { Switch } from '@/lib/components/Switch';
 import { buildTaxpayerDraft } from '@/lib/domain/taxpayer';
+import { DownloadGate } from '@/lib/features/shell/DownloadGate';
 import { useRecords } from '@/lib/records/useRecords';
 import { useSaveStatus } from '@/lib/records/useSaveStatus';
 
@@ -12,7 +13,7 @@ export function DayTradeSalesSwitch(): ReactElement {
   const records = useRecords();
   const { status, saveDrafts } = useSaveStatus();
   return (
-    <>
+    <DownloadGate>
       <Switch
         isFlush
         label={t('dayTradeSales.switchLabel')}
@@ -23,6 +24,6 @@ export function DayTradeSalesSwitch(): ReactElement {
         }
       />
       {status === 'failed' && <SaveErrorBanner />}
-    </>
+    </DownloadGate>
   );
 }

@@ -9,6 +9,7 @@ import { ListScreen } from '@/lib/components/ListScreen';
 import { SectionHeading } from '@/lib/components/SectionHeading';
 import { Text } from '@/lib/components/Text';
 import type { Portfolio } from '@/lib/domain/records';
+import { DownloadGate } from '@/lib/features/shell/DownloadGate';
 import { navigateBack } from '@/lib/features/shell/navigateBack';
 import { SyncNotice } from '@/lib/features/shell/SyncNotice';
 import { usePortfolioName } from '@/lib/features/shell/usePortfolioName';
@@ -42,17 +43,19 @@ export function ChooseStep({
   const listHeader = (
     <View>
       <LargeTitle title={t('title')} subtitle={t('choose.lead')} />
-      <SyncNotice />
-      <SourceList onPickFiles={onPickFiles} />
-      <SelectField
-        label={t('choose.destination')}
-        options={records.portfolio.map((item) => ({
-          value: item.id,
-          label: getPortfolioName(item),
-        }))}
-        value={portfolio.id}
-        onChange={onPortfolioChange}
-      />
+      <DownloadGate>
+        <SyncNotice />
+        <SourceList onPickFiles={onPickFiles} />
+        <SelectField
+          label={t('choose.destination')}
+          options={records.portfolio.map((item) => ({
+            value: item.id,
+            label: getPortfolioName(item),
+          }))}
+          value={portfolio.id}
+          onChange={onPortfolioChange}
+        />
+      </DownloadGate>{' '}
       <SectionHeading title={t('history.title')} variant="subheading" style={styles.heading} />
     </View>
   );
