@@ -4,7 +4,7 @@ import { Text } from '@/lib/components/Text';
 import { renderComponent } from '@/test/renderComponent';
 
 import { Sheet } from './Sheet';
-import { SHEET_CLOSE_DURATION } from './sheetQueue';
+import { DISMISSAL_MARGIN, SHEET_CLOSE_DURATION } from './sheetQueue';
 
 jest.useFakeTimers();
 
@@ -61,4 +61,39 @@ it('presents the next sheet only after the previous one is dismissed', () => {
   finishClosing();
 
   expect(screen.getByRole('heading', { name: 'Opções' })).toBeOnTheScreen();
+});
+
+describe('when the JavaScript thread is busy throughout the exit animation', () => {
+  /** Runs the timers that `closeSheet` sets in the order of their delays, with no time between. */
+  function runWithOverdueTimers(closeSheet) {
+    const timers = [];
+    const setTimeoutSpy = jest
+      .spyOn(globalThis, 'setTimeout')
+      .mockImplementation((callback, delay) => void timers.push({ callback, delay }));
+    closeSheet();
+    setTimeoutSpy.mockRestore();
+    timers.sort((first, second) => first.delay - second.delay);
+    act(() => timers.forEach(({ callback }) => callback()));
+  }
+
+  it('still calls onClosed a margin after the modal unmounts', () => {
+    const onClosed = jest.fn();
+    renderComponent(<Sheets openTitle="Opções" />);
+
+    runWithOverdueTimers(() => screen.rerender(<Sheets openTitle={null} onClosed={onClosed} />));
+    expect(onClosed).not.toHaveBeenCalled();
+    act(() => jest.advanceTimersByTime(DISMISSAL_MARGIN));
+
+    expect(onClosed).toHaveBeenCalledTimes(1);
+  });
+
+  it('still presents the next sheet a margin after the modal unmounts', () => {
+    renderComponent(<Sheets openTitle="Excluir" />);
+
+    runWithOverdueTimers(() => screen.rerender(<Sheets openTitle="Opções" />));
+    expect(screen.queryByRole('heading', { name: 'Opções' })).toBeNull();
+    act(() => jest.advanceTimersByTime(DISMISSAL_MARGIN));
+
+    expect(screen.getByRole('heading', { name: 'Opções' })).toBeOnTheScreen();
+  });
 });

@@ -39,7 +39,8 @@ export function Sheet({
       aria-label={retainedTitle}
       onRequestClose={() => onClose()}
     >
-      <View aria-hidden={!isOpen} style={isOpen ? styles.open : styles.closing}>
+      {/* If collapsed while open, this view would reparent the native panel when it closes. */}
+      <View collapsable={false} aria-hidden={!isOpen} style={isOpen ? styles.open : styles.closing}>
         <SheetPanel
           isOpen={isOpen}
           onClose={onClose}

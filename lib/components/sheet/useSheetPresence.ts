@@ -4,7 +4,7 @@ import { Keyboard } from 'react-native';
 import { useSheetQueue } from '@/lib/components/OverlayProvider';
 import { durations } from '@/lib/theme/metrics';
 
-import { SHEET_CLOSE_DURATION } from './sheetQueue';
+import { DISMISSAL_MARGIN, SHEET_CLOSE_DURATION } from './sheetQueue';
 
 /** True from when the sheet may be presented until its exit animation has ended. */
 export function useSheetPresence(isOpen: boolean, onClosed?: () => void): boolean {
@@ -22,22 +22,27 @@ export function useSheetPresence(isOpen: boolean, onClosed?: () => void): boolea
     hasOpenedRef.current = true;
     Keyboard.dismiss();
     const cancelOpening = sheetQueue.runWhenIdle(() => setIsPresent(true));
-    // React runs every cleanup of a commit before its effects, so the next sheet sees this mark.
+    // React runs every cleanup of a commit before its effects, so the next sheet sees this block.
     return () => {
       cancelOpening();
-      sheetQueue.markClosing();
+      sheetQueue.blockFor(SHEET_CLOSE_DURATION);
     };
   }, [isOpen, sheetQueue]);
 
   useEffect(() => {
     if (isOpen || !hasOpenedRef.current) return;
-    const unmountTimer = setTimeout(() => setIsPresent(false), durations.sheetExit);
-    const closedTimer = setTimeout(() => onClosedRef.current?.(), SHEET_CLOSE_DURATION);
+    let closedTimer: ReturnType<typeof setTimeout> | undefined;
+    const unmountTimer = setTimeout(() => {
+      setIsPresent(false);
+      // The margin starts here, because a busy JavaScript thread runs overdue timers back to back.
+      sheetQueue.blockFor(DISMISSAL_MARGIN);
+      closedTimer = setTimeout(() => onClosedRef.current?.(), DISMISSAL_MARGIN);
+    }, durations.sheetExit);
     return () => {
       clearTimeout(unmountTimer);
       clearTimeout(closedTimer);
     };
-  }, [isOpen]);
+  }, [isOpen, sheetQueue]);
 
   return isPresent;
 }
