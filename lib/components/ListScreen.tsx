@@ -3,6 +3,7 @@ import { useRef, type ReactElement } from 'react';
 
 import { durations, spacing } from '@/lib/theme/metrics';
 
+import { ListCell } from './ListCell';
 import { ScreenFrame, useContentBottomPadding, type ScreenChromeProps } from './ScreenFrame';
 import { useScrollTracking } from './screenScroll';
 
@@ -32,6 +33,7 @@ export function ListScreen<Item>({
     >
       <FlashList
         ref={scrollRef}
+        CellRendererComponent={ListCell}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         // A hardware keyboard cannot otherwise scroll a list that has no control in it.
