@@ -15,6 +15,7 @@ import { useTheme } from '@/lib/theme/ThemeProvider';
 import { maxFontScales, typography } from '@/lib/theme/typography';
 
 import { FieldFrame, type FieldProps } from './FieldFrame';
+import { useAutoFocus } from './useAutoFocus';
 
 export interface TextFieldProps
   extends
@@ -44,6 +45,8 @@ export function TextField({
   variant = 'input',
   prefix,
   suffix,
+  autoFocus = false,
+  ref,
   ...inputProps
 }: TextFieldProps): ReactElement {
   const { t } = useTranslation();
@@ -51,6 +54,7 @@ export function TextField({
   const { fontScale } = useWindowDimensions();
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
+  const autoFocusProps = useAutoFocus(autoFocus, ref);
   const { fontFamily, fontSize } = typography[variant];
   // The input spans the whole box, under the label, so that a tap anywhere focuses it.
   const labelHeight = typography.overline.lineHeight * Math.min(fontScale, maxFontScales.compact);
@@ -109,6 +113,7 @@ export function TextField({
             paddingLeft: prefix ? spacing.xs : spacing.lg,
           },
         ]}
+        {...autoFocusProps}
         {...inputProps}
       />
       {suffix ? (
