@@ -5,6 +5,10 @@ describe('readMoneyInput', () => {
     expect(readMoneyInput('3,142', '3,14')).toBe(3142);
   });
 
+  it('shifts the amount left when a digit is typed before the input is reformatted', () => {
+    expect(readMoneyInput('0,3100', '3,10')).toBe(3100);
+  });
+
   it('shifts the amount right when a digit is deleted', () => {
     expect(readMoneyInput('31,4', '31,42')).toBe(314);
   });

@@ -16,6 +16,16 @@ function isEditAtEnd(text: string, previousText: string): boolean {
   return previousText !== '' && (text.startsWith(previousText) || previousText.startsWith(text));
 }
 
+/**
+ * A native input drops a reformatted value when the next key arrives first, so fast typing after
+ * `0,31` reports `0,3100` while `previousText` is already `3,10`.
+ */
+function isUnformattedInput(text: string, previousText: string): boolean {
+  if (previousText === '' || !/,\d{3,}$/.test(text)) return false;
+  const getSignificantDigits = (value: string): string => removeNonDigits(value).replace(/^0+/, '');
+  return getSignificantDigits(text).startsWith(getSignificantDigits(previousText));
+}
+
 function readDigits(text: string, previousText: string): number | null {
   const digits = removeNonDigits(text);
   if (digits.length > MAX_DIGIT_COUNT) return Number(removeNonDigits(previousText)) || null;
@@ -25,7 +35,8 @@ function readDigits(text: string, previousText: string): number | null {
 
 /** Typed digits fill from the centavos. Pasted text with a separator (`31,4`) keeps its value. */
 export function readMoneyInput(text: string, previousText: string): Centavos | null {
-  const isPastedAmount = /[.,]/.test(text) && !isEditAtEnd(text, previousText);
+  const isTyped = isEditAtEnd(text, previousText) || isUnformattedInput(text, previousText);
+  const isPastedAmount = /[.,]/.test(text) && !isTyped;
   const pastedAmount = isPastedAmount ? parseMoney(text) : null;
   return pastedAmount ?? readDigits(text, previousText);
 }
