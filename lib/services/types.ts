@@ -23,6 +23,7 @@ export interface PickedFile {
   name: string;
   /** In bytes. Lets a caller refuse an oversized file without reading it. */
   size: number;
+  /** Call it once: a phone deletes its copy of the file after the read. */
   readBytes(): Promise<Uint8Array>;
 }
 

@@ -2,8 +2,10 @@ import { lightColors } from './colors';
 
 const { paper, paperText, textSupporting, controlOutline, divider, surfaceSecondary } = lightColors;
 
+export const PAGE_MARGIN_IN_POINTS = 42;
+
 const PAGE_STYLES = `
-@page { size: A4; margin: 15mm; }
+@page { size: A4; margin: ${PAGE_MARGIN_IN_POINTS}pt; }
 * { box-sizing: border-box; margin: 0; }
 body {
   background: ${paper}; color: ${paperText};

@@ -19,9 +19,22 @@ const MIME_TYPES: Record<PickableFileType, string[]> = {
   export: ['application/json', 'text/plain'],
 };
 
+/** `file` is the picker's copy in the cache directory. It holds the user's CPF and trades. */
+async function readAndDeleteFile(file: File): Promise<Uint8Array> {
+  try {
+    return await file.bytes();
+  } finally {
+    if (file.exists) file.delete();
+  }
+}
+
 function createPickedFile(asset: DocumentPickerAsset): PickedFile {
   const file = new File(asset.uri);
-  return { name: asset.name, size: asset.size ?? file.size, readBytes: () => file.bytes() };
+  return {
+    name: asset.name,
+    size: asset.size ?? file.size,
+    readBytes: () => readAndDeleteFile(file),
+  };
 }
 
 export const documentFilePicker: FilePicker = {

@@ -1,18 +1,34 @@
 import { Directory, File, Paths } from 'expo-file-system';
-import { printToFileAsync } from 'expo-print';
+import { printToFileAsync, type FilePrintOptions } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { captureRef } from 'react-native-view-shot';
 
+import { PAGE_MARGIN_IN_POINTS } from '@/lib/theme/printStyles';
+
 import type { FileSharing } from '../types';
+import { SHARED_DIRECTORY_NAME } from './temporaryFiles';
 
 const A4_SIZE_IN_POINTS = { width: 595, height: 842 };
+
+const PRINT_OPTIONS: FilePrintOptions = {
+  ...A4_SIZE_IN_POINTS,
+  // iOS takes the margins from this option, and Android from the style sheet's `@page` rule.
+  margins: {
+    top: PAGE_MARGIN_IN_POINTS,
+    right: PAGE_MARGIN_IN_POINTS,
+    bottom: PAGE_MARGIN_IN_POINTS,
+    left: PAGE_MARGIN_IN_POINTS,
+  },
+  // Without it, Android's WebView applies the system font scale to the document.
+  textZoom: 100,
+};
 
 /**
  * Returns a path in an emptied cache directory. A shared file cannot be deleted when the share sheet
  * closes, because the receiving app may still be reading it.
  */
 function prepareOutputFile(fileName: string): File {
-  const outputDirectory = new Directory(Paths.cache, 'shared');
+  const outputDirectory = new Directory(Paths.cache, SHARED_DIRECTORY_NAME);
   if (outputDirectory.exists) outputDirectory.delete();
   outputDirectory.create();
   return new File(outputDirectory, fileName);
@@ -32,7 +48,7 @@ export const systemFileSharing: FileSharing = {
   },
 
   async sharePdf(fileName, html) {
-    const { uri } = await printToFileAsync({ html, ...A4_SIZE_IN_POINTS });
+    const { uri } = await printToFileAsync({ html, ...PRINT_OPTIONS });
     const file = await renameTemporaryFile(uri, fileName);
     await shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
   },
