@@ -10,6 +10,7 @@ from starlette.middleware.gzip import GZipMiddleware
 from app import health
 from app.account import routes as account_routes
 from app.auth import routes as auth_routes
+from app.cache_control import NoStoreMiddleware
 from app.errors import ErrorBody, add_exception_handlers
 from app.services import Services
 from app.sync import events
@@ -51,6 +52,7 @@ def create_api(create_services: Callable[[], Services]) -> FastAPI:
         generate_unique_id_function=lambda route: to_camel(route.name),
     )
     api.add_middleware(GZipMiddleware, compresslevel=GZIP_LEVEL)
+    api.add_middleware(NoStoreMiddleware)
     add_exception_handlers(api)
     for router in ROUTERS:
         api.include_router(router)

@@ -23,6 +23,11 @@ def test_export_is_not_limited_to_one_page(device):
     assert len(device.send_request("GET", "/export").json()["records"]) == 1200
 
 
+@pytest.mark.parametrize("path", ["/export", "/sync/pull"])
+def test_records_are_not_cacheable(device, path):
+    assert device.send_request("GET", path).headers["Cache-Control"] == "no-store"
+
+
 def test_data_deletion_returns_the_new_generation(device):
     assert device.send_request("DELETE", "/account/data").json() == {"dataGeneration": 2}
 
