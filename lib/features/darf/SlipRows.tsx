@@ -16,13 +16,13 @@ import { useTaxpayerIdentity } from './useTaxpayerIdentity';
 
 type AmountName = 'principal' | 'fine' | 'interest' | 'total';
 
-interface CopyRowProps {
+interface CopyableRowProps {
   name: AmountName | 'code' | 'period' | 'dueDate' | 'name' | 'cpf';
   value: string;
   pasteText?: string;
 }
 
-function CopyRow({ name, value, pasteText = value }: CopyRowProps): ReactElement {
+function CopyableRow({ name, value, pasteText = value }: CopyableRowProps): ReactElement {
   const { t } = useTranslation('darf');
   const copyText = useCopyText();
   return (
@@ -43,15 +43,17 @@ function AmountRow({ name, amount }: { name: AmountName; amount: Centavos | null
     const label = t(`rows.${name}`);
     return <LabelValueRow isEmphasized={name === 'total'} label={label} value={UNDEFINED_VALUE} />;
   }
-  return <CopyRow name={name} value={formatMoney(amount)} pasteText={formatPasteAmount(amount)} />;
+  return (
+    <CopyableRow name={name} value={formatMoney(amount)} pasteText={formatPasteAmount(amount)} />
+  );
 }
 
 export function SlipRows({ slip }: { slip: DisplayedSlip }): ReactElement {
   return (
     <>
-      <CopyRow name="code" value={slip.code} />
-      <CopyRow name="period" value={formatDate(slip.period)} />
-      <CopyRow name="dueDate" value={formatDate(slip.dueDate)} />
+      <CopyableRow name="code" value={slip.code} />
+      <CopyableRow name="period" value={formatDate(slip.period)} />
+      <CopyableRow name="dueDate" value={formatDate(slip.dueDate)} />
       <AmountRow name="principal" amount={slip.principal} />
       <AmountRow name="fine" amount={slip.fine} />
       <AmountRow name="interest" amount={slip.interest} />
@@ -69,8 +71,8 @@ export function TaxpayerRows({ onEdit }: { onEdit: () => void }): ReactElement {
   }
   return (
     <>
-      <CopyRow name="name" value={identity.name} />
-      <CopyRow name="cpf" value={formatCpf(identity.cpf)} pasteText={identity.cpf} />
+      <CopyableRow name="name" value={identity.name} />
+      <CopyableRow name="cpf" value={formatCpf(identity.cpf)} pasteText={identity.cpf} />
       <TextLink label={t('taxpayer.edit')} onPress={onEdit} />
     </>
   );
