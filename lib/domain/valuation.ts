@@ -21,7 +21,7 @@ export interface Valuation {
   unrealizedReturn: number | null;
 }
 
-export interface PositionRow extends Holding, Valuation {
+export interface ValuedPosition extends Holding, Valuation {
   lastPrice: Centavos | null;
   lastPriceAt: Timestamp | null;
 }
@@ -43,7 +43,7 @@ export interface AllocationSlice {
 
 export interface PortfolioValuation {
   /** The open positions. */
-  rows: PositionRow[];
+  rows: ValuedPosition[];
   total: PortfolioTotal;
   allocation: AllocationSlice[];
   /** The watches without an open position, by ticker. */
@@ -86,10 +86,10 @@ export function valuePortfolio(
 
 /** Value and result sort in descending order; rows without a result come last. */
 export function sortPositionRows(
-  rows: readonly PositionRow[],
+  rows: readonly ValuedPosition[],
   sortKey: PositionSortKey,
-): PositionRow[] {
-  const getRank = (row: PositionRow): number => {
+): ValuedPosition[] {
+  const getRank = (row: ValuedPosition): number => {
     if (sortKey === 'value') return Math.abs(row.marketValue);
     if (sortKey === 'result') return row.unrealizedResult ?? Number.MIN_SAFE_INTEGER;
     return 0;
@@ -104,13 +104,13 @@ function getCapital({ assetClass, investedAmount }: Holding): Centavos {
   return assetClass === 'future' ? 0 : investedAmount;
 }
 
-function createRow(position: Holding, watch: Watch | undefined): PositionRow {
+function createRow(position: Holding, watch: Watch | undefined): ValuedPosition {
   const lastPrice = watch?.lastPrice ?? null;
   const lastPriceAt = watch?.lastPriceAt ?? null;
   return { ...position, ...valuePosition(position, lastPrice), lastPrice, lastPriceAt };
 }
 
-function calculateTotal(rows: readonly PositionRow[]): PortfolioTotal {
+function calculateTotal(rows: readonly ValuedPosition[]): PortfolioTotal {
   const pricedRows = rows.filter(({ lastPrice }) => lastPrice !== null);
   const unrealizedResult = sumBy(pricedRows, (row) => row.unrealizedResult ?? 0);
   const pricedCost = sumBy(pricedRows, (row) => Math.abs(getCapital(row)));
@@ -124,7 +124,7 @@ function calculateTotal(rows: readonly PositionRow[]): PortfolioTotal {
 }
 
 /** Short positions are debts and futures hold no capital, so neither takes a share. */
-function calculateAllocation(rows: readonly PositionRow[]): AllocationSlice[] {
+function calculateAllocation(rows: readonly ValuedPosition[]): AllocationSlice[] {
   const longRows = sortPositionRows(rows, 'value').filter(
     ({ assetClass, marketValue }) => assetClass !== 'future' && marketValue > 0,
   );

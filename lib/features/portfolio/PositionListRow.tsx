@@ -7,7 +7,7 @@ import { Badge } from '@/lib/components/Badge';
 import { Divider } from '@/lib/components/Divider';
 import { Text } from '@/lib/components/Text';
 import { useFormat } from '@/lib/components/useFormat';
-import type { PositionRow } from '@/lib/domain/valuation';
+import type { ValuedPosition } from '@/lib/domain/valuation';
 import { MissingPurchaseBanner } from '@/lib/features/startingPoint/MissingPurchaseBanner';
 import { useTradeTerms } from '@/lib/features/trades/useTradeTerms';
 import { spacing } from '@/lib/theme/metrics';
@@ -16,7 +16,7 @@ import { RowChangeLine } from './RowChangeLine';
 import { TickerRow, type TickerRowActions } from './TickerRow';
 import { useHoldingText } from './useHoldingText';
 
-function PositionDetails({ row }: { row: PositionRow }): ReactElement {
+function PositionDetails({ row }: { row: ValuedPosition }): ReactElement {
   const { t } = useTranslation('portfolio');
   const { formatMoney } = useFormat();
   const formatHolding = useHoldingText();
@@ -34,7 +34,7 @@ function PositionDetails({ row }: { row: PositionRow }): ReactElement {
   );
 }
 
-function PositionFigures({ row }: { row: PositionRow }): ReactElement | null {
+function PositionFigures({ row }: { row: ValuedPosition }): ReactElement | null {
   const { t } = useTranslation('portfolio');
   const { formatPrice } = useTradeTerms();
   const { ticker, assetClass, marketValue, unrealizedResult, unrealizedReturn, lastPrice } = row;
@@ -53,7 +53,7 @@ function PositionFigures({ row }: { row: PositionRow }): ReactElement | null {
 }
 
 interface PositionListRowProps extends TickerRowActions {
-  row: PositionRow;
+  row: ValuedPosition;
 }
 
 export function PositionListRow({ row, ...actions }: PositionListRowProps): ReactElement {

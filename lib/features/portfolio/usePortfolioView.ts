@@ -7,7 +7,7 @@ import {
   valuePortfolio,
   type PortfolioTotal,
   type PortfolioValuation,
-  type PositionRow,
+  type ValuedPosition,
   type PositionSortKey,
 } from '@/lib/domain/valuation';
 import { useCalculation } from '@/lib/records/useCalculation';
@@ -15,7 +15,7 @@ import { useSelectedPortfolio } from '@/lib/records/useSelectedPortfolio';
 import { useFilters } from '@/lib/store/useFilters';
 
 export type PortfolioItem = { key: string } & (
-  | { itemType: 'position'; row: PositionRow }
+  | { itemType: 'position'; row: ValuedPosition }
   | { itemType: 'total'; total: PortfolioTotal }
   | { itemType: 'watchHeading' }
   | { itemType: 'watch'; watch: Watch }
