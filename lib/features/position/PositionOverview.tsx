@@ -13,7 +13,7 @@ import { LedgerWarningBanner } from './LedgerWarningBanner';
 import { PositionFacts } from './PositionFacts';
 import { PositionHero } from './PositionHero';
 import { PositionShortcuts } from './PositionShortcuts';
-import { PositionSummary } from './PositionSummary';
+import { HoldingFigures } from './HoldingFigures';
 import type { PositionAction } from './usePositionActions';
 
 interface PositionOverviewProps {
@@ -48,7 +48,7 @@ export function PositionOverview({
       ))}
       <AverageChart detail={detail} />
       {isTraded && <PositionShortcuts actions={actions} />}
-      {isTraded ? <PositionSummary detail={detail} /> : <View style={styles.spaced} />}
+      {isTraded ? <HoldingFigures detail={detail} /> : <View style={styles.spaced} />}
       <PositionFacts position={position} series={series} incomeTotal={incomeTotal} />
     </View>
   );

@@ -41,7 +41,7 @@ function TaxAverageBanner({ taxPosition }: { taxPosition: Position }): ReactElem
   );
 }
 
-export function PositionSummary({ detail }: { detail: PositionDetail }): ReactElement {
+export function HoldingFigures({ detail }: { detail: PositionDetail }): ReactElement {
   const { t } = useTranslation(['position', 'common']);
   const { formatMoney } = useFormat();
   const { formatPrice } = useTradeTerms();
