@@ -15,7 +15,7 @@ const MAX_PRICE_CHANGE = 0.02;
 const MAX_LOT_COUNT = 5;
 const SPLIT_PROBABILITY = 0.01;
 
-interface LedgerOptions {
+export interface LedgerOptions {
   profile: LedgerProfileName;
   tradeCount: number;
   seed: number;
@@ -47,6 +47,10 @@ export function generateLedger({ profile, tradeCount, seed }: LedgerOptions): Sy
       Math.floor((index * tradeCount) / dayCount);
     return [...generateSplit(generator, date), ...generateDay(generator, date, dailyTradeCount)];
   });
+}
+
+export function generateTrades(options: LedgerOptions): Trade[] {
+  return generateLedger(options).filter((record) => record.recordType === 'trade');
 }
 
 /** The Park-Miller generator. Returns numbers in (0, 1). */

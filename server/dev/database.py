@@ -1,10 +1,13 @@
 """Creates and migrates a local database."""
 
+from collections.abc import Iterator
+from contextlib import contextmanager
 from pathlib import Path
+from uuid import uuid4
 
 from alembic import command
 from alembic.config import Config
-from sqlalchemy import Engine, NullPool, create_engine, text
+from sqlalchemy import Engine, NullPool, create_engine, make_url, text
 
 from app.database import CONNECTION_TIMEOUT_SECONDS, get_sqlalchemy_url
 
@@ -30,6 +33,17 @@ def create_database_if_missing(database_url: str) -> None:
         if not connection.scalar(query, {"name": name}):
             quoted_name = connection.dialect.identifier_preparer.quote(name)
             connection.exec_driver_sql(f"CREATE DATABASE {quoted_name}")
+
+
+@contextmanager
+def reserve_database_url(postgres_url: str) -> Iterator[str]:
+    """Yield the URL of a database that does not exist yet, and drop that database afterwards."""
+    name = f"darfeito_test_{uuid4().hex}"
+    try:
+        yield make_url(postgres_url).set(database=name).render_as_string(hide_password=False)
+    finally:
+        with create_maintenance_engine(postgres_url).connect() as connection:
+            connection.exec_driver_sql(f"DROP DATABASE IF EXISTS {name} WITH (FORCE)")
 
 
 def create_alembic_config(database_url: str) -> Config:

@@ -1,16 +1,15 @@
 """The suite runs the production API and worker on PostgreSQL, Redis and a local SMTP server."""
 
 import os
-from contextlib import contextmanager
 from uuid import uuid4
 
 import pytest
 from hypothesis import settings
 from redis import Redis
-from sqlalchemy import NullPool, create_engine, make_url
+from sqlalchemy import NullPool, create_engine
 
 from app.database import get_sqlalchemy_url
-from dev.database import create_database_if_missing, create_maintenance_engine, migrate_database
+from dev.database import create_database_if_missing, migrate_database, reserve_database_url
 from tests.device import log_in_device, register_device
 from tests.mailbox import run_smtp_server
 from tests.processes import run_api, run_module
@@ -23,24 +22,15 @@ settings.register_profile("seeded", derandomize=True, database=None, deadline=No
 settings.load_profile("seeded")
 
 
-@contextmanager
-def reserve_database_url():
-    """Yield the URL of a database that does not exist yet, and drop that database afterwards."""
-    name = f"darfeito_test_{uuid4().hex}"
-    yield make_url(POSTGRES_URL).set(database=name).render_as_string(hide_password=False)
-    with create_maintenance_engine(POSTGRES_URL).connect() as connection:
-        connection.exec_driver_sql(f"DROP DATABASE IF EXISTS {name} WITH (FORCE)")
-
-
 @pytest.fixture
 def unused_database_url():
-    with reserve_database_url() as url:
+    with reserve_database_url(POSTGRES_URL) as url:
         yield url
 
 
 @pytest.fixture(scope="session")
 def database_url():
-    with reserve_database_url() as url:
+    with reserve_database_url(POSTGRES_URL) as url:
         create_database_if_missing(url)
         migrate_database(url)
         yield url
