@@ -1,6 +1,7 @@
 import { unzipSync, zipSync, type UnzipFileInfo } from 'fflate';
 
 import { assertRowLimit, MAX_HEADER_ROW_COUNT, MAX_ROW_COUNT } from './grid';
+import { readZipChecksums } from './zipChecksums';
 
 /** B3's rows take about 400 bytes of XML, so a larger entry is past the row limit. */
 const MAX_BYTES_PER_ROW = 1_000;
@@ -28,7 +29,9 @@ function countRows(xml: Uint8Array): number {
  */
 export function inflateWorkbook(bytes: Uint8Array): Uint8Array {
   let inflatedSize = 0;
+  let entryCount = 0;
   const checkEntrySize = (entry: UnzipFileInfo): boolean => {
+    entryCount += 1;
     inflatedSize += entry.originalSize;
     assertRowLimit(inflatedSize / MAX_BYTES_PER_ROW);
     return true;
@@ -40,5 +43,11 @@ export function inflateWorkbook(bytes: Uint8Array): Uint8Array {
       assertRowLimit(countRows(entry) - MAX_HEADER_ROW_COUNT);
     }
   }
-  return zipSync(entries, { level: 0 });
+  const archive = zipSync(entries, { level: 0 });
+  const declaredChecksums = new Set(readZipChecksums(bytes, entryCount));
+  const actualChecksums = readZipChecksums(archive, Object.keys(entries).length);
+  if (actualChecksums.some((checksum) => !declaredChecksums.has(checksum))) {
+    throw new Error('a ZIP entry does not match its CRC-32');
+  }
+  return archive;
 }

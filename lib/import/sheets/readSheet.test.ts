@@ -131,6 +131,13 @@ describe('readSheet', () => {
     );
   });
 
+  it('refuses an xlsx file with a changed byte in a cell', async () => {
+    const bytes = Buffer.from(editWorksheetXml(buildTradesSheet([{ quantity: 700 }]), String));
+    bytes.write('<v>100</v>', bytes.indexOf('<v>700</v>'));
+
+    await expect(readSheet(bytes)).rejects.toMatchObject({ code: 'corruptFile' });
+  });
+
   it('refuses random bytes, with or without a workbook signature', async () => {
     const signatures = fc.constantFrom([], [0x50, 0x4b, 0x03, 0x04], [0xd0, 0xcf, 0x11, 0xe0]);
 
