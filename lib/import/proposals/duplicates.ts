@@ -1,19 +1,11 @@
-import { countDaysBetween, isValidDate } from '@/lib/domain/dates';
+import { isValidDate } from '@/lib/domain/dates';
+import { canBeSameEventDate } from '@/lib/domain/position/duplicateAction';
 import type { RecordDraft, RecordSet } from '@/lib/domain/records';
 
 import type { ProposalDraft } from './types';
 
-/**
- * A typed record has the ex-date and the file has the later credit date. The window is shorter than
- * a month, so that a monthly amortisation does not match the previous one.
- */
-const MAX_DATE_DIFFERENCE_DAYS = 20;
-
 function isNearDate(saved: ProposalDraft, draft: ProposalDraft): boolean {
-  return (
-    isValidDate(draft.date) &&
-    Math.abs(countDaysBetween(saved.date, draft.date)) <= MAX_DATE_DIFFERENCE_DAYS
-  );
+  return isValidDate(draft.date) && canBeSameEventDate(saved.date, draft.date);
 }
 
 function isSameAction(
