@@ -8,6 +8,7 @@ import type {
   Trade,
 } from '@/lib/domain/records';
 import { toTombstone } from '@/lib/domain/recordSet';
+import { buildBulkDeletionDrafts } from '@/lib/domain/trades/tradeDeletion';
 
 import { getImportTime } from './importId';
 
@@ -40,18 +41,28 @@ export function listImports(records: RecordSet): ImportEntry[] {
   );
 }
 
+/** A duplicate is saved only by the first import that has it, and leaves no trace in later ones. */
+export function hasLaterImport(records: RecordSet, { importId }: ImportEntry): boolean {
+  return listImports(records).findIndex((entry) => entry.importId === importId) > 0;
+}
+
 /** Deletes the import's records and releases the typed trades that its notes replaced. */
 export function buildUndoDrafts(records: RecordSet, importId: string): RecordDraft[] {
-  const importedRecords = listImportableRecords(records).filter(
-    (record) => record.importId === importId,
-  );
-  const noteIds = new Set(
-    records.note.filter((note) => note.importId === importId).map((note) => note.id),
-  );
+  const isImported = (record: ImportedRecord): boolean => record.importId === importId;
+  const notes = records.note.filter(isImported);
+  const noteIds = new Set<string | null>(notes.map((note) => note.id));
+  // A line that was deleted and imported again has a later `importId` than its note.
+  const trades = records.trade.filter((trade) => isImported(trade) || noteIds.has(trade.noteId));
+  const otherRecords = [...records.corporateAction, ...records.income].filter(isImported);
   const releasedTrades = records.trade
-    .filter((trade) => trade.replacedByNoteId !== null && noteIds.has(trade.replacedByNoteId))
+    .filter((trade) => noteIds.has(trade.replacedByNoteId))
     .map((trade) => ({ ...trade, replacedByNoteId: null }));
-  return [...importedRecords.map(toTombstone), ...releasedTrades];
+  const keptNotes = records.note.filter((note) => !isImported(note));
+  return [
+    ...buildBulkDeletionDrafts({ ...records, note: keptNotes }, trades),
+    ...[...notes, ...otherRecords].map(toTombstone),
+    ...releasedTrades,
+  ];
 }
 
 function listImportableRecords(records: RecordSet): ImportedRecord[] {

@@ -1,8 +1,9 @@
 import type { Timestamp } from '../dates';
 import { buildLastPriceDraft } from '../position/positionDrafts';
 import { createRandomId } from '../recordIds';
-import type { Note, Portfolio, RecordDraft, RecordSet, Trade, Watch } from '../records';
+import type { Portfolio, RecordDraft, RecordSet, Watch } from '../records';
 import { toTombstone } from '../recordSet';
+import { buildBulkDeletionDrafts } from '../trades/tradeDeletion';
 
 export function buildPortfolioDraft(name: string, now: Timestamp): RecordDraft<'portfolio'> {
   return {
@@ -29,24 +30,16 @@ export function buildPortfolioDeletionDrafts(
   const trades = records.trade.filter(({ portfolioId }) => portfolioId === portfolio.id);
   const watches = records.watch.filter(({ portfolioId }) => portfolioId === portfolio.id);
   if (targetPortfolioId === null) {
-    const emptiedNotes = listEmptiedNotes(records, trades);
-    return [...trades, ...emptiedNotes, ...watches, portfolio].map(toTombstone);
+    return [
+      ...buildBulkDeletionDrafts(records, trades),
+      ...[...watches, portfolio].map(toTombstone),
+    ];
   }
   return [
     ...trades.map((trade) => ({ ...trade, portfolioId: targetPortfolioId })),
     ...buildMovedWatchDrafts(records, watches, targetPortfolioId),
     ...[...watches, portfolio].map(toTombstone),
   ];
-}
-
-/** A note left without trades would still credit its withheld tax and block a new import. */
-function listEmptiedNotes(records: RecordSet, deletedTrades: readonly Trade[]): Note[] {
-  const deletedTradeSet = new Set(deletedTrades);
-  const noteIds = new Set(deletedTrades.map(({ noteId }) => noteId));
-  for (const trade of records.trade) {
-    if (!deletedTradeSet.has(trade)) noteIds.delete(trade.noteId);
-  }
-  return records.note.filter(({ id }) => noteIds.has(id));
 }
 
 /** A ticker that both portfolios watch keeps the more recent last price. */

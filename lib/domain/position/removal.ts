@@ -2,6 +2,7 @@ import { getTradePortfolioId } from '../calculation';
 import type { LedgerEntry } from '../ledger/types';
 import type { RecordDraft, RecordSet, Trade } from '../records';
 import { toTombstone } from '../recordSet';
+import { buildBulkDeletionDrafts } from '../trades/tradeDeletion';
 import { buildLastPriceDraft } from './positionDrafts';
 
 export type TradeDisposal =
@@ -63,7 +64,11 @@ export function buildRemovalDrafts(
       const orphanedActions = hasOtherShares
         ? []
         : records.corporateAction.filter((action) => action.ticker === ticker);
-      return [...watchTombstones, ...[...trades, ...orphanedActions].map(toTombstone)];
+      return [
+        ...watchTombstones,
+        ...buildBulkDeletionDrafts(records, trades),
+        ...orphanedActions.map(toTombstone),
+      ];
     }
   }
 }

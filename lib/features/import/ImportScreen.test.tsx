@@ -2,6 +2,7 @@ import { act, fireEvent, screen, userEvent } from '@testing-library/react-native
 
 import { serializeExport } from '@/lib/domain/exportFile';
 import type { SyncRecord } from '@/lib/domain/records';
+import { createImportId } from '@/lib/import/importId';
 import { buildPortfolio, buildPurchase, buildRecordSet } from '@/test/builders';
 import { createPickedFile } from '@/test/importer';
 import { PURCHASE_NOTE, SALE_NOTE, THREE_TRADE_ROWS } from '@/test/importFixtures';
@@ -245,6 +246,19 @@ describe('history', () => {
 
     await screen.findByText('Importação desfeita');
     expect((await getSavedRecords()).trade).toEqual([]);
+  });
+
+  it('warns that undoing an earlier import removes the trades that later ones repeated', async () => {
+    const earlierTrade = buildPurchase('2025-03-10', 100, 10_00, {
+      source: 'b3sheet',
+      importId: createImportId(new Date('2025-04-01T12:00:00Z')),
+    });
+    await importTradesSheet([earlierTrade]);
+    await pressButton('Importar mais');
+
+    await pressButton(/^Desfazer a importação de 01\/04\/2025/);
+
+    expect(await screen.findByText('Importações mais novas podem perder dados')).toBeVisible();
   });
 
   it('keeps the import when the confirmation is cancelled', async () => {

@@ -6,8 +6,8 @@ import { ConfirmSheet } from '@/lib/components/sheet/ConfirmSheet';
 import { useFormat } from '@/lib/components/useFormat';
 import { getYear } from '@/lib/domain/dates';
 import type { Trade } from '@/lib/domain/records';
-import { buildCoveredRowDrafts } from '@/lib/domain/trades/coveredRows';
 import { applyDrafts, findPaidMonthChanges } from '@/lib/domain/simulation/hypothesis';
+import { buildTradeDeletionDrafts } from '@/lib/domain/trades/tradeDeletion';
 import { useCalculation } from '@/lib/records/useCalculation';
 import { useToday } from '@/lib/records/useToday';
 
@@ -16,9 +16,8 @@ import type { TradeDeletion } from './useTradeDeletion';
 
 function DeletionConsequences({ trade }: { trade: Trade }): ReactElement | null {
   const calculation = useCalculation();
-  const tombstone = { ...trade, deleted: true };
-  const rowDrafts = buildCoveredRowDrafts(calculation.records, tombstone);
-  const recordsAfter = applyDrafts(calculation.records, [tombstone, ...rowDrafts]);
+  const { records } = calculation;
+  const recordsAfter = applyDrafts(records, buildTradeDeletionDrafts(records, trade));
   return <PaidMonthBanner changes={findPaidMonthChanges(calculation, recordsAfter, trade.date)} />;
 }
 

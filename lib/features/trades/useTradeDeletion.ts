@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useToast } from '@/lib/components/OverlayProvider';
 import type { Trade } from '@/lib/domain/records';
-import { buildCoveredRowDrafts } from '@/lib/domain/trades/coveredRows';
+import { buildTradeDeletionDrafts } from '@/lib/domain/trades/tradeDeletion';
 import { useRecords } from '@/lib/records/useRecords';
 import { useSaveStatus, type SaveStatus } from '@/lib/records/useSaveStatus';
 
@@ -41,8 +41,7 @@ export function useTradeDeletion(): TradeDeletion {
   async function confirmDeletion(): Promise<void> {
     if (trade === null) return;
     setHasConfirmed(true);
-    const tombstone = { ...trade, deleted: true };
-    if (!(await saveDrafts([tombstone, ...buildCoveredRowDrafts(records, tombstone)]))) return;
+    if (!(await saveDrafts(buildTradeDeletionDrafts(records, trade)))) return;
     setIsConfirming(false);
     showToast(t('delete.done'), 'neutral');
   }

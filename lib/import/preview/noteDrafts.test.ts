@@ -23,7 +23,7 @@ const LINE = {
   isMarkedDayTrade: false,
 };
 
-async function buildDrafts(lines, fees = 0) {
+async function buildDrafts(lines, fees = 0, parsedSkippedLines = []) {
   const parsedNote = {
     brokerCnpj: '02332886000104',
     brokerName: 'XP INVESTIMENTOS',
@@ -32,7 +32,7 @@ async function buildDrafts(lines, fees = 0) {
     settlementDate: null,
     pages: [1],
     lines: lines.map((line) => ({ ...LINE, ...line })),
-    skippedLines: [],
+    skippedLines: parsedSkippedLines,
     fees,
     withheldTax: 0,
     dayTradeWithheldTax: 0,
@@ -53,6 +53,14 @@ describe('buildNoteDrafts', () => {
     const { trades } = await buildDrafts([{ amount: 1_000_00 }, { amount: 3_000_00 }], 1_00);
 
     expect(trades.map(({ fees }) => fees)).toEqual([25, 75]);
+  });
+
+  it("leaves a forward's share of the fees out of the trades", async () => {
+    const forward = { page: 1, reason: 'forward', securityText: 'VALE ON', amount: 9_000_00 };
+
+    const { trades } = await buildDrafts([{ amount: 1_000_00 }], 10_00, [forward]);
+
+    expect(trades).toMatchObject([{ fees: 1_00 }]);
   });
 
   it("allocates fees that add up to the note's", async () => {

@@ -5,7 +5,7 @@ import {
   getFutureExpiry,
   getOptionExpiry,
 } from '@/lib/domain/instruments/derivatives';
-import { allocateByLargestRemainder, type Centavos } from '@/lib/domain/money';
+import { allocateByLargestRemainder, type Centavos, sumBy } from '@/lib/domain/money';
 import { getNoteId, getNoteTradeId } from '@/lib/domain/recordIds';
 import { MAX_NAME_LENGTH } from '@/lib/domain/recordLimits';
 import type { RecordDraft } from '@/lib/domain/records';
@@ -20,6 +20,7 @@ export interface NoteDrafts {
   /** Their `sequence` is not assigned yet. */
   rows: TradeRow[];
   skippedLines: SkippedNoteLine[];
+  unallocatedFees: Centavos;
 }
 
 interface ResolvedLine {
@@ -49,11 +50,17 @@ export function buildNoteDrafts(parsedNote: ParsedNote, context: SecurityContext
   }
 
   const amounts = resolvedLines.map(({ amount }) => amount);
-  const fees = amounts.length === 0 ? [] : allocateByLargestRemainder(note.fees, amounts);
+  // A futures note prints daily settlements, which are not trade values and so take no fees.
+  const excludedLines = skippedLines.filter(
+    ({ reason }) => reason === 'forward' || reason === 'fixedIncome',
+  );
+  const weights = [...amounts, ...excludedLines.map(({ amount }) => amount)];
+  const fees = amounts.length === 0 ? [] : allocateByLargestRemainder(note.fees, weights);
   const rows = resolvedLines.map((resolvedLine, index) =>
     buildRow(resolvedLine, { note, fees: fees[index] ?? 0, portfolioId: context.portfolioId }),
   );
-  return { note, rows, skippedLines };
+  const unallocatedFees = note.fees - sumBy(rows, ({ draft }) => draft.fees);
+  return { note, rows, skippedLines, unallocatedFees };
 }
 
 function buildNote(parsedNote: ParsedNote, importId: string): RecordDraft<'note'> {

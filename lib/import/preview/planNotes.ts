@@ -2,6 +2,7 @@ import type { RecordDraft } from '@/lib/domain/records';
 import { createSequenceAllocator } from '@/lib/domain/sequence';
 import type { ParsedNote } from '@/lib/import/notes/types';
 
+import { createDeletedLineFinder, type DeletedLineFinder } from './deletedLines';
 import { type FilePlan, isBlocked, setQuestions } from './filePlan';
 import { buildNoteDrafts, type NoteDrafts } from './noteDrafts';
 import type { SecurityContext } from './securities';
@@ -10,25 +11,42 @@ import { createTradePool, takeTypedTrades } from './tradeMatching';
 import { toTradePreview } from './tradeRows';
 import type { NotePreview, TradeStatus } from './types';
 
-interface NewNote extends NoteDrafts {
+/** A new note, or the deleted lines of a saved one, which keep their `sequence`. */
+interface UnsavedPart extends Pick<NoteDrafts, 'note' | 'rows'> {
+  isSaved: boolean;
+}
+
+interface PlannedNote extends UnsavedPart {
   preview: NotePreview;
+}
+
+interface KnownNotes {
+  savedKeys: ReadonlySet<string>;
+  plannedKeys: Set<string>;
+  findDeletedLines: DeletedLineFinder;
 }
 
 /** Fills in the plans of all PDF files and returns their drafts. */
 export function planNotes(plans: readonly FilePlan[], context: SecurityContext): RecordDraft[] {
-  const knownKeys = new Set(context.records.note.map(getDuplicateKey));
-  const newNotes = plans.flatMap((plan) => {
+  const knownNotes: KnownNotes = {
+    savedKeys: new Set(context.records.note.map(getDuplicateKey)),
+    plannedKeys: new Set(),
+    findDeletedLines: createDeletedLineFinder(context.records),
+  };
+  const notes = plans.flatMap((plan) => {
     const { content } = plan.file;
-    return content?.layout === 'notes' ? planFile(plan, content.notes, knownKeys, context) : [];
+    return content?.layout === 'notes' ? planFile(plan, content.notes, knownNotes, context) : [];
   });
-  if (newNotes.length === 0) return [];
+  if (notes.length === 0) return [];
 
-  newNotes.sort((first, second) => Number(first.note.noteNumber) - Number(second.note.noteNumber));
+  notes.sort((first, second) => Number(first.note.noteNumber) - Number(second.note.noteNumber));
   const allocateSequence = createSequenceAllocator(context.records.trade);
-  const trades = newNotes
-    .flatMap(({ rows }) => rows)
-    .map(({ draft }) => ({ ...draft, sequence: allocateSequence(draft.date) }));
-  return [...newNotes.map(({ note }) => note), ...trades, ...replaceTypedTrades(newNotes, context)];
+  const trades = notes.flatMap(({ rows, isSaved }) =>
+    rows.map(({ draft }) =>
+      isSaved ? draft : { ...draft, sequence: allocateSequence(draft.date) },
+    ),
+  );
+  return [...notes.map(({ note }) => note), ...trades, ...replaceTypedTrades(notes, context)];
 }
 
 /** The id of a note with no number derives from its lines. */
@@ -36,48 +54,59 @@ function getDuplicateKey({ id, brokerId, noteNumber, tradeDate }: RecordDraft<'n
   return noteNumber === null ? id : `${brokerId} ${noteNumber} ${tradeDate}`;
 }
 
-/** Adds the keys of the notes that it returns to `knownKeys`. */
+/** Adds the keys of the notes that it returns to `knownNotes.plannedKeys`. */
 function planFile(
   plan: FilePlan,
   parsedNotes: readonly ParsedNote[],
-  knownKeys: Set<string>,
+  knownNotes: KnownNotes,
   context: SecurityContext,
-): NewNote[] {
+): PlannedNote[] {
   const validNotes = parsedNotes.flatMap((parsedNote) => {
     const drafts = buildNoteDrafts(parsedNote, context);
     if (drafts.rows.every(({ draft }) => isWithinRecordLimits(draft))) return [drafts];
     plan.preview.failures.push({ code: 'unreadableNote', page: parsedNote.pages[0] });
     return [];
   });
-  const unsavedNotes = validNotes.filter(({ note }) => !knownKeys.has(getDuplicateKey(note)));
-  const unsavedRows = unsavedNotes.flatMap(({ rows }) => rows);
+  const unsavedRows = validNotes.flatMap(
+    (drafts) => selectUnsavedPart(drafts, knownNotes)?.rows ?? [],
+  );
   setQuestions(
     plan,
     unsavedRows.flatMap(({ security }) => security.questions),
   );
 
-  const newNotes: NewNote[] = [];
-  for (const drafts of validNotes) {
-    const key = getDuplicateKey(drafts.note);
-    const statusIfUnsaved = isBlocked(plan) ? 'blocked' : 'new';
-    const status = knownKeys.has(key) ? 'duplicate' : statusIfUnsaved;
-    const preview = toNotePreview(drafts, status);
+  const status = isBlocked(plan) ? 'blocked' : 'new';
+  return validNotes.flatMap((drafts) => {
+    const unsavedPart = selectUnsavedPart(drafts, knownNotes);
+    const preview = toNotePreview(drafts, unsavedPart, status);
     plan.preview.notes.push(preview);
-    if (status === 'new') {
-      knownKeys.add(key);
-      newNotes.push({ ...drafts, preview });
-    }
-  }
-  return newNotes;
+    if (unsavedPart === null || status === 'blocked') return [];
+    knownNotes.plannedKeys.add(getDuplicateKey(drafts.note));
+    return [{ ...unsavedPart, preview }];
+  });
 }
 
-function toNotePreview({ note, rows, skippedLines }: NoteDrafts, status: TradeStatus): NotePreview {
-  const trades = rows.map((row) => toTradePreview(row, status));
-  const unallocatedFees = rows.length === 0 ? note.fees : 0;
+/** Returns null for a duplicate. */
+function selectUnsavedPart(drafts: NoteDrafts, knownNotes: KnownNotes): UnsavedPart | null {
+  const key = getDuplicateKey(drafts.note);
+  if (knownNotes.plannedKeys.has(key)) return null;
+  if (!knownNotes.savedKeys.has(key)) return { ...drafts, isSaved: false };
+  const deletedLines = knownNotes.findDeletedLines(drafts);
+  return deletedLines && { ...deletedLines, isSaved: true };
+}
+
+function toNotePreview(
+  { note, rows, skippedLines, unallocatedFees }: NoteDrafts,
+  unsavedPart: UnsavedPart | null,
+  statusIfUnsaved: TradeStatus,
+): NotePreview {
+  const unsavedIds = new Set(unsavedPart?.rows.map(({ draft }) => draft.id));
   return {
     note,
-    isDuplicate: status === 'duplicate',
-    trades,
+    isDuplicate: unsavedPart === null,
+    trades: rows.map((row) =>
+      toTradePreview(row, unsavedIds.has(row.draft.id) ? statusIfUnsaved : 'duplicate'),
+    ),
     skippedLines,
     unallocatedFees,
     replacements: [],
@@ -85,7 +114,7 @@ function toNotePreview({ note, rows, skippedLines }: NoteDrafts, status: TradeSt
 }
 
 function replaceTypedTrades(
-  newNotes: readonly NewNote[],
+  plannedNotes: readonly PlannedNote[],
   { records, answers }: SecurityContext,
 ): RecordDraft<'trade'>[] {
   const noteIds = new Set(records.note.map(({ id }) => id));
@@ -95,7 +124,7 @@ function replaceTypedTrades(
     ),
   );
 
-  return newNotes.flatMap(({ note, rows, preview }) => {
+  return plannedNotes.flatMap(({ note, rows, preview }) => {
     const lines = rows.map(({ draft }) => draft);
     preview.replacements = takeTypedTrades(pool, lines).map((typedTrade) => ({
       typedTrade,

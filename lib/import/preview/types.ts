@@ -92,7 +92,7 @@ export interface NotePreview {
   isDuplicate: boolean;
   trades: TradePreview[];
   skippedLines: SkippedNoteLine[];
-  /** The fees of a note with no trade to carry them. They reduce no tax. */
+  /** The fees that belong to skipped lines. They reduce no tax. */
   unallocatedFees: Centavos;
   replacements: Replacement[];
 }

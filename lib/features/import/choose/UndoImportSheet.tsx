@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SaveErrorBanner } from '@/lib/components/Banner';
+import { Banner, SaveErrorBanner } from '@/lib/components/Banner';
 import { Card } from '@/lib/components/Card';
 import { useToast } from '@/lib/components/OverlayProvider';
 import { ConfirmSheet } from '@/lib/components/sheet/ConfirmSheet';
 import { Text } from '@/lib/components/Text';
 import { useFormat } from '@/lib/components/useFormat';
-import { buildUndoDrafts, type ImportEntry } from '@/lib/import/history';
+import { buildUndoDrafts, hasLaterImport, type ImportEntry } from '@/lib/import/history';
 import { useRecords } from '@/lib/records/useRecords';
 
 import { formatDateRange } from '../factText';
@@ -55,6 +55,13 @@ export function UndoImportSheet({ entry, onClose }: UndoImportSheetProps): React
             {formatDateRange(entry.firstDate, entry.lastDate)}
           </Text>
         </Card>
+      )}
+      {entry && hasLaterImport(records, entry) && (
+        <Banner
+          tone="due"
+          title={t('history.overlapTitle')}
+          message={t('history.overlapMessage')}
+        />
       )}
       {status === 'failed' && <SaveErrorBanner />}
     </ConfirmSheet>
