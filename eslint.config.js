@@ -23,6 +23,11 @@ const MISSING_ON_HERMES = ['toSorted', 'groupBy', 'formatToParts'].map((property
 
 const RESTRICTED_SYNTAX = [
   {
+    selector:
+      ':matches(JSXFragment, JSXElement[openingElement.name.name!=/Text$/]) > JSXExpressionContainer > Literal',
+    message: 'React Native renders a string only inside <Text>.',
+  },
+  {
     selector: 'Property[key.name="signDisplay"]',
     message: 'Intl.NumberFormat on iOS ignores signDisplay.',
   },

@@ -51,7 +51,6 @@ export function DeletionRow({ scope, mutation }: DeletionRowProps): ReactElement
 
   const confirmationField = (
     <>
-      {' '}
       <TextField
         label={t('deletion.wordLabel', { word })}
         value={typedText}
