@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { TONE_COLORS, type Tone } from '@/lib/theme/colors';
 import { radii, spacing } from '@/lib/theme/metrics';
@@ -76,11 +76,18 @@ export function Banner({
   );
 }
 
+/** Reports a failed action. Phones do not announce `role="alert"`, so this announces `title`. */
+export function ErrorBanner(props: Omit<BannerProps, 'tone'>): ReactElement {
+  const { title } = props;
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
+  return <Banner tone="loss" {...props} />;
+}
+
 export function SaveErrorBanner(): ReactElement {
   const { t } = useTranslation();
-  return (
-    <Banner tone="loss" title={t('states.saveErrorTitle')} message={t('states.saveErrorMessage')} />
-  );
+  return <ErrorBanner title={t('states.saveErrorTitle')} message={t('states.saveErrorMessage')} />;
 }
 
 const styles = StyleSheet.create({

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ApiErrorCode } from '@/lib/api/apiError';
-import { Banner } from '@/lib/components/Banner';
+import { ErrorBanner } from '@/lib/components/Banner';
 
 /** These are shown under the field that caused them. */
 const FIELD_ERROR_CODES: readonly ApiErrorCode[] = [
@@ -18,8 +18,7 @@ export function RequestErrorBanner({ code }: { code?: ApiErrorCode }): ReactElem
 
   const cause = DESCRIBED_CODES.find((describedCode) => describedCode === code) ?? 'other';
   return (
-    <Banner
-      tone="loss"
+    <ErrorBanner
       icon={cause === 'network' ? 'wifi-off' : undefined}
       title={t(`errors.${cause}.title`)}
       message={t(`errors.${cause}.message`)}
