@@ -1,28 +1,30 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Calendar, type DateData } from 'react-native-calendars';
 
 import type { IconName } from '@/lib/components/Icon';
 import { IconButton } from '@/lib/components/IconButton';
 import { Pressable } from '@/lib/components/Pressable';
 import { Text } from '@/lib/components/Text';
 import { useFormat } from '@/lib/components/useFormat';
-import { addMonths, getMonthId, MONTHS_PER_YEAR, type IsoDate } from '@/lib/domain/dates';
+import {
+  addMonths,
+  getDayOfMonth,
+  getMonthId,
+  MONTHS_PER_YEAR,
+  type IsoDate,
+} from '@/lib/domain/dates';
 import { formatDate, WEEKDAY_NAMES } from '@/lib/i18n/formatDate';
 import { borderWidths, radii, sizes, spacing } from '@/lib/theme/metrics';
 import { useTheme } from '@/lib/theme/ThemeProvider';
 import { maxFontScales } from '@/lib/theme/typography';
 
 import { isWithinLimits, type DateLimits } from './dateLimits';
+import { listMonthWeeks } from './monthWeeks';
 
 interface MonthCalendarProps extends DateLimits {
   value: IsoDate | null;
   onSelect: (date: IsoDate) => void;
-}
-
-function EmptyHeader(): null {
-  return null;
 }
 
 function CalendarDay({
@@ -30,25 +32,25 @@ function CalendarDay({
   value,
   onSelect,
   ...limits
-}: MonthCalendarProps & { date: DateData }): ReactElement {
+}: MonthCalendarProps & { date: IsoDate }): ReactElement {
   const { colors } = useTheme();
-  const isSelected = date.dateString === value;
-  const isEnabled = isWithinLimits(date.dateString, limits);
+  const isSelected = date === value;
+  const isEnabled = isWithinLimits(date, limits);
   const unselectedColor = isEnabled ? 'textPrimary' : 'controlOutline';
   return (
     <Pressable
       role="radio"
       aria-checked={isSelected}
-      aria-label={formatDate(date.dateString)}
+      aria-label={formatDate(date)}
       disabled={!isEnabled}
       feedback="pill"
-      onPress={() => onSelect(date.dateString)}
+      onPress={() => onSelect(date)}
       style={styles.dayTarget}
     >
       <View
         style={[
           styles.day,
-          date.dateString === limits.today && {
+          date === limits.today && {
             borderColor: colors.gain,
             borderWidth: borderWidths.thick,
           },
@@ -60,7 +62,7 @@ function CalendarDay({
           color={isSelected ? 'textOnFill' : unselectedColor}
           maxFontSizeMultiplier={maxFontScales.compact}
         >
-          {date.day}
+          {getDayOfMonth(date)}
         </Text>
       </View>
     </Pressable>
@@ -69,7 +71,6 @@ function CalendarDay({
 
 export function MonthCalendar(props: MonthCalendarProps): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const { language, formatMonthTitle } = useFormat();
   const [month, setMonth] = useState(getMonthId(props.value || props.today));
 
@@ -114,17 +115,17 @@ export function MonthCalendar(props: MonthCalendarProps): ReactElement {
           </Text>
         ))}
       </View>
-      <Calendar
-        key={month}
-        initialDate={`${month}-01`}
-        hideExtraDays
-        customHeader={EmptyHeader}
-        dayComponent={({ date }: { date?: DateData }) =>
-          date ? <CalendarDay {...props} date={date} /> : null
-        }
-        theme={{ calendarBackground: colors.transparent, weekVerticalMargin: 0 }}
-        style={styles.weeks}
-      />
+      <View style={styles.weeks}>
+        {listMonthWeeks(month).map((week) => (
+          <View key={week[0]} style={styles.row}>
+            {week.map((date) => (
+              <View key={date} style={styles.dayCell}>
+                {getMonthId(date) === month && <CalendarDay {...props} date={date} />}
+              </View>
+            ))}
+          </View>
+        ))}
+      </View>
     </View>
   );
 }
@@ -136,7 +137,8 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   fill: { flex: 1 },
   // A constant height keeps the arrows under the finger when the number of weeks changes.
-  weeks: { minHeight: MAX_WEEK_COUNT * sizes.touchTarget, paddingLeft: 0, paddingRight: 0 },
+  weeks: { minHeight: MAX_WEEK_COUNT * sizes.touchTarget },
+  dayCell: { flex: 1, alignItems: 'center' },
   dayTarget: { alignItems: 'center', justifyContent: 'center' },
   day: {
     width: sizes.tileLarge,
