@@ -6,6 +6,7 @@ import type { ErrorReport } from '@/lib/services/types';
 import { createAppStore } from '@/lib/store/appStore';
 
 import { createFakeApi } from './fakeApi';
+import { createFakeConnectivity, createMemoryTokenStorage } from './fakeDeviceServices';
 import { FakeServer } from './fakeServer';
 import { createSqlJsDatabaseService } from './sqlJsDatabase';
 
@@ -27,28 +28,18 @@ export class TestDevice {
   readonly services: SessionServices;
   appStore = createAppStore(UNUSED_STORAGE);
   sessionManager: SessionManager;
-  private readonly connectivityListeners = new Set<(isOnline: boolean) => void>();
-  private token: string | null = null;
+  private readonly connectivity;
 
   constructor(readonly server = new FakeServer()) {
     this.api = createFakeApi(server);
+    this.connectivity = createFakeConnectivity(this.api);
     this.services = {
       api: this.api,
       database: this.database,
       clock: { now: () => new Date('2026-03-10T15:00:00.000Z') },
       errorReporter: { reportError: (report) => this.errorReports.push(report) },
-      connectivity: {
-        subscribe: (listener) => {
-          this.connectivityListeners.add(listener);
-          listener(!this.api.switches.isOffline);
-          return () => this.connectivityListeners.delete(listener);
-        },
-      },
-      tokenStorage: {
-        getToken: async () => this.token,
-        setToken: async (token) => void (this.token = token),
-        deleteToken: async () => void (this.token = null),
-      },
+      connectivity: this.connectivity,
+      tokenStorage: createMemoryTokenStorage(),
     };
     this.sessionManager = new SessionManager(this.services, this.appStore, new QueryClient());
     openDevices.add(this);
@@ -86,8 +77,7 @@ export class TestDevice {
   }
 
   setOnline(isOnline: boolean) {
-    this.api.switches.isOffline = !isOnline;
-    for (const listener of this.connectivityListeners) listener(isOnline);
+    this.connectivity.setOnline(isOnline);
   }
 
   /** Keeps only what is on disk: the databases and the stored session. */

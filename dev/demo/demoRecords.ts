@@ -3,14 +3,11 @@ import { addMonths, getMonthId, type IsoDate, type Timestamp } from '@/lib/domai
 import { getHoldingAt } from '@/lib/domain/ledger/queries';
 import type { Centavos } from '@/lib/domain/money';
 import { createPaymentOnDueDate } from '@/lib/domain/payments';
-import { getRowId, getWatchId } from '@/lib/domain/recordIds';
-import {
-  DEFAULT_PORTFOLIO_ID,
-  TAXPAYER_ID,
-  type RecordDraft,
-  type SyncRecord,
-} from '@/lib/domain/records';
+import { buildLastPriceDraft } from '@/lib/domain/position/positionDrafts';
+import { getRowId } from '@/lib/domain/recordIds';
+import { DEFAULT_PORTFOLIO_ID, type RecordDraft, type SyncRecord } from '@/lib/domain/records';
 import { createRecordSet } from '@/lib/domain/recordSet';
+import { buildTaxpayerDraft } from '@/lib/domain/taxpayer';
 
 import { buildNotesAndTrades } from './notes';
 import { FUND_PORTFOLIO_ID, getPrice, listOrders, LONG_TERM_BROKER_ID } from './orders';
@@ -28,16 +25,10 @@ const INCOME_DAY = 14;
 /** The older of these months is overdue and the newer one is due. */
 const UNPAID_MONTH_COUNT = 2;
 
-const TAXPAYER: RecordDraft<'taxpayer'> = {
-  recordType: 'taxpayer',
-  id: TAXPAYER_ID,
-  deleted: false,
+const TAXPAYER = buildTaxpayerDraft(createRecordSet([]), {
   name: 'Investidor Fictício',
   cpf: '11144477735',
-  phone: null,
-  countsDayTradeSales: false,
-  openingLosses: { swing: 0, dayTrade: 0, realEstateFund: 0 },
-};
+});
 
 function buildFundPortfolio(createdAt: Timestamp): RecordDraft<'portfolio'> {
   return {
@@ -51,19 +42,8 @@ function buildFundPortfolio(createdAt: Timestamp): RecordDraft<'portfolio'> {
 }
 
 function buildWatches(lastPriceAt: Timestamp): RecordDraft<'watch'>[] {
-  const buildWatch = (
-    portfolioId: string,
-    ticker: string,
-    lastPrice: Centavos,
-  ): RecordDraft<'watch'> => ({
-    recordType: 'watch',
-    id: getWatchId(portfolioId, ticker),
-    deleted: false,
-    portfolioId,
-    ticker,
-    lastPrice,
-    lastPriceAt,
-  });
+  const buildWatch = (portfolioId: string, ticker: string, lastPrice: Centavos) =>
+    buildLastPriceDraft(portfolioId, ticker, lastPrice, lastPriceAt);
   return [
     ...LONG_TERM_STOCKS.map((stock) =>
       buildWatch(DEFAULT_PORTFOLIO_ID, stock.ticker, getPrice(stock, 0)),

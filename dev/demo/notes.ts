@@ -2,11 +2,10 @@ import { getBrokerName } from '@/lib/domain/brokers';
 import { getTradingDayOnOrAfter } from '@/lib/domain/calendar';
 import { addDays, type IsoDate, type Timestamp } from '@/lib/domain/dates';
 import { getOptionExpiry } from '@/lib/domain/instruments/derivatives';
-import { sumBy, type Centavos, type Ratio } from '@/lib/domain/money';
+import { applyRateTruncated, type Centavos, type Ratio, sumBy } from '@/lib/domain/money';
 import { getNoteId, getNoteTradeId, getRowId } from '@/lib/domain/recordIds';
 import type { Note, RecordDraft } from '@/lib/domain/records';
 import { DAY_TRADE_WITHHOLDING_RATE, SALES_WITHHOLDING_RATE } from '@/lib/domain/tax/rules';
-import { applyRate } from '@/lib/domain/tax/withheldTax';
 
 import type { Order } from './orders';
 
@@ -20,7 +19,7 @@ function getAmount({ quantity, unitPrice }: Order): Centavos {
 }
 
 function getFees(order: Order): Centavos {
-  return applyRate(getAmount(order), FEE_RATE);
+  return applyRateTruncated(getAmount(order), FEE_RATE);
 }
 
 function getCashFlow(order: Order): Centavos {
@@ -50,8 +49,8 @@ function buildNote(
     tradeDate,
     settlementDate: getNextTradingDay(getNextTradingDay(tradeDate)),
     fees: sumBy(orders, getFees),
-    withheldTax: applyRate(sumBy(swingSales, getAmount), SALES_WITHHOLDING_RATE),
-    dayTradeWithheldTax: applyRate(dayTradeGain, DAY_TRADE_WITHHOLDING_RATE),
+    withheldTax: applyRateTruncated(sumBy(swingSales, getAmount), SALES_WITHHOLDING_RATE),
+    dayTradeWithheldTax: applyRateTruncated(dayTradeGain, DAY_TRADE_WITHHOLDING_RATE),
     importId: getRowId('note', ['demo', brokerId], 0),
     importedAt,
   };

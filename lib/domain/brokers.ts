@@ -1,3 +1,5 @@
+import { removeAccents } from './accents';
+
 export interface Broker {
   /** A slug of at most 64 characters. Records store it, so an id never changes. */
   id: string;
@@ -109,9 +111,8 @@ function truncateSlug(slug: string): string {
 }
 
 function splitWords(name: string): string[] {
-  const asciiName = name
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f\ufffd]/g, '')
+  const asciiName = removeAccents(name)
+    .replace(/\ufffd/g, '')
     .toLowerCase()
     .replace(/\bs\s?[./]\s?a\b/g, 'sa')
     .replace(/\b([a-z])\.(?=[a-z]\b)/g, '$1');

@@ -1,4 +1,5 @@
 import { sumBy, type Centavos } from './money';
+import { compareStrings } from './ordering';
 import type { Income, IncomeType } from './records';
 
 export type IncomeTotals = Record<IncomeType | 'total', Centavos>;
@@ -12,7 +13,7 @@ export interface TickerIncome {
 export function getTickerIncome(allIncomes: readonly Income[], ticker: string): TickerIncome {
   const incomes = allIncomes
     .filter((income) => income.ticker === ticker)
-    .sort((left, right) => Date.parse(right.date) - Date.parse(left.date));
+    .sort((first, second) => compareStrings(second.date, first.date));
   const sumType = (incomeType: IncomeType): Centavos =>
     sumBy(incomes, (income) => (income.incomeType === incomeType ? income.amount : 0));
   const totals = {

@@ -32,6 +32,10 @@ export function multiplyDivideTruncated(
   return Number((BigInt(value) * BigInt(numerator)) / BigInt(denominator));
 }
 
+export function applyRateTruncated(amount: Centavos, { numerator, denominator }: Ratio): Centavos {
+  return multiplyDivideTruncated(amount, numerator, denominator);
+}
+
 function multiplyModulo(value: number, factor: number, modulus: number): number {
   const product = value * factor;
   return Number.isSafeInteger(product)

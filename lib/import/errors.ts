@@ -66,3 +66,7 @@ export class ImportError extends Error {
     return { code: this.code, ...this.details };
   }
 }
+
+export function throwIfCancelled(signal: AbortSignal | undefined): void {
+  if (signal?.aborted) throw new ImportError('cancelled');
+}

@@ -1,14 +1,16 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { DEFAULT_PORTFOLIO_ID } from '@/lib/domain/records';
+import type { TradeFilter } from '@/lib/domain/trades/tradeList';
+import type { PositionSortKey } from '@/lib/domain/valuation';
 
 import { sessionEnded } from './sessionSlice';
 
 export interface Filters {
   selectedPortfolioId: string;
-  positionSort: 'value' | 'result' | 'ticker';
+  positionSort: PositionSortKey;
   tradeTicker: string;
-  tradeKind: 'all' | 'swing' | 'dayTrade';
+  tradeKind: TradeFilter['kind'];
 }
 
 const initialState: Filters = {

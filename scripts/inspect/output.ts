@@ -1,4 +1,5 @@
 import type { Calculation } from '@/lib/domain/calculation';
+import { compareStrings } from '@/lib/domain/ordering';
 import type { Note, RecordDraft } from '@/lib/domain/records';
 import type { PoolMonth, TaxMonth } from '@/lib/domain/tax/types';
 import type { FilePreview, Question } from '@/lib/import/preview/types';
@@ -52,8 +53,8 @@ function formatProposal({ draft, missingFields, isDuplicate }: Proposal): object
 
 function compareNotes(first: Note, second: Note): number {
   return (
-    first.tradeDate.localeCompare(second.tradeDate) ||
-    first.brokerId.localeCompare(second.brokerId) ||
+    compareStrings(first.tradeDate, second.tradeDate) ||
+    compareStrings(first.brokerId, second.brokerId) ||
     Number(first.noteNumber) - Number(second.noteNumber)
   );
 }

@@ -1,3 +1,4 @@
+import { compareStrings } from '@/lib/domain/ordering';
 import { ASSET_CLASSES } from '@/lib/domain/records';
 
 import type { InstrumentRow } from './parseInstrumentCsv';
@@ -7,8 +8,8 @@ const HEADER = '// Written by `npm run generate:instruments`. Sources: docs/refe
 /** Returns the source text of each table module by file name. */
 export function renderInstrumentTables(rows: readonly InstrumentRow[]): Record<string, string> {
   // A ticker's latest row comes last, so it overwrites the earlier ones in a Map.
-  const chronologicalRows = [...rows].sort((left, right) =>
-    left.last_seen.localeCompare(right.last_seen),
+  const chronologicalRows = [...rows].sort((first, second) =>
+    compareStrings(first.last_seen, second.last_seen),
   );
   const latestRows = [...new Map(chronologicalRows.map((row) => [row.ticker, row])).values()];
   return {

@@ -50,9 +50,10 @@ export function calculateLateCharges(
     isLate: fineDayCount > 0,
     fineDayCount,
     fineBasisPoints,
-    fine: applyRate(principal, fineBasisPoints),
+    fine: applyBasisPoints(principal, fineBasisPoints),
     interestBasisPoints,
-    interest: interestBasisPoints === null ? null : applyRate(principal, interestBasisPoints),
+    interest:
+      interestBasisPoints === null ? null : applyBasisPoints(principal, interestBasisPoints),
     missingSelicMonthIds,
   };
 }
@@ -73,6 +74,6 @@ function getInterestRate(
   return { interestBasisPoints, missingSelicMonthIds };
 }
 
-function applyRate(principal: Centavos, basisPoints: number): Centavos {
+function applyBasisPoints(principal: Centavos, basisPoints: number): Centavos {
   return multiplyDivideTruncated(principal, basisPoints, BASIS_POINTS_PER_UNIT);
 }

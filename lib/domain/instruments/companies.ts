@@ -1,5 +1,6 @@
 import type { Instrument } from '../records';
 import { getDefaultAssetClass } from './assetClass';
+import { isExercisableClass } from './exercise';
 import { getTickerRoot } from './ticker';
 
 export interface Company {
@@ -29,8 +30,7 @@ export async function loadCompanyResolver(
 
   function findListedCompany(ticker: string): Company | undefined {
     const company = COMPANY_BY_TICKER[ticker];
-    const assetClass = getDefaultAssetClass(ticker);
-    const isIssuedOnRoot = assetClass === 'option' || assetClass === 'subscriptionRight';
+    const isIssuedOnRoot = isExercisableClass(getDefaultAssetClass(ticker));
     return company ?? (isIssuedOnRoot ? companiesByRoot.get(getTickerRoot(ticker)) : undefined);
   }
 

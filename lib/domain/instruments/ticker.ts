@@ -1,4 +1,6 @@
-const TICKER_PATTERN = /^[A-Z0-9]{4,12}$/;
+import { compareStrings } from '../ordering';
+import { TICKER_PATTERN } from '../recordLimits';
+
 const ROOT_LENGTH = 4;
 
 /** An `F` after the class number, or after the `B` of an over-the-counter ticker. */
@@ -24,8 +26,6 @@ export function getTickerSuffix(ticker: string): string | null {
   return /^[A-Z]*(\d*)B?$/.exec(ticker.slice(ROOT_LENGTH))?.[1] ?? null;
 }
 
-/** Orders by code unit, which is alphabetical for tickers and faster than `localeCompare`. */
-export function compareTickers(left: { ticker: string }, right: { ticker: string }): number {
-  if (left.ticker === right.ticker) return 0;
-  return left.ticker < right.ticker ? -1 : 1;
+export function compareTickers(first: { ticker: string }, second: { ticker: string }): number {
+  return compareStrings(first.ticker, second.ticker);
 }

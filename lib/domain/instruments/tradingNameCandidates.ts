@@ -1,4 +1,5 @@
 import type { IsoDate } from '../dates';
+import { compareStrings } from '../ordering';
 import { getTickerRoot, getTickerSuffix } from './ticker';
 
 /** The last date on which each ticker was seen under one trading name. */
@@ -15,7 +16,7 @@ const LOT_QUOTATION_PREFIX = /^5(?=\d)/;
 export function selectCandidates(lastSeenByTicker: LastSeenByTicker, tradeDate: IsoDate): string[] {
   const listings = Object.entries(lastSeenByTicker)
     .map(([ticker, lastSeen]) => ({ ticker, lastSeen }))
-    .sort((left, right) => Date.parse(left.lastSeen) - Date.parse(right.lastSeen));
+    .sort((first, second) => compareStrings(first.lastSeen, second.lastSeen));
   const activeListings = listings.filter(({ lastSeen }) => lastSeen >= tradeDate);
   const bestListing = activeListings[0] ?? listings[listings.length - 1];
   if (!bestListing) return [];

@@ -1,13 +1,13 @@
 import { buildPurchase, buildRecordSet, buildSale } from '@/test/builders';
 
 import { calculate } from '../calculation';
+import { getExerciseSide } from '../instruments/exercise';
 import type { Trade } from '../records';
 import {
   buildExpiryDrafts,
   findExpiringSeries,
   findRightTicker,
   findUnderlyingTicker,
-  getExerciseSide,
 } from './expiringSeries';
 import { getPositionDetail } from './positionDetail';
 

@@ -1,7 +1,7 @@
 import type { IsoDate } from '../dates';
-import { getOptionType } from '../instruments/derivatives';
-import { getTickerRoot, getTickerSuffix } from '../instruments/ticker';
-import type { AssetClass, RecordDraft, Side, Trade } from '../records';
+import { getRightTicker, isExercisableClass } from '../instruments/exercise';
+import { getTickerRoot } from '../instruments/ticker';
+import type { RecordDraft, Trade } from '../records';
 import type { LedgerEntry, Position } from '../ledger/types';
 
 /** The latest run of an option or right, from its opening trade until now or its expiry. */
@@ -16,18 +16,12 @@ export interface ExpiringSeries {
   isExpired: boolean;
 }
 
-const DERIVED_CLASSES: readonly (AssetClass | null)[] = ['option', 'subscriptionRight'];
-
-/** The class number of a subscription right, by that of its asset. */
-const RIGHT_SUFFIXES: Readonly<Record<string, string>> = { 3: '1', 11: '12' };
-const PREFERRED_RIGHT_SUFFIX = '2';
-
 /** Returns null for any other class, and for a series that a trade or an exercise closed. */
 export function findExpiringSeries(
   position: Position,
   history: readonly LedgerEntry[],
 ): ExpiringSeries | null {
-  if (!DERIVED_CLASSES.includes(position.assetClass)) return null;
+  if (!isExercisableClass(position.assetClass)) return null;
   const finalEntry = history[history.length - 1];
   const isExpired = finalEntry?.entryType === 'expiry';
   const entries = isExpired ? history.slice(0, -1) : history;
@@ -58,20 +52,13 @@ export function buildExpiryDrafts(
     .map((trade) => ({ ...trade, expiryDate }));
 }
 
-/** The holder of a call or right and the writer of a put buy the asset; the other two sell it. */
-export function getExerciseSide({ ticker, quantity }: ExpiringSeries): Side {
-  const isHolder = quantity > 0;
-  const isPut = getOptionType(ticker) === 'put';
-  return isHolder === isPut ? 'sell' : 'buy';
-}
-
 /** Returns the issuer's only spot ticker in `positions`; null when there is none or several. */
 export function findUnderlyingTicker(
   positions: readonly Position[],
   ticker: string,
 ): string | null {
   const [candidate, ...others] = listIssuerPositions(positions, ticker).filter(
-    ({ assetClass }) => !DERIVED_CLASSES.includes(assetClass),
+    ({ assetClass }) => !isExercisableClass(assetClass),
   );
   return others.length === 0 ? (candidate?.ticker ?? null) : null;
 }
@@ -81,8 +68,7 @@ export function findRightTicker(positions: readonly Position[], ticker: string):
   const heldRight = listIssuerPositions(positions, ticker).find(
     ({ assetClass, quantity }) => assetClass === 'subscriptionRight' && quantity > 0,
   );
-  const suffix = RIGHT_SUFFIXES[getTickerSuffix(ticker) ?? ''] ?? PREFERRED_RIGHT_SUFFIX;
-  return heldRight?.ticker ?? getTickerRoot(ticker) + suffix;
+  return heldRight?.ticker ?? getRightTicker(ticker);
 }
 
 function listIssuerPositions(positions: readonly Position[], ticker: string): Position[] {

@@ -2,6 +2,7 @@ import type { ClosedTrade } from '../ledger/types';
 import { sumBy, type Centavos } from '../money';
 import { compareStrings } from '../ordering';
 import { LOSS_POOLS, type LossPool } from '../records';
+import { hasPoolActivity } from './pools';
 import type { PoolMonth, TaxMonth } from './types';
 
 export type MonthOutcome =
@@ -57,10 +58,6 @@ export function deductsEstimate(month: TaxMonth, pool: LossPool): boolean {
   return [month.withheldTax, month.dayTradeWithheldTax].some(
     ({ estimatedAmount, usedByPool }) => estimatedAmount > 0 && usedByPool[pool] > 0,
   );
-}
-
-export function hasPoolActivity(pool: PoolMonth): boolean {
-  return pool.salesVolume > 0 || pool.closedTrades.length > 0;
 }
 
 /** Swing and day trade are always shown; real estate funds only with activity or a loss. */

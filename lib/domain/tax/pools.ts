@@ -26,6 +26,10 @@ export function createPoolActivity(): PoolActivity {
   return { salesVolume: 0, resultsByMarket: { spot: 0, options: 0, futures: 0 }, closedTrades: [] };
 }
 
+export function hasPoolActivity(pool: PoolTax): boolean {
+  return pool.salesVolume > 0 || pool.closedTrades.length > 0;
+}
+
 /** Losses stay in their pool and never expire (QA 709-711). An exempt gain consumes none. */
 export function calculatePoolTax(
   pool: LossPool,

@@ -23,11 +23,14 @@ export const EXEMPTION_LIMIT: Centavos = 20_000_00;
 /** A smaller amount is added to the following month (Lei 9.430/1996). */
 export const MINIMUM_DARF_AMOUNT: Centavos = 10_00;
 
-/** 0.005% of sales, waived while a broker's monthly total is at most the limit (QA 706). */
+/**
+ * 0.005% of sales (Lei 11.033/2004, art. 2, § 1), waived while a broker's monthly total is at most
+ * the limit (QA 706).
+ */
 export const SALES_WITHHOLDING_RATE: Ratio = { numerator: 5, denominator: 100_000 };
 export const SALES_WITHHOLDING_WAIVER_LIMIT: Centavos = 1_00;
 
-/** 1% of a day's net day-trade gain at one broker. */
+/** 1% of a day's net day-trade gain at one broker (Lei 9.959/2000, art. 8). */
 export const DAY_TRADE_WITHHOLDING_RATE: Ratio = { numerator: 1, denominator: 100 };
 
 /** The pools from whose tax each withheld tax is deducted, in order (QA 714, 715). */

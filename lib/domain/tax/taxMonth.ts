@@ -3,7 +3,7 @@ import { getMonthId, type IsoDate, type MonthId } from '../dates';
 import { sumBy, type Centavos } from '../money';
 import { LOSS_POOLS, type LossPool, type Payment, type TaxMonthRecord } from '../records';
 import type { MonthActivity } from './monthActivity';
-import { calculatePoolTax, mapPools } from './pools';
+import { calculatePoolTax, hasPoolActivity, mapPools } from './pools';
 import { DAY_TRADE_WITHHOLDING_POOLS, SALES_WITHHOLDING_POOLS } from './rules';
 import { getTaxStatus, settleTax } from './settlement';
 import type { Exemption, TaxMonth } from './types';
@@ -60,9 +60,7 @@ export function calculateTaxMonth(input: MonthInput, balances: Balances): TaxMon
   const month = {
     id,
     isOpen: id >= getMonthId(today),
-    hasActivity: LOSS_POOLS.some(
-      (pool) => pools[pool].salesVolume > 0 || pools[pool].closedTrades.length > 0,
-    ),
+    hasActivity: LOSS_POOLS.some((pool) => hasPoolActivity(pools[pool])),
     dueDate,
     ...pools,
     exemption,

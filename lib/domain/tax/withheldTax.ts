@@ -1,4 +1,4 @@
-import { multiplyDivideTruncated, sumBy, type Centavos, type Ratio } from '../money';
+import { applyRateTruncated, type Centavos, sumBy } from '../money';
 import type { LossPool } from '../records';
 import { addAmount, type MonthActivity } from './monthActivity';
 import {
@@ -24,7 +24,7 @@ export function getSalesWithholding(
   }
   const estimates: BrokerAmounts = new Map();
   for (const [brokerId, sales] of salesByBroker) {
-    estimates.set(brokerId, applyRate(sales, SALES_WITHHOLDING_RATE));
+    estimates.set(brokerId, applyRateTruncated(sales, SALES_WITHHOLDING_RATE));
   }
   const totals: BrokerAmounts = new Map(estimates);
   for (const note of activity.notes) {
@@ -42,7 +42,7 @@ export function getDayTradeWithholding(
   confirmedAmount: Centavos | null,
 ): Withholding {
   const estimatedAmount = sumBy(activity.dayTradeResultsWithoutNote, ({ amount }) =>
-    applyRate(Math.max(0, amount), DAY_TRADE_WITHHOLDING_RATE),
+    applyRateTruncated(Math.max(0, amount), DAY_TRADE_WITHHOLDING_RATE),
   );
   const noteAmount = sumBy(activity.notes, (note) => note.dayTradeWithheldTax);
   return createWithholding(noteAmount, estimatedAmount, confirmedAmount);
@@ -67,10 +67,6 @@ export function deductWithheldTax(
   }
   const balanceOut = availableAmount - Math.max(used, withholding.estimatedAmount);
   return { ...withholding, balanceIn, used, usedByPool, balanceOut };
-}
-
-export function applyRate(amount: Centavos, { numerator, denominator }: Ratio): Centavos {
-  return multiplyDivideTruncated(amount, numerator, denominator);
 }
 
 function createWithholding(

@@ -1,9 +1,9 @@
 import { buildPurchase, buildTrade } from '@/test/builders';
 import { calculateLedger } from '@/test/calculateRecords';
 
-import { getExerciseSide, getSeriesExpiry } from './tradeHints';
+import { findExpectedExerciseSide, getSeriesExpiry } from './tradeHints';
 
-describe('getExerciseSide', () => {
+describe('findExpectedExerciseSide', () => {
   it.each([
     ['PETRA300', 'buy', 'buy'],
     ['PETRA300', 'sell', 'sell'],
@@ -12,7 +12,7 @@ describe('getExerciseSide', () => {
   ] as const)('exercises %s opened with a %s as a %s', (ticker, side, expectedSide) => {
     const ledger = calculateLedger([buildTrade({ date: '2026-01-05', ticker, side })]);
 
-    expect(getExerciseSide(ledger, ticker, '2026-01-16')).toBe(expectedSide);
+    expect(findExpectedExerciseSide(ledger, ticker, '2026-01-16')).toBe(expectedSide);
   });
 });
 

@@ -1,10 +1,11 @@
 import type { IsoDate } from '../dates';
 import { findListedTickers, getDefaultAssetClass } from '../instruments/assetClass';
-import { getOptionExpiry, getOptionType } from '../instruments/derivatives';
+import { getOptionExpiry, getOptionType, isOptionTicker } from '../instruments/derivatives';
+import { getExerciseSide, isExercisableClass } from '../instruments/exercise';
 import { getTickerRoot, isValidTicker } from '../instruments/ticker';
 import { getHoldingBefore } from '../ledger/queries';
 import type { Ledger } from '../ledger/types';
-import type { AssetClass, RecordDraft, Side, Trade } from '../records';
+import type { RecordDraft, Side, Trade } from '../records';
 
 export type ExerciseDirection = 'callBuy' | 'callSell' | 'putBuy' | 'putSell' | 'subscription';
 
@@ -12,10 +13,6 @@ const EXERCISE_DIRECTIONS = {
   call: { buy: 'callBuy', sell: 'callSell' },
   put: { buy: 'putBuy', sell: 'putSell' },
 } as const;
-
-export function isExercisableClass(assetClass: AssetClass | null): boolean {
-  return assetClass === 'option' || assetClass === 'subscriptionRight';
-}
 
 /** `side` is that of the trade in the underlying asset. Returns null for an impossible pair. */
 export function getExerciseDirection(
@@ -29,12 +26,13 @@ export function getExerciseDirection(
 }
 
 /** Returns the side that the option position before `date` implies; null without a position. */
-export function getExerciseSide(ledger: Ledger, optionTicker: string, date: IsoDate): Side | null {
-  const optionType = getOptionType(optionTicker);
-  const { quantity } = getHoldingBefore(ledger, optionTicker, date);
-  if (optionType === null || quantity === 0) return null;
-  const isHolder = quantity > 0;
-  return isHolder === (optionType === 'call') ? 'buy' : 'sell';
+export function findExpectedExerciseSide(
+  ledger: Ledger,
+  optionTicker: string,
+  date: IsoDate,
+): Side | null {
+  const holding = getHoldingBefore(ledger, optionTicker, date);
+  return isOptionTicker(optionTicker) && holding.quantity !== 0 ? getExerciseSide(holding) : null;
 }
 
 /** Returns the options and rights that the user has traded, latest first. */

@@ -1,11 +1,8 @@
 import type { Href } from 'expo-router';
 
 import type { IconName } from '@/lib/components/Icon';
-import {
-  findUnderlyingTicker,
-  getExerciseSide,
-  type ExpiringSeries,
-} from '@/lib/domain/position/expiringSeries';
+import { getExerciseSide } from '@/lib/domain/instruments/exercise';
+import { findUnderlyingTicker, type ExpiringSeries } from '@/lib/domain/position/expiringSeries';
 import type { PositionDetail } from '@/lib/domain/position/positionDetail';
 import {
   getCorporateActionHref,

@@ -10,7 +10,7 @@ import type { TradePreview } from '@/lib/domain/simulation/previewTrade';
 import {
   findDayTradeBrokerId,
   findEarlierTradeDate,
-  getExerciseSide,
+  findExpectedExerciseSide,
 } from '@/lib/domain/trades/tradeHints';
 import { formatDate } from '@/lib/i18n/formatDate';
 import { useCalculation } from '@/lib/records/useCalculation';
@@ -78,7 +78,7 @@ export function ExerciseNotice({ trade, preview }: NoticeProps): ReactElement | 
   const { exercisedTicker: ticker } = trade;
   if (ticker === null) return null;
 
-  const expectedSide = getExerciseSide(ledger, ticker, trade.date);
+  const expectedSide = findExpectedExerciseSide(ledger, ticker, trade.date);
   if (expectedSide !== null && expectedSide !== trade.side) {
     return (
       <Banner

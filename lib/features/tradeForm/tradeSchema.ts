@@ -8,10 +8,10 @@ import {
   isOptionTicker,
   isUnsupportedFuture,
 } from '@/lib/domain/instruments/derivatives';
+import { isExercisableClass } from '@/lib/domain/instruments/exercise';
 import { isValidTicker } from '@/lib/domain/instruments/ticker';
 import { DECIMAL_PATTERN, MAX_AMOUNT, MAX_QUANTITY } from '@/lib/domain/recordLimits';
 import type { Trade } from '@/lib/domain/records';
-import { isExercisableClass } from '@/lib/domain/trades/tradeHints';
 import { formatMoney, formatQuantity } from '@/lib/i18n/formatNumber';
 import { parseDecimal } from '@/lib/i18n/parseInput';
 

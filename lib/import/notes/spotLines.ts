@@ -1,10 +1,10 @@
+import { removeAccents } from '@/lib/domain/accents';
 import { isValidMonthId, type MonthId } from '@/lib/domain/dates';
 import type { Centavos } from '@/lib/domain/money';
 
 import { NoteError } from './NoteError';
 import { parseDigits, parseFractionalCentavos, parseSide } from './printedValues';
 import type { SpotRow } from './spotTable';
-import { removeAccents } from './textRows';
 import type { NoteMarket, PrintedLine, SkippedLineReason } from './types';
 
 /** The first matching pattern wins. The three-letter codes are Inter's. */

@@ -1,5 +1,6 @@
-import { sumBy, type Centavos } from '@/lib/domain/money';
+import { type Centavos, type Ratio, sumBy } from '@/lib/domain/money';
 import type { Side } from '@/lib/domain/records';
+import { DAY_TRADE_WITHHOLDING_RATE, SALES_WITHHOLDING_RATE } from '@/lib/domain/tax/rules';
 
 import { NoteError } from './NoteError';
 import type { NotePage } from './notePages';
@@ -9,10 +10,6 @@ import { parseSpotLine, type SpotLine } from './spotLines';
 import { readSpotSummary, type PrintedTax, type SpotSummary } from './spotSummary';
 import { readSpotTable } from './spotTable';
 import type { NoteBody } from './types';
-
-/** 0.005% of sales (Lei 11.033/2004, art. 2, § 1) and 1% of day-trade gains (Lei 9.959/2000, art. 8). */
-const WITHHELD_TAX_DIVISOR = 20_000;
-const DAY_TRADE_TAX_DIVISOR = 100;
 
 function sumAmounts(lines: readonly SpotLine[], side?: Side): Centavos {
   return sumBy(lines, (line) => (side === undefined || line.side === side ? line.amount : 0));
@@ -49,8 +46,8 @@ function reconcileLines(lines: readonly SpotLine[], summary: SpotSummary): Centa
  * A withheld tax is often outside the net amount, so its only check is its own printed base, or
  * `maxBase` without one. Zero is valid for any base: a day-trade loss is printed without a sign.
  */
-function verifyTax({ base, amount }: PrintedTax, divisor: number, maxBase: Centavos): Centavos {
-  const excess = amount - (base ?? maxBase) / divisor;
+function verifyTax({ base, amount }: PrintedTax, rate: Ratio, maxBase: Centavos): Centavos {
+  const excess = amount - ((base ?? maxBase) * rate.numerator) / rate.denominator;
   const difference = base === null ? excess : Math.abs(excess);
   if (amount !== 0 && difference >= 1) {
     throw new NoteError('totalsMismatch', `Withheld tax ${amount} does not match base ${base}`);
@@ -74,8 +71,8 @@ export function readSpotNote(pages: readonly NotePage[]): NoteBody {
   const netOperations = reconcileLines(lines, summary);
   const sales = sumAmounts(lines, 'sell');
   const taxes = {
-    withheldTax: verifyTax(summary.withheldTax, WITHHELD_TAX_DIVISOR, sales),
-    dayTradeWithheldTax: verifyTax(summary.dayTradeWithheldTax, DAY_TRADE_TAX_DIVISOR, sales),
+    withheldTax: verifyTax(summary.withheldTax, SALES_WITHHOLDING_RATE, sales),
+    dayTradeWithheldTax: verifyTax(summary.dayTradeWithheldTax, DAY_TRADE_WITHHOLDING_RATE, sales),
   };
   const { fees, netAmount } = reconcileFees({
     netOperations,

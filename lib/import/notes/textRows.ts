@@ -1,8 +1,9 @@
+import { removeAccents } from '@/lib/domain/accents';
+
 import type { TextItem } from '../pdf/types';
 
 const SAME_ROW_TOLERANCE = 2.5;
 const OVERPRINT_TOLERANCE = 1.5;
-const NON_ASCII = /[^ -~]/;
 
 export interface TextRow {
   baseline: number;
@@ -10,11 +11,6 @@ export interface TextRow {
   text: string;
   /** `toLabelKey(text)`. */
   key: string;
-}
-
-export function removeAccents(text: string): string {
-  // Normalization dominates the parser's time, and trade rows are almost always ASCII.
-  return NON_ASCII.test(text) ? text.normalize('NFD').replace(/[\u0300-\u036f]/g, '') : text;
 }
 
 /** Keeps only lower-case ASCII letters and digits, so that `Nr. nota` equals `Nr.Nota`. */

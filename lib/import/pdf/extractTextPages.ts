@@ -1,6 +1,6 @@
 import type { PDFDocumentProxy } from 'pdfjs-dist';
 
-import { ImportError } from '../errors';
+import { ImportError, throwIfCancelled } from '../errors';
 import { loadPdfjs } from './loadPdfjs';
 import type { PdfReadOptions, TextItem, TextPage } from './types';
 
@@ -10,6 +10,8 @@ const END_OF_FILE_MARKER = '%%EOF';
 const END_OF_FILE_SEARCH_BYTE_COUNT = 4096;
 /** Text that rises or falls more than this per point of advance is a watermark or a margin note. */
 const MAX_TEXT_SLOPE = 0.1;
+/** A delay that users still perceive as immediate. Each yield can cost a frame. */
+const YIELD_INTERVAL_MS = 50;
 
 /** pdf.js repairs a truncated file by omitting its lost pages, so the marker is checked here. */
 function hasEndOfFileMarker(bytes: Uint8Array): boolean {
@@ -21,10 +23,6 @@ function hasEndOfFileMarker(bytes: Uint8Array): boolean {
 
 function yieldToEventLoop(): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, 0));
-}
-
-function throwIfCancelled(signal: AbortSignal | undefined): void {
-  if (signal?.aborted) throw new ImportError('cancelled');
 }
 
 async function extractPage(document: PDFDocumentProxy, pageNumber: number): Promise<TextPage> {
@@ -53,11 +51,15 @@ async function extractPages(
   if (pageCount > MAX_PAGE_COUNT) throw new ImportError('tooManyPages', { limit: MAX_PAGE_COUNT });
 
   const pages: TextPage[] = [];
+  let lastYieldTime = performance.now();
   for (let pageNumber = 1; pageNumber <= pageCount; pageNumber += 1) {
     pages.push(await extractPage(document, pageNumber));
     onProgress?.({ page: pageNumber, pageCount });
     // pdf.js shares the UI thread, which needs a turn to draw the progress and handle a cancel.
-    await yieldToEventLoop();
+    if (performance.now() - lastYieldTime >= YIELD_INTERVAL_MS) {
+      await yieldToEventLoop();
+      lastYieldTime = performance.now();
+    }
     throwIfCancelled(signal);
   }
   if (pages.every((page) => page.items.length === 0)) throw new ImportError('scannedPdf');

@@ -1,5 +1,6 @@
 import { createAssetClassResolver } from '@/lib/domain/instruments/assetClass';
 import { sumBy } from '@/lib/domain/money';
+import { compareStrings } from '@/lib/domain/ordering';
 import type { RecordDraft, RecordSet } from '@/lib/domain/records';
 import { applyRecords, getRecordKey } from '@/lib/domain/recordSet';
 import type { ParsedFile } from '@/lib/import/reading/types';
@@ -86,7 +87,7 @@ function listMovementSheets(plans: readonly FilePlan[]) {
       if (sheet?.layout !== 'movements') return [];
       return [{ plan, sheet, firstDate: sheet.movements[0]?.date ?? '' }];
     })
-    .sort((first, second) => first.firstDate.localeCompare(second.firstDate));
+    .sort((first, second) => compareStrings(first.firstDate, second.firstDate));
 }
 
 function assemblePreview(

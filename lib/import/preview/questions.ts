@@ -1,3 +1,4 @@
+import { buildAssetClassDraft } from '@/lib/domain/position/positionDrafts';
 import type { RecordDraft } from '@/lib/domain/records';
 
 import type { SecurityContext } from './securities';
@@ -23,17 +24,11 @@ export function buildInstrumentDrafts(
     const assetClass = getAssetClass(ticker) ?? answers.assetClasses[ticker];
     if (assetClass === undefined) continue;
 
-    const previous = drafts.get(ticker) ?? records.instrument.find(({ id }) => id === ticker);
+    const draft =
+      drafts.get(ticker) ?? buildAssetClassDraft(records.instrument, ticker, assetClass);
     const addedNames = question.type === 'assetClass' ? [] : [question.id];
-    drafts.set(ticker, {
-      recordType: 'instrument',
-      id: ticker,
-      deleted: false,
-      assetClass,
-      tradingNames: [...new Set([...(previous?.tradingNames ?? []), ...addedNames])],
-      companyName: previous?.companyName ?? null,
-      cnpj: previous?.cnpj ?? null,
-    });
+    const tradingNames = [...new Set([...draft.tradingNames, ...addedNames])];
+    drafts.set(ticker, { ...draft, tradingNames });
   }
   return [...drafts.values()];
 }

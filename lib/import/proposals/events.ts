@@ -1,4 +1,5 @@
 import { sumBy, type Centavos } from '@/lib/domain/money';
+import { compareStrings } from '@/lib/domain/ordering';
 import type { MovementKind, MovementRow } from '@/lib/import/sheets/types';
 
 /** The order in which the ledger applies one day's events. */
@@ -48,10 +49,10 @@ function sumQuantities(rows: readonly MovementRow[]): number {
 }
 
 function compareEvents(first: MovementEvent, second: MovementEvent): number {
-  if (first.date !== second.date) {
-    return first.date < second.date ? -1 : 1;
-  }
-  return EVENT_KINDS.indexOf(first.kind) - EVENT_KINDS.indexOf(second.kind);
+  return (
+    compareStrings(first.date, second.date) ||
+    EVENT_KINDS.indexOf(first.kind) - EVENT_KINDS.indexOf(second.kind)
+  );
 }
 
 /** Returns the events in the order in which they apply. */

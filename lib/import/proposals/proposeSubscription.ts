@@ -1,16 +1,8 @@
-import { getTickerRoot, getTickerSuffix } from '@/lib/domain/instruments/ticker';
+import { getSubscribedTicker } from '@/lib/domain/instruments/exercise';
 import { toCentavos } from '@/lib/import/sheets/numberCells';
 
 import type { MovementEvent } from './events';
 import type { Candidate, ProposalScope } from './scope';
-
-/** A right's class number gives that of the security it subscribes: common, preferred or fund. */
-const SUBSCRIBED_SUFFIXES: Readonly<Record<string, string>> = { 1: '3', 2: '4', 12: '11' };
-
-function getSubscribedTicker(rightTicker: string): string {
-  const suffix = SUBSCRIBED_SUFFIXES[getTickerSuffix(rightTicker) ?? ''];
-  return suffix === undefined ? '' : getTickerRoot(rightTicker) + suffix;
-}
 
 /** A subscription is a purchase that exercises the right. */
 export function proposeSubscription(event: MovementEvent, scope: ProposalScope): Candidate {
@@ -37,7 +29,7 @@ export function proposeSubscription(event: MovementEvent, scope: ProposalScope):
       brokerId,
       date,
       sequence: scope.allocateSequence(date),
-      ticker: edit.ticker ?? getSubscribedTicker(event.ticker),
+      ticker: edit.ticker ?? getSubscribedTicker(event.ticker) ?? '',
       tradeType: 'exercise',
       side: 'buy',
       quantity,

@@ -1,4 +1,4 @@
-import { ImportError, type ImportFailure } from '@/lib/import/errors';
+import { ImportError, type ImportFailure, throwIfCancelled } from '@/lib/import/errors';
 import { readNotePdf } from '@/lib/import/notes/readNotePdf';
 import { readSheet } from '@/lib/import/sheets/readSheet';
 import type { ErrorReporter, PickedFile } from '@/lib/services/types';
@@ -26,12 +26,12 @@ export async function readFiles(
   const parsedFiles: ParsedFile[] = [];
   const knownPasswords: string[] = [];
   for (const [fileIndex, file] of files.entries()) {
-    assertNotCancelled(options.signal);
+    throwIfCancelled(options.signal);
     options.onProgress?.({ fileIndex, pages: null });
     const parsedFile = await readFile(file, { ...options, fileIndex, knownPasswords }).catch(
       (error: unknown) => ({ name: file.name, content: null, failures: [toFailure(error)] }),
     );
-    assertNotCancelled(options.signal);
+    throwIfCancelled(options.signal);
     reportFailures(parsedFile.failures, options.errorReporter);
     parsedFiles.push(parsedFile);
   }
@@ -82,8 +82,4 @@ function reportFailures(failures: readonly ImportFailure[], errorReporter: Error
   for (const { code, layout, page } of failures) {
     if (!isPasswordCode(code)) errorReporter.reportError({ area: 'import', code, layout, page });
   }
-}
-
-function assertNotCancelled(signal: AbortSignal | undefined): void {
-  if (signal?.aborted) throw new ImportError('cancelled');
 }

@@ -1,4 +1,5 @@
 import type { IsoDate } from '@/lib/domain/dates';
+import { compareStrings } from '@/lib/domain/ordering';
 
 import { splitDateText } from './dateText';
 import type { Cell, GridRow } from './grid';
@@ -35,8 +36,7 @@ export function sortOldestFirst<Row extends { date: IsoDate }>(
   rows: readonly Row[],
   table: Table,
 ): Row[] {
-  const compareDates = (first: Row, second: Row): number =>
-    Number(first.date > second.date) - Number(first.date < second.date);
+  const compareDates = (first: Row, second: Row): number => compareStrings(first.date, second.date);
   const descentBalance = rows.reduce(
     (balance, row, index) => balance + compareDates(rows[index - 1] ?? row, row),
     0,

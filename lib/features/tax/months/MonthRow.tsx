@@ -10,7 +10,7 @@ import { TaxStatusBadge } from '@/lib/components/TaxStatusBadge';
 import { Text } from '@/lib/components/Text';
 import { useFormat } from '@/lib/components/useFormat';
 import { LOSS_POOLS } from '@/lib/domain/records';
-import { hasPoolActivity } from '@/lib/domain/tax/monthOverview';
+import { hasPoolActivity } from '@/lib/domain/tax/pools';
 import type { TaxMonth } from '@/lib/domain/tax/types';
 import { getTaxMonthPath } from '@/lib/features/shell/routes';
 import { StatusLine } from '@/lib/features/tax/StatusLine';
