@@ -147,6 +147,21 @@ test('a device that is offline before its first download is usable but incomplet
   expect(result.current.recordsStatus.isIncomplete).toBe(true);
 });
 
+test('the pages of an unfinished first sync are not calculated', async () => {
+  const device = await createSignedInDevice();
+  const pull = device.api.pull;
+  jest.spyOn(device.api, 'pull').mockImplementation(async (authorization, since) => {
+    if (since !== null) return new Promise(() => undefined);
+    const emptyPage = await pull(authorization, since);
+    return { ...emptyPage, records: [TRADE], nextSince: TRADE.updatedAt, hasMore: true };
+  });
+
+  const { result } = await renderDataHooks(device, 'firstSync');
+  await waitFor(() => expect(result.current.records.trade).toEqual([TRADE]));
+
+  expect(result.current.calculations[0].trades).toEqual([]);
+});
+
 test('returning to the foreground syncs', async () => {
   const device = await createSignedInDevice();
   await renderDataHooks(device);

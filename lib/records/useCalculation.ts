@@ -1,8 +1,10 @@
 import { calculate, type Calculation } from '@/lib/domain/calculation';
 import type { IsoDate } from '@/lib/domain/dates';
 import type { RecordSet } from '@/lib/domain/records';
+import { useAppSelector } from '@/lib/store/useAppSelector';
 
-import { useRecords } from './useRecords';
+import { UNLOADED_RECORDS, useRecords } from './useRecords';
+import { selectRecordsStatus } from './useRecordsStatus';
 import { useToday } from './useToday';
 
 const calculationsByRecordSet = new WeakMap<RecordSet, Calculation>();
@@ -16,7 +18,12 @@ function getSharedCalculation(records: RecordSet, today: IsoDate): Calculation {
   return calculation;
 }
 
-/** Every caller gets the same object until the records or the date change. */
+/**
+ * Every caller gets the same object until the records or the date change. It is empty during the
+ * first sync, when each pulled page would cost a full calculation of incomplete records.
+ */
 export function useCalculation(): Calculation {
-  return getSharedCalculation(useRecords(), useToday());
+  const records = useRecords();
+  const isFirstSync = useAppSelector((state) => selectRecordsStatus(state) === 'firstSync');
+  return getSharedCalculation(isFirstSync ? UNLOADED_RECORDS : records, useToday());
 }

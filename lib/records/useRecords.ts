@@ -3,7 +3,7 @@ import type { RecordSet } from '@/lib/domain/records';
 
 import { useRecordStoreSelector } from './useRecordStoreSelector';
 
-const UNLOADED_RECORDS = createRecordSet([DEFAULT_PORTFOLIO]);
+export const UNLOADED_RECORDS = createRecordSet([DEFAULT_PORTFOLIO]);
 
 /** Holds only the default portfolio until `useRecordsStatus` leaves `loading`. */
 export function useRecords(): RecordSet {

@@ -17,7 +17,7 @@ function selectIsNeverSynced({ sync }: AppState): boolean {
   return sync.lastSyncedAt === null && !sync.isDataDeletedRemotely;
 }
 
-function selectStatus(state: AppState): RecordsStatus['status'] {
+export function selectRecordsStatus(state: AppState): RecordsStatus['status'] {
   if (state.session.databaseStatus !== 'ready') return state.session.databaseStatus;
   const canDownload = state.sync.isOnline && state.sync.errorCode === null;
   return selectIsNeverSynced(state) && canDownload ? 'firstSync' : 'ready';
@@ -25,7 +25,7 @@ function selectStatus(state: AppState): RecordsStatus['status'] {
 
 export function useRecordsStatus(): RecordsStatus {
   const sessionManager = useSessionManager();
-  const status = useAppSelector(selectStatus);
+  const status = useAppSelector(selectRecordsStatus);
   const isNeverSynced = useAppSelector(selectIsNeverSynced);
   const retry = useCallback(() => {
     const userData = sessionManager.findUserData();
