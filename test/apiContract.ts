@@ -143,10 +143,16 @@ function describeSync(api: Api) {
     expect(await pullRecords()).toEqual([]);
   });
 
+  test('an invalid record is named by index and field', async () => {
+    await expect(push([buildTrade(), buildTrade({ quantity: 0 })])).rejects.toMatchObject({
+      invalidRecords: [{ index: 1, field: 'quantity' }],
+    });
+  });
+
   test('accepts and refuses the same boundary values as the app', async () => {
     const error = await push(BOUNDARY_CASES.map(({ record }) => record)).catch((reason) => reason);
 
-    const refusedCases = BOUNDARY_CASES.filter((_, index) => error.invalidIndexes.includes(index));
+    const refusedCases = error.invalidRecords.map(({ index }) => BOUNDARY_CASES[index]);
     expect(refusedCases.map(({ title }) => title)).toEqual(
       BOUNDARY_CASES.filter(({ isValid }) => !isValid).map(({ title }) => title),
     );

@@ -14,7 +14,7 @@ import {
   type Session,
   type User,
 } from '@/lib/api/types';
-import { parseRecord } from '@/lib/domain/recordSchema';
+import { parseRecord, type InvalidRecordError } from '@/lib/domain/recordSchema';
 import { getRecordKey } from '@/lib/domain/recordSet';
 import type { SyncRecord } from '@/lib/domain/records';
 
@@ -32,12 +32,12 @@ interface Account {
   isDeleted: boolean;
 }
 
-function isValidRecord(record: SyncRecord): boolean {
+function findInvalidField(record: SyncRecord): string | null {
   try {
     parseRecord(record);
-    return true;
-  } catch {
-    return false;
+    return null;
+  } catch (error) {
+    return (error as InvalidRecordError).field;
   }
 }
 
@@ -124,10 +124,11 @@ export class FakeServer {
   ): void {
     const account = this.authenticate(token);
     if (records.length > MAX_PUSH_RECORD_COUNT) throw new ApiError('invalidRequest');
-    const invalidIndexes = records.flatMap((record, index) =>
-      isRefused(record) || !isValidRecord(record) ? [index] : [],
-    );
-    if (invalidIndexes.length > 0) throw new ApiError('invalidRecords', { invalidIndexes });
+    const invalidRecords = records.flatMap((record, index) => {
+      const field = findInvalidField(record);
+      return field !== null || isRefused(record) ? { index, field } : [];
+    });
+    if (invalidRecords.length > 0) throw new ApiError('invalidRecords', { invalidRecords });
     if (dataGeneration !== account.dataGeneration) throw new ApiError('staleGeneration');
 
     for (const record of records) storeRecord(account, parseRecord(record));

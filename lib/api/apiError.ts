@@ -14,16 +14,26 @@ export type ApiErrorCode =
   /** A failure on the device, such as a storage error. */
   | 'unexpected';
 
+export interface InvalidRecord {
+  /** Its index in the pushed array. */
+  index: number;
+  /** A dot path, such as `openingLosses.swing`. Null when the server names none. */
+  field: string | null;
+}
+
 export class ApiError extends Error {
   override readonly name = 'ApiError';
   readonly code: ApiErrorCode;
-  /** For `invalidRecords`: the indexes of the refused records in the pushed array. */
-  readonly invalidIndexes: readonly number[];
+  /** For `invalidRecords`: the records that the server refused. */
+  readonly invalidRecords: readonly InvalidRecord[];
 
-  constructor(code: ApiErrorCode, details: { invalidIndexes?: number[]; cause?: unknown } = {}) {
+  constructor(
+    code: ApiErrorCode,
+    details: { invalidRecords?: InvalidRecord[]; cause?: unknown } = {},
+  ) {
     super(`API call failed with code "${code}"`, { cause: details.cause });
     this.code = code;
-    this.invalidIndexes = details.invalidIndexes ?? [];
+    this.invalidRecords = details.invalidRecords ?? [];
   }
 }
 

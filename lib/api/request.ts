@@ -30,7 +30,10 @@ function createResponseError(body: ErrorBody | string | undefined): ApiError {
   if (!body || typeof body === 'string') return new ApiError('server');
   const code = ERROR_CODES[body.code] ?? 'server';
   if (code !== 'invalidRecords') return new ApiError(code);
-  return new ApiError(code, { invalidIndexes: body.errors.flatMap(({ index }) => index ?? []) });
+  const invalidRecords = body.errors.flatMap(({ index, field }) =>
+    index === null ? [] : { index, field },
+  );
+  return new ApiError(code, { invalidRecords });
 }
 
 /** The timeout covers the response body. React Native has no `AbortSignal.any` to combine signals. */

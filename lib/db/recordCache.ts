@@ -7,20 +7,22 @@ import {
 } from '@/lib/domain/recordSet';
 import type { RecordSet, SyncRecord } from '@/lib/domain/records';
 
-import type { StoredData } from './repository';
-import { RECORD_STATUSES, type RecordStatus } from './schema';
+import type { Refusal, StoredData } from './repository';
+import type { RecordStatus, WriteStatus } from './schema';
 
 /** The contents of the records table in memory, plus the seeded default portfolio. */
 export class RecordCache {
   private readonly recordsByKey = new Map<string, SyncRecord>();
   private readonly pendingByKey = new Map<string, SyncRecord>();
-  private readonly failedByKey = new Map<string, SyncRecord>();
+  private readonly refusalsByKey = new Map<string, Refusal>();
   private recordSet: RecordSet;
 
-  constructor(recordsByStatus?: StoredData['recordsByStatus']) {
+  constructor(storedData?: StoredData) {
     this.indexRecords([DEFAULT_PORTFOLIO], 'synced');
-    for (const status of RECORD_STATUSES) {
-      this.indexRecords(recordsByStatus?.[status] ?? [], status);
+    if (storedData) {
+      this.indexRecords(storedData.syncedRecords, 'synced');
+      this.indexRecords(storedData.pendingRecords, 'pending');
+      this.setRefusals(storedData.refusals);
     }
     this.recordSet = createRecordSet([...this.recordsByKey.values()]);
   }
@@ -41,7 +43,7 @@ export class RecordCache {
 
   getStatus(reference: RecordReference): RecordStatus {
     const key = getRecordKey(reference);
-    if (this.failedByKey.has(key)) return 'failed';
+    if (this.refusalsByKey.has(key)) return 'failed';
     return this.pendingByKey.has(key) ? 'pending' : 'synced';
   }
 
@@ -58,12 +60,21 @@ export class RecordCache {
     return records;
   }
 
-  listFailedRecords(): SyncRecord[] {
-    return [...this.failedByKey.values()];
+  listRefusals(): Refusal[] {
+    return [...this.refusalsByKey.values()];
+  }
+
+  setRefusals(refusals: readonly Refusal[]): void {
+    for (const refusal of refusals) {
+      const key = getRecordKey(refusal.record);
+      this.recordsByKey.set(key, refusal.record);
+      this.pendingByKey.delete(key);
+      this.refusalsByKey.set(key, refusal);
+    }
   }
 
   /** A change of `status` alone keeps the record set's identity, so nothing is recalculated. */
-  setRecords(records: readonly SyncRecord[], status: RecordStatus): void {
+  setRecords(records: readonly SyncRecord[], status: WriteStatus): void {
     const changedRecords = records.filter((record) => this.findRecord(record) !== record);
     this.indexRecords(records, status);
     this.recordSet = applyRecords(this.recordSet, changedRecords);
@@ -79,14 +90,13 @@ export class RecordCache {
     this.recordsByKey.delete(key);
   }
 
-  private indexRecords(records: readonly SyncRecord[], status: RecordStatus): void {
+  private indexRecords(records: readonly SyncRecord[], status: WriteStatus): void {
     for (const record of records) {
       const key = getRecordKey(record);
       this.recordsByKey.set(key, record);
       if (status === 'pending') this.pendingByKey.set(key, record);
       else this.pendingByKey.delete(key);
-      if (status === 'failed') this.failedByKey.set(key, record);
-      else this.failedByKey.delete(key);
+      this.refusalsByKey.delete(key);
     }
   }
 }

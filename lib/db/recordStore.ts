@@ -6,8 +6,8 @@ import type { Clock } from '@/lib/services/types';
 import type { SqlExecutor } from './executor';
 import { getNextUpdatedAt, resolvePulledRecord } from './lastWriteWins';
 import { RecordCache } from './recordCache';
-import { openRepository, type Repository, type StoredData } from './repository';
-import { INITIAL_SYNC_STATE, type RecordStatus, type SyncState } from './schema';
+import { openRepository, type Refusal, type Repository, type StoredData } from './repository';
+import { INITIAL_SYNC_STATE, type RecordStatus, type SyncState, type WriteStatus } from './schema';
 import { createSerialQueue } from './serialQueue';
 
 export interface StoreSnapshot {
@@ -31,7 +31,7 @@ export class RecordStore {
   constructor(repository: Repository, storedData: StoredData, clock: Clock) {
     this.repository = repository;
     this.clock = clock;
-    this.cache = new RecordCache(storedData.recordsByStatus);
+    this.cache = new RecordCache(storedData);
     this.syncState = storedData.syncState;
   }
 
@@ -51,8 +51,8 @@ export class RecordStore {
     return this.cache.listPendingRecords(maxCount);
   }
 
-  listFailedRecords(): SyncRecord[] {
-    return this.cache.listFailedRecords();
+  listRefusals(): Refusal[] {
+    return this.cache.listRefusals();
   }
 
   /** Returns the unsubscribe function. */
@@ -83,13 +83,20 @@ export class RecordStore {
   }
 
   /** Skips each of `versions` that was edited since it was read, so the edit stays pending. */
-  setStatus(versions: readonly SyncRecord[], status: RecordStatus): Promise<void> {
+  setStatus(versions: readonly SyncRecord[], status: WriteStatus): Promise<void> {
     return this.enqueue(() => {
-      const currentRecords = versions.flatMap((version) => {
-        const current = this.cache.findRecord(version);
-        return current?.updatedAt === version.updatedAt ? [current] : [];
-      });
+      const currentRecords = versions.flatMap((version) => this.findUnedited(version) ?? []);
       return this.commit(currentRecords, status);
+    });
+  }
+
+  /** Marks the records as failed. Like `setStatus`, it skips those edited since they were read. */
+  saveRefusals(refusals: readonly Refusal[]): Promise<void> {
+    return this.enqueue(async () => {
+      const currentRefusals = refusals.filter(({ record }) => this.findUnedited(record));
+      await this.repository.writeRefusals(currentRefusals);
+      this.cache.setRefusals(currentRefusals);
+      this.publish(this.syncState);
     });
   }
 
@@ -110,8 +117,7 @@ export class RecordStore {
   /** Drops an unsent version and rewinds the cursor, so the next pull fetches the server's. */
   discardRecord(version: SyncRecord): Promise<void> {
     return this.enqueue(async () => {
-      const isCurrent = this.cache.findRecord(version)?.updatedAt === version.updatedAt;
-      if (!isCurrent || this.cache.getStatus(version) === 'synced') return;
+      if (!this.findUnedited(version) || this.cache.getStatus(version) === 'synced') return;
       const syncState = { ...this.syncState, nextSince: null };
       await this.repository.removeRecord(version, syncState);
       this.cache.removeRecord(version);
@@ -134,9 +140,14 @@ export class RecordStore {
     return this.enqueue(() => this.repository.close());
   }
 
+  private findUnedited(version: SyncRecord): SyncRecord | undefined {
+    const current = this.cache.findRecord(version);
+    return current?.updatedAt === version.updatedAt ? current : undefined;
+  }
+
   private async commit(
     records: readonly SyncRecord[],
-    status: RecordStatus,
+    status: WriteStatus,
     changes: Partial<SyncState> = {},
   ): Promise<void> {
     const syncState = { ...this.syncState, ...changes };

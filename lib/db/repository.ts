@@ -1,4 +1,4 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, type SQL } from 'drizzle-orm';
 
 import type { RecordReference } from '@/lib/domain/recordSet';
 import type { SyncRecord } from '@/lib/domain/records';
@@ -13,14 +13,23 @@ import {
   syncStateTable,
   type RecordStatus,
   type SyncState,
+  type WriteStatus,
 } from './schema';
 
 const SYNC_STATE_ROW_ID = 1;
 /** Keeps a statement far below SQLite's limit of 32,766 parameters. */
 const RECORDS_PER_STATEMENT = 250;
 
+/** A `failed` record, and the field that the server named in it. */
+export interface Refusal {
+  record: SyncRecord;
+  field: string | null;
+}
+
 export interface StoredData {
-  recordsByStatus: Record<RecordStatus, SyncRecord[]>;
+  syncedRecords: SyncRecord[];
+  pendingRecords: SyncRecord[];
+  refusals: Refusal[];
   syncState: SyncState;
 }
 
@@ -29,9 +38,10 @@ export interface Repository {
   readAll(): Promise<StoredData>;
   writeRecords(
     records: readonly SyncRecord[],
-    status: RecordStatus,
+    status: WriteStatus,
     syncState: SyncState,
   ): Promise<void>;
+  writeRefusals(refusals: readonly Refusal[]): Promise<void>;
   removeRecord(record: RecordReference, syncState: SyncState): Promise<void>;
   removeAllRecords(syncState: SyncState): Promise<void>;
   close(): Promise<void>;
@@ -47,6 +57,18 @@ async function selectRecords(
     .where(eq(recordsTable.status, status))
     .values();
   return rows.map(([json]) => JSON.parse(json));
+}
+
+async function selectRefusals(transaction: Transaction): Promise<Refusal[]> {
+  const rows = await transaction
+    .select()
+    .from(recordsTable)
+    .where(eq(recordsTable.status, 'failed'));
+  return rows.map(({ json, refusedField }) => ({ record: JSON.parse(json), field: refusedField }));
+}
+
+function matchRecord({ recordType, id }: RecordReference): SQL | undefined {
+  return and(eq(recordsTable.recordType, recordType), eq(recordsTable.id, id));
 }
 
 /** Bypasses Drizzle, whose cost per parameter would dominate a large import. */
@@ -92,11 +114,9 @@ export async function openRepository(executor: SqlExecutor): Promise<Repository>
   return {
     readAll: () =>
       connection.runTransaction(async (transaction) => ({
-        recordsByStatus: {
-          synced: await selectRecords(transaction, 'synced'),
-          pending: await selectRecords(transaction, 'pending'),
-          failed: await selectRecords(transaction, 'failed'),
-        },
+        syncedRecords: await selectRecords(transaction, 'synced'),
+        pendingRecords: await selectRecords(transaction, 'pending'),
+        refusals: await selectRefusals(transaction),
         syncState: await selectSyncState(transaction),
       })),
     writeRecords: (records, status, syncState) =>
@@ -104,11 +124,18 @@ export async function openRepository(executor: SqlExecutor): Promise<Repository>
         await upsertRecords(executor, records, status);
         await upsertSyncState(transaction, syncState);
       }),
-    removeRecord: ({ recordType, id }, syncState) =>
+    writeRefusals: (refusals) =>
       connection.runTransaction(async (transaction) => {
-        await transaction
-          .delete(recordsTable)
-          .where(and(eq(recordsTable.recordType, recordType), eq(recordsTable.id, id)));
+        for (const { record, field } of refusals) {
+          await transaction
+            .update(recordsTable)
+            .set({ status: 'failed', refusedField: field })
+            .where(matchRecord(record));
+        }
+      }),
+    removeRecord: (record, syncState) =>
+      connection.runTransaction(async (transaction) => {
+        await transaction.delete(recordsTable).where(matchRecord(record));
         await upsertSyncState(transaction, syncState);
       }),
     removeAllRecords: (syncState) =>

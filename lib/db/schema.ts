@@ -2,6 +2,8 @@ import { integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core'
 
 export const RECORD_STATUSES = ['synced', 'pending', 'failed'] as const;
 export type RecordStatus = (typeof RECORD_STATUSES)[number];
+/** Only the server's refusal makes a record `failed`. */
+export type WriteStatus = Exclude<RecordStatus, 'failed'>;
 
 /**
  * Every record of one user, tombstones included. Records are only read whole and all at once, so
@@ -15,6 +17,8 @@ export const recordsTable = sqliteTable(
     id: text('id').notNull(),
     status: text('status', { enum: RECORD_STATUSES }).notNull(),
     json: text('json').notNull(),
+    /** The field that the server named when it refused a `failed` record. */
+    refusedField: text('refused_field'),
   },
   (table) => [primaryKey({ columns: [table.recordType, table.id] })],
 );

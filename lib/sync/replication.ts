@@ -20,10 +20,12 @@ async function pushBatch(
   try {
     await api.push(authorization, batch, dataGeneration);
   } catch (error) {
-    const { invalidIndexes } = toApiError(error);
-    const refusedRecords = batch.filter((_, index) => invalidIndexes.includes(index));
-    if (refusedRecords.length === 0) throw error;
-    await store.setStatus(refusedRecords, 'failed');
+    const refusals = toApiError(error).invalidRecords.flatMap(({ index, field }) => {
+      const record = batch[index];
+      return record ? { record, field } : [];
+    });
+    if (refusals.length === 0) throw error;
+    await store.saveRefusals(refusals);
     return;
   }
   await store.setStatus(batch, 'synced');

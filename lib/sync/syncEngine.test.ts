@@ -119,6 +119,32 @@ describe('refused records', () => {
     ]);
   });
 
+  test('the field that the server named survives a restart', async () => {
+    const device = await createRegisteredDevice();
+    const invalidRecords = [{ index: 0, field: 'quantity' }];
+    jest
+      .spyOn(device.api, 'push')
+      .mockRejectedValueOnce(new ApiError('invalidRecords', { invalidRecords }));
+    await device.saveAndSync([buildTrade()]);
+
+    await device.restart();
+
+    expect(device.syncStatus.failures).toMatchObject([{ field: 'quantity' }]);
+  });
+
+  test('an edit made while the previous version is refused is pushed', async () => {
+    const device = await createRegisteredDevice();
+    const trade = buildTrade({ quantity: 100 });
+    jest.spyOn(device.api, 'push').mockImplementationOnce(async () => {
+      await device.syncEngine.saveRecords([{ ...trade, quantity: 200 }]);
+      throw new ApiError('invalidRecords', { invalidRecords: [{ index: 0, field: 'quantity' }] });
+    });
+
+    await device.saveAndSync([trade]);
+
+    expect(listServerRecords(device)).toMatchObject([{ quantity: 200 }]);
+  });
+
   test('retrying pushes the record again', async () => {
     const device = await createDeviceWithRefusedEdit();
 

@@ -1,12 +1,11 @@
 import type { ApiErrorCode } from '@/lib/api/apiError';
 import type { RecordStore } from '@/lib/db/recordStore';
+import type { Refusal } from '@/lib/db/repository';
 import type { RecordStatus } from '@/lib/db/schema';
 import type { Timestamp } from '@/lib/domain/dates';
 import type { RecordReference } from '@/lib/domain/recordSet';
-import type { SyncRecord } from '@/lib/domain/records';
 
-export interface SyncFailure {
-  record: SyncRecord;
+export interface SyncFailure extends Refusal {
   /** `refused`: the server found it invalid. `dataDeleted`: another device deleted all data. */
   reason: 'refused' | 'dataDeleted';
 }
@@ -37,10 +36,11 @@ function isDataDeletedRemotely(store: RecordStore): boolean {
 
 function listFailures(store: RecordStore): SyncFailure[] {
   if (!isDataDeletedRemotely(store)) {
-    return store.listFailedRecords().map((record) => ({ record, reason: 'refused' }));
+    return store.listRefusals().map((refusal) => ({ ...refusal, reason: 'refused' }));
   }
-  const unsentRecords = [...store.listFailedRecords(), ...store.listPendingRecords()];
-  return unsentRecords.map((record) => ({ record, reason: 'dataDeleted' }));
+  const refusedRecords = store.listRefusals().map(({ record }) => record);
+  const unsentRecords = [...refusedRecords, ...store.listPendingRecords()];
+  return unsentRecords.map((record) => ({ record, field: null, reason: 'dataDeleted' }));
 }
 
 export function getSyncStatus(store: RecordStore, activity: SyncActivity): SyncStatus {

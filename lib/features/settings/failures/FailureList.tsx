@@ -1,5 +1,4 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Divider } from '@/lib/components/Divider';
 import { Header } from '@/lib/components/Header';
@@ -12,6 +11,7 @@ import type { SyncRecord } from '@/lib/domain/records';
 import { navigateBack } from '@/lib/features/shell/navigateBack';
 import { useSyncStatus } from '@/lib/sync/useSyncStatus';
 
+import { useFailureReason } from './useFailureReason';
 import { useRecordTitle } from './useRecordTitle';
 
 interface FailureListProps {
@@ -22,9 +22,9 @@ interface FailureListProps {
 }
 
 export function FailureList({ title, lead, footer, onSelect }: FailureListProps): ReactElement {
-  const { t } = useTranslation('settings');
   const { failures } = useSyncStatus();
   const getRecordTitle = useRecordTitle();
+  const getFailureReason = useFailureReason();
   return (
     <ListScreen
       header={<Header onBack={navigateBack} summary={{ title }} />}
@@ -33,13 +33,13 @@ export function FailureList({ title, lead, footer, onSelect }: FailureListProps)
       ItemSeparatorComponent={Divider}
       data={failures}
       keyExtractor={({ record }) => getRecordKey(record)}
-      renderItem={({ item: { record, reason } }) => (
+      renderItem={({ item }) => (
         <ListRow
           isFlush
           leading={<IconTile icon="alert-triangle" color="loss" background="lossTint" />}
-          title={getRecordTitle(record)}
-          subtitle={t(`failures.reasons.${reason}`)}
-          onPress={onSelect && (() => onSelect(record))}
+          title={getRecordTitle(item.record)}
+          subtitle={getFailureReason(item)}
+          onPress={onSelect && (() => onSelect(item.record))}
         />
       )}
     />
