@@ -4,6 +4,7 @@ import { toApiError, type ApiError } from '@/lib/api/apiError';
 import type { Credentials, ResetConfirmation } from '@/lib/api/types';
 import { useServices } from '@/lib/services/ServicesContext';
 
+import { resetPassword } from './resetPassword';
 import { useSessionManager } from './SessionManagerContext';
 
 export type AccountMutation<Variables = void> = UseMutationResult<void, ApiError, Variables>;
@@ -48,10 +49,9 @@ export function useRequestReset(): AccountMutation<string> {
 export function useConfirmReset(): AccountMutation<ResetConfirmation> {
   const { api } = useServices();
   const sessionManager = useSessionManager();
-  return useAccountMutation(async ({ email, code, password }) => {
-    await api.confirmReset({ email, code, password });
-    await sessionManager.startSession(await api.login({ email, password }));
-  });
+  return useAccountMutation(async (confirmation) =>
+    sessionManager.startSession(await resetPassword(api, confirmation)),
+  );
 }
 
 export function useSignOut(): AccountMutation {
