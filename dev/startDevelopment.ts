@@ -1,4 +1,4 @@
-// `npm run dev`: starts the API, seeds the demo account, then hands the terminal to Expo.
+// `npm run dev`: starts the API, seeds the demo account, then runs Expo in the foreground.
 // Further arguments go to `expo start`, as in `npm run dev -- --web`.
 import { spawn, spawnSync, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
@@ -54,7 +54,7 @@ function spawnExpo(): ChildProcess {
     apiHost === ALL_INTERFACES
       ? { EXPO_PUBLIC_API_PORT: apiPort }
       : { EXPO_PUBLIC_API_URL: apiUrl };
-  // Expo shows its QR code and reads its keys only when it has the terminal itself.
+  // Expo shows its QR code and reads its keys only when its stdio is the terminal.
   return spawn('expo', ['start', 'dev', ...process.argv.slice(2)], {
     env: { ...apiAddress, ...process.env },
     stdio: 'inherit',

@@ -20,15 +20,15 @@ import {
 const TIMESTAMP = '2026-01-01T00:00:00.000Z';
 const LIVE_RECORD = { updatedAt: TIMESTAMP, deleted: false };
 
-let idCount = 0;
+let createdIdCount = 0;
 
 /** Returns a valid UUID that sorts after every earlier one, so records keep their build order. */
 export function createTestId(): string {
-  idCount += 1;
-  return `10000000-0000-4000-8000-${String(idCount).padStart(12, '0')}`;
+  createdIdCount += 1;
+  return `10000000-0000-4000-8000-${String(createdIdCount).padStart(12, '0')}`;
 }
 
-/** A typed purchase of 100 PETR4 at R$ 10.00. `amount` defaults to `quantity * unitPrice`. */
+/** A manual purchase of 100 PETR4 at R$ 10.00. `amount` defaults to `quantity * unitPrice`. */
 export function buildTrade(overrides: Partial<Trade> = {}): Trade {
   const { quantity = 100, unitPrice = 10_00 } = overrides;
   return {

@@ -22,7 +22,10 @@ export interface FakeApi extends Api {
 
 /** One device's connection to `server`. */
 export function createFakeApi(server = new FakeServer()): FakeApi {
-  async function send<Result>(handleRequest: () => Result, signal?: AbortSignal): Promise<Result> {
+  async function sendRequest<Result>(
+    handleRequest: () => Result,
+    signal?: AbortSignal,
+  ): Promise<Result> {
     const { delayMs, isOffline, dropsResponses } = api.switches;
     if (isOffline || signal?.aborted) throw new ApiError('network');
     const response = (async () => handleRequest())();
@@ -35,16 +38,16 @@ export function createFakeApi(server = new FakeServer()): FakeApi {
   const api: FakeApi = {
     switches: { delayMs: 0, isOffline: false, dropsResponses: false, refuse: () => false },
     getResetCode: (email) => server.getResetCode(email),
-    register: (credentials) => send(() => server.register(credentials)),
-    login: (credentials) => send(() => server.login(credentials)),
-    requestReset: (email) => send(() => server.requestReset(email)),
-    confirmReset: (confirmation) => send(() => server.confirmReset(confirmation)),
-    logout: ({ token, signal }) => send(() => server.logout(token), signal),
+    register: (credentials) => sendRequest(() => server.register(credentials)),
+    login: (credentials) => sendRequest(() => server.login(credentials)),
+    requestReset: (email) => sendRequest(() => server.requestReset(email)),
+    confirmReset: (confirmation) => sendRequest(() => server.confirmReset(confirmation)),
+    logout: ({ token, signal }) => sendRequest(() => server.logout(token), signal),
     push: ({ token, signal }, records, dataGeneration) =>
-      send(() => server.push(token, records, dataGeneration, api.switches.refuse), signal),
-    pull: ({ token, signal }, since) => send(() => server.pull(token, since), signal),
-    deleteData: ({ token, signal }) => send(() => server.deleteData(token), signal),
-    deleteAccount: ({ token, signal }) => send(() => server.deleteAccount(token), signal),
+      sendRequest(() => server.push(token, records, dataGeneration, api.switches.refuse), signal),
+    pull: ({ token, signal }, since) => sendRequest(() => server.pull(token, since), signal),
+    deleteData: ({ token, signal }) => sendRequest(() => server.deleteData(token), signal),
+    deleteAccount: ({ token, signal }) => sendRequest(() => server.deleteAccount(token), signal),
     subscribeToChanges(token, listener) {
       const onChange = () => {
         if (!api.switches.isOffline) listener.onChange();

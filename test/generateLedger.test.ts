@@ -8,11 +8,12 @@ describe.each(Object.keys(LEDGER_PROFILES))('generateLedger with the %s profile'
   const options = { profile, tradeCount: 301, seed: 7 };
   const records = generateLedger(options);
 
-  it('gives the requested number of trades and no warning', () => {
-    const { trades, ledger } = calculateRecords(records, GENERATED_LEDGER_TODAY);
+  it('gives the requested number of trades', () => {
+    expect(calculateRecords(records, GENERATED_LEDGER_TODAY).trades).toHaveLength(301);
+  });
 
-    expect(trades).toHaveLength(301);
-    expect(ledger.warnings).toEqual([]);
+  it('gives no ledger warning', () => {
+    expect(calculateRecords(records, GENERATED_LEDGER_TODAY).ledger.warnings).toEqual([]);
   });
 
   it('gives valid records', () => {

@@ -11,12 +11,12 @@ export function openChangeSocket(
   const socket = new WebSocket(`${baseUrl.replace(/^http/, 'ws').replace(/\/$/, '')}/sync/events`);
   // The token stays out of the URL, which proxies log.
   socket.onopen = () => socket.send(JSON.stringify({ token }));
-  // Both of the server's messages, `ready` and `changed`, call for a pull.
+  // Both of the server's messages, `ready` and `changed`, trigger a pull.
   socket.onmessage = () => listener.onChange();
   // A `close` event follows every error.
   socket.onerror = () => undefined;
   socket.onclose = (event) => {
-    // A rejected token is not retried; the pull gets the 401 that says why the session ended.
+    // A rejected token is not retried; the pull's 401 has the reason that the session ended.
     if (event.code === UNAUTHORIZED_CLOSE_CODE) listener.onChange();
     else listener.onClose();
   };

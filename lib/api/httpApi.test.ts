@@ -8,7 +8,7 @@ const AUTHORIZATION = { token: 'token' };
 
 let server: Server;
 
-async function createApiAnsweredBy(handleRequest: RequestListener) {
+async function createApiWithHandler(handleRequest: RequestListener) {
   server = createServer(handleRequest).listen(0, '127.0.0.1');
   await once(server, 'listening');
   return createHttpApi(`http://127.0.0.1:${(server.address() as AddressInfo).port}`);
@@ -21,7 +21,7 @@ afterEach(() => {
 });
 
 test('a response whose body stalls fails after 10 seconds', async () => {
-  const api = await createApiAnsweredBy((_, response) => response.write('{"records":['));
+  const api = await createApiWithHandler((_, response) => response.write('{"records":['));
   jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] });
   const pull = api.pull(AUTHORIZATION, null);
   await once(server, 'request');
@@ -31,8 +31,8 @@ test('a response whose body stalls fails after 10 seconds', async () => {
   await expect(pull).rejects.toMatchObject({ code: 'network' });
 });
 
-test('a server that dies in the middle of a response is a network error', async () => {
-  const api = await createApiAnsweredBy((_, response) =>
+test('a connection that closes in the middle of a response is a network error', async () => {
+  const api = await createApiWithHandler((_, response) =>
     response.write('{"records":[', () => response.destroy()),
   );
 
@@ -41,7 +41,7 @@ test('a server that dies in the middle of a response is a network error', async 
 
 test("the caller's signal aborts the request", async () => {
   const controller = new AbortController();
-  const api = await createApiAnsweredBy(() => controller.abort());
+  const api = await createApiWithHandler(() => controller.abort());
 
   const pull = api.pull({ ...AUTHORIZATION, signal: controller.signal }, null);
 
@@ -49,13 +49,13 @@ test("the caller's signal aborts the request", async () => {
 });
 
 test("a captive portal's page does not acknowledge a push", async () => {
-  const api = await createApiAnsweredBy((_, response) => response.end('<html>Wi-Fi</html>'));
+  const api = await createApiWithHandler((_, response) => response.end('<html>Wi-Fi</html>'));
 
   await expect(api.push(AUTHORIZATION, [], 1)).rejects.toMatchObject({ code: 'network' });
 });
 
 test.each([401, 502])("a proxy's own %i is a server error", async (status) => {
-  const api = await createApiAnsweredBy((_, response) => response.writeHead(status).end('Error'));
+  const api = await createApiWithHandler((_, response) => response.writeHead(status).end('Error'));
 
   await expect(api.pull(AUTHORIZATION, null)).rejects.toMatchObject({ code: 'server' });
 });

@@ -7,7 +7,7 @@ import type { Api, Authorization } from './types';
 
 type AuthorizedOptions = { signal: AbortSignal; headers: { Authorization: string } };
 
-function authorize({ token }: Authorization, signal: AbortSignal): AuthorizedOptions {
+function createAuthorizedOptions({ token }: Authorization, signal: AbortSignal): AuthorizedOptions {
   return { signal, headers: { Authorization: `Bearer ${token}` } };
 }
 
@@ -25,14 +25,18 @@ export function createHttpApi(baseUrl: string): Api {
     },
     async logout(authorization) {
       await sendRequest(
-        (signal) => client.POST('/auth/logout', authorize(authorization, signal)),
+        (signal) => client.POST('/auth/logout', createAuthorizedOptions(authorization, signal)),
         authorization.signal,
       );
     },
     async push(authorization, records, dataGeneration) {
       const options = { body: [...records], params: { query: { dataGeneration } } };
       await sendRequest(
-        (signal) => client.POST('/sync/push', { ...options, ...authorize(authorization, signal) }),
+        (signal) =>
+          client.POST('/sync/push', {
+            ...options,
+            ...createAuthorizedOptions(authorization, signal),
+          }),
         authorization.signal,
       );
     },
@@ -41,18 +45,18 @@ export function createHttpApi(baseUrl: string): Api {
         (signal) =>
           client.GET('/sync/pull', {
             params: { query: { since } },
-            ...authorize(authorization, signal),
+            ...createAuthorizedOptions(authorization, signal),
           }),
         authorization.signal,
       ),
     deleteData: (authorization) =>
       sendRequest(
-        (signal) => client.DELETE('/account/data', authorize(authorization, signal)),
+        (signal) => client.DELETE('/account/data', createAuthorizedOptions(authorization, signal)),
         authorization.signal,
       ),
     async deleteAccount(authorization) {
       await sendRequest(
-        (signal) => client.DELETE('/account', authorize(authorization, signal)),
+        (signal) => client.DELETE('/account', createAuthorizedOptions(authorization, signal)),
         authorization.signal,
       );
     },

@@ -71,7 +71,7 @@ describe('sign-out', () => {
     });
   });
 
-  test('works offline and outlasts a restart', async () => {
+  test('made offline persists after a restart', async () => {
     const device = await createRegisteredDevice();
     device.setOnline(false);
 
@@ -124,7 +124,7 @@ test("a second user on the same phone sees and uploads none of the first one's r
 });
 
 describe('a revoked session', () => {
-  test('signs out and remembers the e-mail', async () => {
+  test('signs out and keeps the e-mail', async () => {
     const device = await createRegisteredDevice();
 
     await revokeSession(device);

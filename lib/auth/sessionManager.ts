@@ -76,7 +76,7 @@ export class SessionManager {
   async signOut(): Promise<void> {
     const session = this.getSession();
     await this.endSession(session, 'signedOut');
-    // Signing out works offline: an unrevoked token is gone from the device and expires.
+    // Signing out works offline: an unrevoked token is deleted locally and later expires.
     this.services.api.logout({ token: session.token }).catch(() => undefined);
   }
 
@@ -156,7 +156,7 @@ export class SessionManager {
     const { database, tokenStorage } = this.services;
     if (session !== this.session) return;
     if (reason === 'accountDeleted') {
-      // The file goes before the token: after a crash in between, the next 401 repeats both.
+      // The file is deleted before the token: after a crash in between, the next 401 repeats both.
       await this.closeUserData();
       await database.deleteDatabase(session.user.id).catch(() => this.reportError('wipeFailed'));
     }

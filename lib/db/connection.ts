@@ -7,8 +7,8 @@ import { createSerialQueue } from './serialQueue';
 export type Transaction = Parameters<Parameters<SqliteRemoteDatabase['transaction']>[0]>[0];
 
 export interface Connection {
-  /** Commits when `work` resolves and rolls back when it rejects. */
-  runTransaction<Result>(work: (transaction: Transaction) => Promise<Result>): Promise<Result>;
+  /** Commits when `callback` resolves and rolls back when it rejects. */
+  runTransaction<Result>(callback: (transaction: Transaction) => Promise<Result>): Promise<Result>;
   /** Waits for the transactions already queued. */
   close(): Promise<void>;
 }
@@ -18,7 +18,7 @@ function removeParameters(error: unknown): never {
   throw error instanceof DrizzleQueryError ? error.cause : error;
 }
 
-/** Queues all work, because a statement sent during another's transaction would join it. */
+/** Queues every transaction, because a statement sent during another's transaction would join it. */
 export function createConnection(executor: SqlExecutor): Connection {
   const enqueue = createSerialQueue();
   const database = drizzle(async (statement, parameters) => ({
@@ -26,7 +26,8 @@ export function createConnection(executor: SqlExecutor): Connection {
   }));
 
   return {
-    runTransaction: (work) => enqueue(() => database.transaction(work).catch(removeParameters)),
+    runTransaction: (callback) =>
+      enqueue(() => database.transaction(callback).catch(removeParameters)),
     close: () => enqueue(() => executor.close()),
   };
 }

@@ -32,7 +32,7 @@ describe('portfolios', () => {
     ]);
   });
 
-  it('shows a trade whose portfolio is gone under the default one', () => {
+  it('shows a trade whose portfolio was deleted under the default one', () => {
     const calculation = calculateRecords(records.filter((record) => record !== portfolio));
 
     expect(getPortfolioLedger(calculation, DEFAULT_PORTFOLIO_ID).positions).toMatchObject([

@@ -45,7 +45,7 @@ export function getTaxMonth(calculation: Calculation, monthId: MonthId): TaxMont
   return calculation.taxMonths.find((month) => month.id === monthId) ?? null;
 }
 
-/** A trade whose portfolio is gone belongs to the default one. */
+/** A trade whose portfolio was deleted belongs to the default one. */
 export function getTradePortfolioId(records: RecordSet, trade: Pick<Trade, 'portfolioId'>): string {
   const hasPortfolio = records.portfolio.some((portfolio) => portfolio.id === trade.portfolioId);
   return hasPortfolio ? trade.portfolioId : DEFAULT_PORTFOLIO_ID;

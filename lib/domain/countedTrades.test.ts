@@ -9,16 +9,16 @@ function buildSheetRow(overrides = {}) {
 }
 
 describe('selectCountedTrades', () => {
-  it('leaves out a typed trade while its replacing note exists', () => {
-    const typedTrade = buildTrade({ replacedByNoteId: note.id });
+  it('leaves out a manual trade while its replacing note exists', () => {
+    const manualTrade = buildTrade({ replacedByNoteId: note.id });
 
-    expect(selectCountedTrades([typedTrade], [note])).toEqual([]);
+    expect(selectCountedTrades([manualTrade], [note])).toEqual([]);
   });
 
-  it('counts a typed trade whose replacing note is gone', () => {
-    const typedTrade = buildTrade({ replacedByNoteId: note.id });
+  it('counts a manual trade whose replacing note was deleted', () => {
+    const manualTrade = buildTrade({ replacedByNoteId: note.id });
 
-    expect(selectCountedTrades([typedTrade], [])).toEqual([typedTrade]);
+    expect(selectCountedTrades([manualTrade], [])).toEqual([manualTrade]);
   });
 
   it('lets one note line cover only one of two identical rows', () => {

@@ -2,7 +2,7 @@ import { subtractNoteTrades } from './noteCoverage';
 import type { Note, Trade } from './records';
 
 /**
- * Returns the trades that enter the figures, in their input order. It leaves out typed trades
+ * Returns the trades that enter the figures, in their input order. It leaves out manual trades
  * whose replacing note exists, and spreadsheet rows as far as note trades cover them.
  * `trades` must be sorted by date.
  */

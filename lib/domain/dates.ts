@@ -4,7 +4,7 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 import { isExists } from 'date-fns/isExists';
 
-/** A calendar date as `YYYY-MM-DD`. It is never a `Date`, so no time zone can move it. */
+/** A calendar date as `YYYY-MM-DD`. Unlike a `Date`, it does not depend on a time zone. */
 export type IsoDate = string;
 
 /** A calendar month as `YYYY-MM`. */

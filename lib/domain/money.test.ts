@@ -32,7 +32,7 @@ describe('multiplyDivideTruncated', () => {
 });
 
 describe('allocateByLargestRemainder', () => {
-  it('gives the leftover units to the largest remainders', () => {
+  it('gives the unallocated units to the largest remainders', () => {
     expect(allocateByLargestRemainder(10, [1, 2, 4])).toEqual([1, 3, 6]);
   });
 

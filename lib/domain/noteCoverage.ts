@@ -15,7 +15,7 @@ interface MatchGroup {
 
 type MatchRule = (row: Trade, line: Trade) => boolean;
 
-/** One source can list executions and the other whole orders, so the rules loosen in turn. */
+/** One source can list executions and the other whole orders, so each rule is less strict. */
 const MATCH_RULES: readonly MatchRule[] = [
   (row, line) => row.unitPrice === line.unitPrice && row.quantity === line.quantity,
   (row, line) => row.unitPrice === line.unitPrice,

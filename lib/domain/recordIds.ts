@@ -9,7 +9,7 @@ export type KeyValue = string | number | null;
 // repeated import create duplicates.
 const NAMESPACE = parseUuid('6f1c2b7e-4d0a-4b53-9a57-d4af3e170c15');
 
-/** Two offline devices that record the same fact compute the same id, so sync merges them. */
+/** Two offline devices that record the same event compute the same id, so sync merges them. */
 function getNaturalId(recordType: RecordType, keyValues: readonly unknown[]): string {
   return createUuidV5(JSON.stringify([recordType, ...keyValues]), NAMESPACE);
 }

@@ -52,6 +52,13 @@ export function toTombstone(record: SyncRecord): RecordDraft {
   return { ...record, deleted: true };
 }
 
+/** For calculations on unsaved data. None reads `updatedAt`, which the record store assigns. */
+export function toUnsavedRecord<Draft extends RecordDraft>(
+  draft: Draft,
+): Draft & Pick<SyncRecord, 'updatedAt'> {
+  return { ...draft, updatedAt: EPOCH };
+}
+
 export function compareTrades(first: Trade, second: Trade): number {
   if (first.date !== second.date) return first.date < second.date ? -1 : 1;
   return (
@@ -111,6 +118,11 @@ export function applyRecords(
     updatedSet[recordType] = mergeSorted(unchanged, added.sort(compareRecords));
   }
   return updatedSet as RecordSet;
+}
+
+/** Returns `recordSet` as it would be after saving `drafts`. */
+export function applyDrafts(recordSet: RecordSet, drafts: readonly RecordDraft[]): RecordSet {
+  return applyRecords(recordSet, drafts.map(toUnsavedRecord));
 }
 
 export function createRecordSet(records: readonly SyncRecord[]): RecordSet {

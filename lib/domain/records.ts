@@ -81,7 +81,7 @@ export interface Trade extends RecordBase<'trade'> {
   source: TradeSource;
   noteId: string | null;
   importId: string | null;
-  /** A typed trade is left out of every figure while this note exists. */
+  /** A manual trade is left out of every figure while this note exists. */
   replacedByNoteId: string | null;
   brokerId: string | null;
   date: IsoDate;

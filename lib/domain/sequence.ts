@@ -1,7 +1,7 @@
 import type { IsoDate } from './dates';
 import type { Trade } from './records';
 
-/** Returns a function that hands out each date's sequences, continuing from those in `trades`. */
+/** Returns a function that allocates each date's next `sequence`, continuing from those in `trades`. */
 export function createSequenceAllocator(trades: readonly Trade[]): (date: IsoDate) => number {
   const nextSequences = new Map<IsoDate, number>();
   for (const { date, sequence } of trades) {

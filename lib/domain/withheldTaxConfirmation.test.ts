@@ -1,10 +1,10 @@
 import { buildRecordSet, buildTaxMonthRecord } from '@/test/builders';
 
-import { confirmWithheldTax } from './withheldTaxConfirmation';
+import { buildWithheldTaxDraft } from './withheldTaxConfirmation';
 
-describe('confirmWithheldTax', () => {
+describe('buildWithheldTaxDraft', () => {
   it('confirms zero and leaves the other kind unconfirmed', () => {
-    const draft = confirmWithheldTax(buildRecordSet(), '2026-01', 'withheldTax', 0);
+    const draft = buildWithheldTaxDraft(buildRecordSet(), '2026-01', 'withheldTax', 0);
 
     expect(draft).toMatchObject({ id: '2026-01', withheldTax: 0, dayTradeWithheldTax: null });
   });
@@ -14,7 +14,7 @@ describe('confirmWithheldTax', () => {
       buildTaxMonthRecord({ id: '2026-01', withheldTax: 1_50, dayTradeWithheldTax: 7_00 }),
     ]);
 
-    const draft = confirmWithheldTax(records, '2026-01', 'withheldTax', null);
+    const draft = buildWithheldTaxDraft(records, '2026-01', 'withheldTax', null);
 
     expect(draft).toMatchObject({ withheldTax: null, dayTradeWithheldTax: 7_00 });
   });

@@ -7,7 +7,7 @@ export const WITHHELD_TAX_KINDS = ['withheldTax', 'dayTradeWithheldTax'] as cons
 export type WithheldTaxKind = (typeof WITHHELD_TAX_KINDS)[number];
 
 /** A null `amount` removes the confirmation of `kind`. The other kind keeps its own. */
-export function confirmWithheldTax(
+export function buildWithheldTaxDraft(
   records: RecordSet,
   monthId: MonthId,
   kind: WithheldTaxKind,

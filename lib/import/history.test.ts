@@ -5,7 +5,7 @@ import { buildMovementsSheet, buildTradesSheet } from '@/test/sheets/buildSheets
 
 import { listImports } from './history';
 
-async function buildPick() {
+async function buildBatch() {
   const lines = [{ side: 'buy' as const, security: 'VALE ON NM', quantity: 100, unitPrice: 60_00 }];
   return [
     await buildNotePdf([{ tradeDate: '2025-02-03', lines }]),
@@ -18,9 +18,9 @@ async function buildPick() {
 }
 
 describe('listImports', () => {
-  it('describes all the files of one pick as one import', async () => {
+  it('describes all the files of one batch as one import', async () => {
     const importer = await createImporter([buildTrade()]);
-    await importer.importFiles(await buildPick());
+    await importer.importFiles(await buildBatch());
 
     expect(listImports(importer.getRecords())).toEqual([
       {
@@ -61,7 +61,7 @@ describe('undoing an import', () => {
     const importer = await createImporter([buildTrade()]);
     await importer.importFiles([buildTradesSheet([{ ticker: 'ITSA4' }])]);
     const recordsBefore = importer.getRecords();
-    await importer.importFiles(await buildPick());
+    await importer.importFiles(await buildBatch());
 
     await importer.undoLastImport();
 
@@ -70,10 +70,10 @@ describe('undoing an import', () => {
 
   it('lets the same files revive the same records', async () => {
     const importer = await createImporter();
-    const firstImport = await importer.importFiles(await buildPick());
+    const firstImport = await importer.importFiles(await buildBatch());
     await importer.undoLastImport();
 
-    const secondImport = await importer.importFiles(await buildPick());
+    const secondImport = await importer.importFiles(await buildBatch());
 
     expect(secondImport.drafts.map(({ id }) => id)).toEqual(firstImport.drafts.map(({ id }) => id));
     expect(importer.getQuantities()).toEqual({ PETR4: 200, VALE3: 100 });

@@ -1,4 +1,5 @@
 import type { IsoDate, Timestamp } from '@/lib/domain/dates';
+import { compareStrings } from '@/lib/domain/ordering';
 import type {
   CorporateAction,
   Income,
@@ -36,8 +37,8 @@ export function listImports(records: RecordSet): ImportEntry[] {
     entries.set(record.importId, entry);
     addRecord(entry, record);
   }
-  return [...entries.values()].sort(
-    (first, second) => Date.parse(second.importedAt) - Date.parse(first.importedAt),
+  return [...entries.values()].sort((first, second) =>
+    compareStrings(second.importedAt, first.importedAt),
   );
 }
 
@@ -46,7 +47,7 @@ export function hasLaterImport(records: RecordSet, { importId }: ImportEntry): b
   return listImports(records).findIndex((entry) => entry.importId === importId) > 0;
 }
 
-/** Deletes the import's records and releases the typed trades that its notes replaced. */
+/** Deletes the import's records and releases the manual trades that its notes replaced. */
 export function buildUndoDrafts(records: RecordSet, importId: string): RecordDraft[] {
   const isImported = (record: ImportedRecord): boolean => record.importId === importId;
   const notes = records.note.filter(isImported);

@@ -13,22 +13,25 @@ const importedTrades = [
   buildPurchase('2026-02-02', 50, 9_00, { ticker: 'ITSA4' }),
 ];
 
-function summarize() {
+function summarizeImportedTrades() {
   const getLedger = (trades) => calculate(buildRecordSet(trades), '2026-06-01').ledger;
   return summarizeImport(getLedger(savedTrades), getLedger([...savedTrades, ...importedTrades]));
 }
 
 describe('summarizeImport', () => {
   it('gives only the result that the import added', () => {
-    expect(summarize().realizedResult).toBe(300_00);
+    expect(summarizeImportedTrades().realizedResult).toBe(300_00);
   });
 
   it('totals every open position', () => {
-    expect(summarize()).toMatchObject({ openPositionCount: 2, investedAmount: 1_050_00 });
+    expect(summarizeImportedTrades()).toMatchObject({
+      openPositionCount: 2,
+      investedAmount: 1_050_00,
+    });
   });
 
   it('lists the positions that the import opened or closed, and not the unchanged one', () => {
-    expect(summarize().changedPositions).toMatchObject([
+    expect(summarizeImportedTrades().changedPositions).toMatchObject([
       { ticker: 'ITSA4', previousQuantity: 0, quantity: 50 },
       { ticker: 'PETR4', previousQuantity: 100, quantity: 0 },
     ]);

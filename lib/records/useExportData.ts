@@ -5,7 +5,7 @@ import { getToday } from '@/lib/domain/dates';
 import { serializeExport } from '@/lib/domain/exportFile';
 import { useServices } from '@/lib/services/ServicesContext';
 
-/** Shares the device's records as JSON, so it works offline and includes pending changes. */
+/** Shares the local records, pending ones included, as JSON. It makes no request. */
 export function useExportData(): UseMutationResult<void, Error, void> {
   const { clock, errorReporter, fileSharing } = useServices();
   const sessionManager = useSessionManager();

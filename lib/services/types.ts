@@ -60,7 +60,7 @@ export interface Notifications {
   subscribeToTaps(listener: (path: string) => void): () => void;
 }
 
-/** Has no free-text field, so a report cannot carry a CPF, e-mail, ticker, amount or file text. */
+/** Has no free-text field, which keeps personal and financial data out of a report. */
 export interface ErrorReport {
   area: 'sync' | 'import' | 'database' | 'render' | 'sharing' | 'notifications';
   code: string;
@@ -72,7 +72,7 @@ export interface ErrorReporter {
   reportError(report: ErrorReport): void;
 }
 
-/** Everything that differs by environment. Each entry point builds one and passes it to `Root`. */
+/** The dependencies that differ by environment. `Root` receives them from the entry point. */
 export interface Services {
   api: Api;
   clock: Clock;

@@ -9,9 +9,9 @@ export function maintainChangeSubscription(
   onChange: () => void,
 ): () => void {
   const reconnectTimer = createBackoffTimer(() => {
-    unsubscribe = subscribe();
+    unsubscribe = openSubscription();
   });
-  const subscribe = (): (() => void) =>
+  const openSubscription = (): (() => void) =>
     api.subscribeToChanges(token, {
       onChange() {
         reconnectTimer.reset();
@@ -19,7 +19,7 @@ export function maintainChangeSubscription(
       },
       onClose: reconnectTimer.schedule,
     });
-  let unsubscribe = subscribe();
+  let unsubscribe = openSubscription();
 
   return () => {
     reconnectTimer.reset();

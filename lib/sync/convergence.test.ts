@@ -66,7 +66,7 @@ async function runScenario({ clockOffsets, steps }: Scenario) {
 
   for (const [stepIndex, { deviceIndex, action, tradeId, elapsedMs }] of steps.entries()) {
     const device = devices[deviceIndex];
-    const write = async (deleted: boolean) => {
+    const saveTrade = async (deleted: boolean) => {
       await device.store.saveRecords([
         buildTrade({ id: tradeId, quantity: stepIndex + 1, deleted }),
       ]);
@@ -75,10 +75,10 @@ async function runScenario({ clockOffsets, steps }: Scenario) {
       }
     };
     const actions = {
-      edit: () => write(false),
-      delete: () => write(true),
+      edit: () => saveTrade(false),
+      delete: () => saveTrade(true),
       sync: device.sync,
-      editDuringSync: () => Promise.all([device.sync(), write(false)]),
+      editDuringSync: () => Promise.all([device.sync(), saveTrade(false)]),
       loseResponse: device.syncWithLostResponse,
       restart: device.restart,
     };

@@ -52,13 +52,13 @@ test('a deletion that does not reach the server deletes nothing', async () => {
   expect(device.records.trade).toHaveLength(1);
 });
 
-test('an offline device cannot bring back deleted data', async () => {
+test('an offline device cannot restore deleted data', async () => {
   const { tablet } = await deleteDataWhileTabletIsOffline();
 
   expect(listServerRecords(tablet)).toEqual([]);
 });
 
-test('signing in again does not bring back deleted data', async () => {
+test('signing in again does not restore deleted data', async () => {
   const { tablet } = await deleteDataWhileTabletIsOffline();
 
   await tablet.sessionManager.signOut();

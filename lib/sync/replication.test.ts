@@ -13,8 +13,8 @@ import {
 
 afterEach(closeDevices);
 
-function buildTrades(count: number) {
-  return Array.from({ length: count }, () => buildTrade());
+function buildTrades(tradeCount: number) {
+  return Array.from({ length: tradeCount }, () => buildTrade());
 }
 
 function buildImportedNote() {
@@ -94,7 +94,7 @@ test('a server failure between batches leaves the unsent records pending', async
   expect(listServerRecords(device)).toHaveLength(500);
 });
 
-test('a write saved before the app died is pushed at the next launch', async () => {
+test('a write saved before the app was terminated is pushed at the next launch', async () => {
   const device = await createRegisteredDevice();
   await device.sessionManager.getUserData().store.saveRecords([buildTrade()]);
   expect(listServerRecords(device)).toEqual([]);

@@ -56,7 +56,7 @@ export class SyncEngine {
     ];
   }
 
-  /** Aborts the request in flight. Resolves when no run can touch the store any more. */
+  /** Aborts the request in flight. Resolves when no run can access the store. */
   stop(): Promise<void> {
     this.abortController.abort();
     this.retryTimer.reset();

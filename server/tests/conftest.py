@@ -16,7 +16,7 @@ from tests.processes import run_api, run_module
 
 POSTGRES_URL = os.environ.get("TEST_DATABASE_URL", "postgresql:///postgres")
 REDIS_URL = os.environ.get("TEST_REDIS_URL", "redis://127.0.0.1:6379/0")
-UNREACHED_RATE_LIMIT = "100000/minute"
+HIGH_RATE_LIMIT = "100000/minute"
 
 settings.register_profile("seeded", derandomize=True, database=None, deadline=None)
 settings.load_profile("seeded")
@@ -64,9 +64,9 @@ def environment(database_url, mailbox):
         "SMTP_PORT": str(mailbox.port),
         "SMTP_SECURITY": "none",
         "SMTP_SENDER": "Darfeito <darfeito@example.com>",
-        "ADDRESS_RATE_LIMIT": UNREACHED_RATE_LIMIT,
-        "LOGIN_RATE_LIMIT": UNREACHED_RATE_LIMIT,
-        "RESET_RATE_LIMIT": UNREACHED_RATE_LIMIT,
+        "ADDRESS_RATE_LIMIT": HIGH_RATE_LIMIT,
+        "LOGIN_RATE_LIMIT": HIGH_RATE_LIMIT,
+        "RESET_RATE_LIMIT": HIGH_RATE_LIMIT,
         # Stored timestamps must not depend on the time zone of the process or the connection.
         "TZ": "Asia/Tokyo",
         "PGTZ": "America/Sao_Paulo",

@@ -41,7 +41,7 @@ def test_pull_after_a_data_deletion_has_no_records_and_the_new_generation(device
     assert (page["records"], page["dataGeneration"]) == ([], 2)
 
 
-def test_offline_device_cannot_bring_back_deleted_data(device, second_device):
+def test_offline_device_cannot_restore_deleted_data(device, second_device):
     device.send_request("DELETE", "/account/data")
 
     response = second_device.push_records([build_trade()])
@@ -71,7 +71,7 @@ def test_account_deletion_leaves_no_row_of_the_user(database, device):
     assert set(row_counts) == {0}
 
 
-def test_other_device_learns_that_the_account_was_deleted(device, second_device):
+def test_other_device_gets_account_deleted_after_an_account_deletion(device, second_device):
     device.send_request("DELETE", "/account")
 
     assert get_error(second_device.send_request("GET", "/sync/pull")) == (401, "account_deleted")

@@ -7,7 +7,7 @@ from tests.builders import build_trade
 from tests.device import PASSWORD, Device, open_websocket, receive_event
 from tests.processes import run_api
 
-SILENCE_SECONDS = 0.5
+NO_EVENT_TIMEOUT_SECONDS = 0.5
 TERMINATE_LISTENERS = (
     "SELECT pg_terminate_backend(pid) FROM pg_stat_activity"
     " WHERE datname = current_database() AND starts_with(query, 'LISTEN')"
@@ -22,7 +22,7 @@ def receive_close(websocket):
 
 def assert_no_event(websocket):
     with pytest.raises(TimeoutError):
-        websocket.recv(SILENCE_SECONDS)
+        websocket.recv(NO_EVENT_TIMEOUT_SECONDS)
 
 
 def test_push_notifies_another_device(device, second_device):
@@ -116,7 +116,7 @@ def test_malformed_first_message_closes_the_socket(client, message):
         assert receive_close(websocket) == (4401, "invalid_token")
 
 
-def test_devices_are_told_to_pull_after_the_listener_reconnects(database, device):
+def test_devices_are_notified_after_the_listener_reconnects(database, device):
     with device.subscribe_to_events() as websocket:
         database.exec_driver_sql(TERMINATE_LISTENERS)
 

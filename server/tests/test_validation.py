@@ -56,7 +56,7 @@ def shared_device(client):
     return register_device(client)
 
 
-def test_one_invalid_record_among_500_is_named_and_nothing_is_stored(device):
+def test_one_invalid_record_among_500_is_named(device):
     trades = build_trades(500)
     trades[317]["quantity"] = 0
 
@@ -66,7 +66,15 @@ def test_one_invalid_record_among_500_is_named_and_nothing_is_stored(device):
     assert response.json()["errors"] == [
         {"index": 317, "field": "quantity", "reason": "greater_than_equal"}
     ]
-    assert device.pull_records() == []
+
+
+def test_push_with_one_invalid_record_among_500_stores_nothing(device):
+    trades = build_trades(500)
+    trades[317]["quantity"] = 0
+
+    response = device.push_records(trades)
+
+    assert (response.status_code, device.pull_records()) == (422, [])
 
 
 def test_each_invalid_record_is_named_once(shared_device):

@@ -6,7 +6,7 @@ import {
   placeLeft,
   placeRight,
   splitIntoChunks,
-  sum,
+  sumValues,
 } from './printedText';
 import type { FuturesLayoutName, LineFixture, NoteFixture, PlacedPage } from './types';
 
@@ -71,9 +71,9 @@ function layOutLine(line: LineFixture, index: number) {
 
 function listGridRows(note: NoteFixture, layout: FuturesLayout): GridCell[][] {
   const { fees = {}, deductedTaxes = ['dayTradeWithheldTax'] } = note;
-  const tradedValue = sum(note.lines.map(({ amount = 0 }) => amount));
-  const deductedTax = sum(deductedTaxes.map((taxName) => note[taxName] ?? 0));
-  const netAmount = tradedValue - sum(Object.values(fees)) - deductedTax;
+  const tradedValue = sumValues(note.lines.map(({ amount = 0 }) => amount));
+  const deductedTax = sumValues(deductedTaxes.map((taxName) => note[taxName] ?? 0));
+  const netAmount = tradedValue - sumValues(Object.values(fees)) - deductedTax;
   const createCells = (...labels: string[]) =>
     labels.map((label): GridCell => [label, fees[label] ?? 0]);
 
@@ -94,7 +94,7 @@ function listGridRows(note: NoteFixture, layout: FuturesLayout): GridCell[][] {
         'Ajuste de posição',
         'Ajuste day trade',
       ),
-      ['Total de custos operacionais', sum(Object.values(fees)), 'D'],
+      ['Total de custos operacionais', sumValues(Object.values(fees)), 'D'],
     ],
     [
       ...createCells('Outros', 'IRRF operacional', 'Total Conta Investimento', 'Total liquido (#)'),

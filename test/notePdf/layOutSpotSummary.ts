@@ -4,7 +4,7 @@ import {
   getDirectionMark,
   placeLeft,
   placeRight,
-  sum,
+  sumValues,
 } from './printedText';
 import { DEFAULT_TRADE_DATE } from './layOutHeader';
 import { WITHHELD_TAX_ROW, type SpotLayout } from './spotLayouts';
@@ -26,7 +26,7 @@ export function getLineAmount(line: LineFixture) {
 function sumLines(note: NoteFixture, side: LineFixture['side'], marketPattern: RegExp) {
   const isIncluded = (line: LineFixture) =>
     line.side === side && marketPattern.test(line.market ?? '');
-  return sum(note.lines.filter(isIncluded).map(getLineAmount));
+  return sumValues(note.lines.filter(isIncluded).map(getLineAmount));
 }
 
 function listTradeRows(note: NoteFixture, layout: SpotLayout): SummaryRow[] {
@@ -42,7 +42,7 @@ function listTradeRows(note: NoteFixture, layout: SpotLayout): SummaryRow[] {
     ['Opções - vendas', sumLines(note, 'sell', /^OP/)],
     ['Operações à termo', sumLines(note, 'buy', /^TERMO/) + sumLines(note, 'sell', /^TERMO/)],
     ['Valor das oper. c/ títulos públ. (v. nom.)', 0],
-    ['Valor das operações', sum(note.lines.map(getLineAmount))],
+    ['Valor das operações', sumValues(note.lines.map(getLineAmount))],
     ['Especificações diversas'],
     layout.dayTradeTaxLabel === null
       ? ['IRRF Sobre Day Trade', dayTradeTax]
@@ -60,7 +60,7 @@ function listFinancialRows(note: NoteFixture, layout: SpotLayout): SummaryRow[] 
   const settledMarket = /^(?!TERMO)/;
   const netOperations =
     sumLines(note, 'sell', settledMarket) - sumLines(note, 'buy', settledMarket);
-  const deductedTax = sum(deductedTaxes.map((taxName) => note[taxName] ?? 0));
+  const deductedTax = sumValues(deductedTaxes.map((taxName) => note[taxName] ?? 0));
   const layoutLabels = layout.feeBlocks.flatMap(({ labels }) => labels);
   const extraLabels = Object.keys(fees).filter((label) => !layoutLabels.includes(label));
   const taxBase = formatAmount(withheldTax * WITHHELD_TAX_DIVISOR);
@@ -69,7 +69,7 @@ function listFinancialRows(note: NoteFixture, layout: SpotLayout): SummaryRow[] 
     const isLastBlock = index === layout.feeBlocks.length - 1;
     const blockLabels = isLastBlock ? [...labels, ...extraLabels] : labels;
     const rows: SummaryRow[] = [[title]];
-    let total = -sum(blockLabels.map((label) => fees[label] ?? 0));
+    let total = -sumValues(blockLabels.map((label) => fees[label] ?? 0));
     if (isLastBlock) total -= deductedTax;
     if (index === 0) {
       rows.push(['Valor líquido das operações', netOperations]);
@@ -84,7 +84,7 @@ function listFinancialRows(note: NoteFixture, layout: SpotLayout): SummaryRow[] 
   });
 
   const settlementDate = formatDate(note.settlementDate ?? note.tradeDate ?? DEFAULT_TRADE_DATE);
-  const netAmount = netOperations - sum(Object.values(fees)) - deductedTax;
+  const netAmount = netOperations - sumValues(Object.values(fees)) - deductedTax;
   return [
     ['Resumo Financeiro'],
     ...blockRows,

@@ -42,7 +42,7 @@ export function getDirectionMark(centavos: number) {
   return centavos > 0 ? 'C' : 'D';
 }
 
-export function sum(values: number[]) {
+export function sumValues(values: number[]) {
   return values.reduce((total, value) => total + value, 0);
 }
 

@@ -104,16 +104,22 @@ describe('income', () => {
     });
   });
 
-  it('reports interest on equity as exclusive and fund income as exempt', async () => {
-    const report = await loadReport(
+  it('reports interest on equity as exclusive', async () => {
+    const { exclusiveIncome } = await loadReport(
       buildIncome({ incomeType: 'interestOnEquity', amount: 5_53 }),
       buildIncome({ ...FUND, incomeType: 'fundIncome', amount: 80_00 }),
     );
 
-    expect(report).toMatchObject({
-      exclusiveIncome: { interestOnEquity: { code: '10', total: 5_53 } },
-      exemptIncome: { fundIncome: { code: '99', total: 80_00 } },
-    });
+    expect(exclusiveIncome.interestOnEquity).toMatchObject({ code: '10', total: 5_53 });
+  });
+
+  it('reports fund income as exempt', async () => {
+    const { exemptIncome } = await loadReport(
+      buildIncome({ incomeType: 'interestOnEquity', amount: 5_53 }),
+      buildIncome({ ...FUND, incomeType: 'fundIncome', amount: 80_00 }),
+    );
+
+    expect(exemptIncome.fundIncome).toMatchObject({ code: '99', total: 80_00 });
   });
 
   it('reports the attributed cost of bonus shares', async () => {
@@ -162,17 +168,24 @@ describe('the monthly grids', () => {
   });
 });
 
-it('reports the losses and withheld tax left in December', async () => {
-  const report = await loadReport(
+describe('the balances left in December', () => {
+  const records = [
     buildPurchase('2026-01-05', 100, 10_00),
     buildSale('2026-02-20', 100, 7_00),
     buildTaxMonthRecord({ id: '2026-02', withheldTax: 2_00, dayTradeWithheldTax: 4_00 }),
-  );
+  ];
 
-  expect(report).toMatchObject({
-    lossesToOffset: { swing: 300_00, dayTrade: 0, realEstateFund: 0 },
-    unusedWithheldTax: 2_00,
-    unusedDayTradeWithheldTax: 4_00,
+  it('include the loss of each pool', async () => {
+    const { lossesToOffset } = await loadReport(...records);
+
+    expect(lossesToOffset).toEqual({ swing: 300_00, dayTrade: 0, realEstateFund: 0 });
+  });
+
+  it('include both withheld taxes', async () => {
+    expect(await loadReport(...records)).toMatchObject({
+      unusedWithheldTax: 2_00,
+      unusedDayTradeWithheldTax: 4_00,
+    });
   });
 });
 

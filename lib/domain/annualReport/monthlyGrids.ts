@@ -18,7 +18,7 @@ export function createMonthlyGrids(allTaxMonths: readonly TaxMonth[], year: numb
     const isSalesTaxEstimated = month.withheldTax.estimatedAmount > 0;
     grids.commonMonths.push({
       monthId: month.id,
-      hasActivity: hasActivity(month.swing) || hasActivity(month.dayTrade),
+      hasActivity: hasClosedTrades(month.swing) || hasClosedTrades(month.dayTrade),
       swing: toGridPool(month.swing),
       dayTrade: toGridPool(month.dayTrade),
       withheldTax: month.withheldTax.amount - withheldTax,
@@ -28,7 +28,7 @@ export function createMonthlyGrids(allTaxMonths: readonly TaxMonth[], year: numb
     });
     grids.realEstateFundMonths.push({
       monthId: month.id,
-      hasActivity: hasActivity(month.realEstateFund),
+      hasActivity: hasClosedTrades(month.realEstateFund),
       realEstateFund: toGridPool(month.realEstateFund),
       withheldTax,
       isWithheldTaxEstimated: isSalesTaxEstimated && withheldTax > 0,
@@ -52,7 +52,7 @@ function attributeFundTaxPaid(taxMonths: readonly TaxMonth[]): Map<MonthId, Cent
   return taxPaidByMonthId;
 }
 
-/** The program carries each grid's balance apart, so a credit goes in the grid that uses it. */
+/** The program carries each grid's balance separately, so a credit belongs to the grid that uses it. */
 function attributeFundWithheldTax(taxMonths: readonly TaxMonth[]): Map<MonthId, Centavos> {
   const withheldTaxByMonthId = new Map<MonthId, Centavos>();
   let unattributedAmount = 0;
@@ -65,7 +65,7 @@ function attributeFundWithheldTax(taxMonths: readonly TaxMonth[]): Map<MonthId, 
   return withheldTaxByMonthId;
 }
 
-function hasActivity(pool: PoolMonth): boolean {
+function hasClosedTrades(pool: PoolMonth): boolean {
   return pool.closedTrades.length > 0;
 }
 

@@ -11,7 +11,7 @@ import {
 import { getTickerRoot, getTickerSuffix, normalizeTicker } from './ticker';
 import { selectCandidates, type LastSeenByTicker } from './tradingNameCandidates';
 
-/** To remember the user's answer, add `tradingNameKey` to that ticker's `Instrument.tradingNames`. */
+/** To store the user's answer, add `tradingNameKey` to that ticker's `Instrument.tradingNames`. */
 export type TickerResolution =
   | { status: 'resolved'; ticker: string }
   | { status: 'ambiguous'; tradingNameKey: string; candidates: string[] }

@@ -50,14 +50,14 @@ function addFractionCost(position: PositionState, cost: Centavos): void {
   position.fractionCost = (position.fractionCost ?? 0) + cost;
 }
 
-/** The cost stays (QA 722). */
+/** The cost is unchanged (QA 722). */
 export function applySplit(position: PositionState, ratio: Ratio): void {
   creditShares(position, removeShares(position), ratio);
 }
 
 /**
  * Returns the attributed cost of the new shares, which is exempt income (QA 721). A short position
- * owes the new shares and receives nothing, so its proceeds stay.
+ * owes the new shares and receives nothing, so its proceeds are unchanged.
  */
 export function applyBonus(position: PositionState, ratio: Ratio, unitAmount: Ratio): Centavos {
   const exemptIncome = multiplyDivide(

@@ -69,7 +69,7 @@ describe('exercises', () => {
     expect(results).toEqual([200_00]);
   });
 
-  it('sends only the unpaired rest through the average', () => {
+  it('adds only the unpaired remainder to the average', () => {
     const ledger = calculateLedger([
       buildPurchase('2026-01-05', 100, 5_00),
       buildPurchase('2026-01-05', 200, 1_00, CALL),
@@ -91,7 +91,7 @@ describe('exercises', () => {
     expect(results).toEqual([50_00]);
   });
 
-  it('lets the unexercised rest of the option expire', () => {
+  it('lets the unexercised remainder of the option expire', () => {
     const ledger = calculateLedger([
       buildPurchase('2026-01-05', 300, 1_00, CALL),
       buildPurchase(EXPIRY, 100, 10_00, CALL_EXERCISE),

@@ -18,7 +18,7 @@ export interface PositionState extends Position {
   market: Market;
   /** Value of one unit at a quoted price of 1.00. */
   pointValue: Centavos;
-  /** Quantity and cost as of the last increase. Reductions leave them, and so the average, alone. */
+  /** Quantity and cost as of the last increase. A reduction changes neither, nor the average. */
   basisQuantity: number;
   basisCost: Centavos;
   shortLots: ShortLot[];

@@ -13,7 +13,7 @@ import {
 export const MIN_CLOSED_TRADE_COUNT = 2;
 
 /**
- * Losses are negative. A zero result is neither a win nor a loss, and it ends a streak.
+ * Losses are negative. A result of 0 ends a streak and counts only in `tradeCount`.
  * A ratio is `Infinity` when there are wins and no losses. Null is an undefined value.
  */
 export interface PerformanceMetrics {

@@ -9,7 +9,7 @@ import {
 
 import { getWatchId } from '../recordIds';
 import { DEFAULT_PORTFOLIO_ID, type SyncRecord } from '../records';
-import { applyRecords, DEFAULT_PORTFOLIO } from '../recordSet';
+import { applyDrafts, DEFAULT_PORTFOLIO } from '../recordSet';
 import { buildPortfolioDeletionDrafts } from './portfolioDrafts';
 
 const PORTFOLIO = buildPortfolio();
@@ -18,11 +18,7 @@ const portfolioId = PORTFOLIO.id;
 function deletePortfolio(records: SyncRecord[], targetPortfolioId: string | null) {
   const recordSet = buildRecordSet([DEFAULT_PORTFOLIO, PORTFOLIO, ...records]);
   const drafts = buildPortfolioDeletionDrafts(recordSet, PORTFOLIO, targetPortfolioId);
-  const updatedAt = '2027-01-10T00:00:00.000Z';
-  return applyRecords(
-    recordSet,
-    drafts.map((draft) => ({ ...draft, updatedAt })),
-  );
+  return applyDrafts(recordSet, drafts);
 }
 
 function buildPricedWatch(ownerId: string, lastPrice: number, date: string) {

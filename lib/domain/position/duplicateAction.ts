@@ -4,7 +4,7 @@ import type { CorporateAction, RecordDraft } from '../records';
 type ActionDraft = RecordDraft<'corporateAction'>;
 
 /**
- * A typed record has the ex-date and Movimentação has the later credit date. The window is shorter
+ * A manual record has the ex-date and Movimentação has the later credit date. The window is shorter
  * than a month, so that a monthly amortisation does not match the previous one.
  */
 const MAX_DATE_DIFFERENCE_DAYS = 20;

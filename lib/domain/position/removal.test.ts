@@ -8,7 +8,7 @@ import {
 } from '@/test/builders';
 
 import { DEFAULT_PORTFOLIO_ID, type SyncRecord } from '../records';
-import { applyDrafts } from '../simulation/hypothesis';
+import { applyDrafts } from '../recordSet';
 import { buildRemovalDrafts, type TradeDisposal } from './removal';
 
 const OTHER_PORTFOLIO = buildPortfolio();

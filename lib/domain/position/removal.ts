@@ -10,7 +10,7 @@ export type TradeDisposal =
   | { disposalType: 'move'; targetPortfolioId: string }
   | { disposalType: 'delete' };
 
-/** Includes the trades that do not count, which would count once the others are gone. */
+/** Includes the trades that do not count, which would count once the others are deleted. */
 export function listPortfolioTrades(
   records: RecordSet,
   portfolioId: string,
@@ -31,7 +31,7 @@ export function findSourceTicker(history: readonly LedgerEntry[]): string | null
   return null;
 }
 
-/** Returns the writes that take `ticker` out of the portfolio. Its income always stays. */
+/** Returns the drafts that remove `ticker` from the portfolio. Its income is kept. */
 export function buildRemovalDrafts(
   records: RecordSet,
   portfolioId: string,

@@ -8,22 +8,13 @@ import { selectCountedTrades } from '../countedTrades';
 import { getMonthId, type IsoDate, type MonthId } from '../dates';
 import type { Ledger } from '../ledger/types';
 import type { Centavos } from '../money';
-import type { RecordDraft, RecordSet, SyncRecord } from '../records';
-import { applyRecords } from '../recordSet';
+import type { RecordSet } from '../records';
 
 /** A paid month whose tax the hypothetical record would change. */
 export interface PaidMonthChange {
   monthId: MonthId;
   totalTaxBefore: Centavos;
   totalTaxAfter: Centavos;
-}
-
-/** Returns `records` as they would be after saving `drafts`. No figure depends on `updatedAt`. */
-export function applyDrafts(records: RecordSet, drafts: readonly RecordDraft[]): RecordSet {
-  return applyRecords(
-    records,
-    drafts.map((draft): SyncRecord => ({ ...draft, updatedAt: '' })),
-  );
 }
 
 /**
@@ -56,7 +47,7 @@ function findRelatedTickers(records: RecordSet, ticker: string): Set<string> {
   records.corporateAction.forEach((action) => addLink(action.ticker, action.targetTicker));
   records.trade.forEach((trade) => addLink(trade.ticker, trade.exercisedTicker));
 
-  // Iterating a Set also visits the values that are added on the way.
+  // Iterating a Set also visits the values that are added during the iteration.
   const relatedTickers = new Set([ticker]);
   for (const relatedTicker of relatedTickers) {
     linkedTickers.get(relatedTicker)?.forEach((linkedTicker) => relatedTickers.add(linkedTicker));

@@ -4,8 +4,8 @@ import { getHistory } from '../ledger/queries';
 import type { ActionEntry, ActionRefusal, Holding, Ledger } from '../ledger/types';
 import type { Centavos } from '../money';
 import type { RecordDraft } from '../records';
+import { applyDrafts } from '../recordSet';
 import {
-  applyDrafts,
   buildTickerLedger,
   findPaidMonthChanges,
   getFirstChangedDate,

@@ -4,8 +4,8 @@ import { getHoldingAt, getTradeEntry } from '../ledger/queries';
 import type { Holding, Ledger } from '../ledger/types';
 import type { Centavos } from '../money';
 import { DEFAULT_PORTFOLIO_ID, type RecordDraft, type RecordSet } from '../records';
+import { applyDrafts } from '../recordSet';
 import {
-  applyDrafts,
   buildTickerLedger,
   findPaidMonthChanges,
   getFirstChangedDate,

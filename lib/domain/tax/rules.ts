@@ -1,11 +1,9 @@
-// Legal rates and limits, reviewed on RULES_REVIEW_DATE. "QA n" is question n of Receita Federal's
+// Legal rates and limits, reviewed on 2027-01-10. "QA n" is question n of Receita Federal's
 // Perguntas e Respostas IRPF 2026.
 import type { IsoDate } from '../dates';
 import type { TradeKind } from '../ledger/types';
 import type { Centavos, Ratio } from '../money';
 import type { AssetClass, LossPool } from '../records';
-
-export const RULES_REVIEW_DATE: IsoDate = '2027-01-10';
 
 /** The rates below do not hold for earlier sales (Lei 11.033/2004). */
 export const RATES_START_DATE: IsoDate = '2005-01-01';

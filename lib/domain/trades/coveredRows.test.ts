@@ -46,7 +46,7 @@ describe('buildCoveredRowDrafts', () => {
 });
 
 describe('previewEdit', () => {
-  it('does not count a covered row in place of the edited trade', () => {
+  it('does not count a covered row instead of the edited trade', () => {
     const calculation = calculate(buildRecordsWithRow(300), '2027-01-10');
 
     const { before, after } = previewEdit(calculation, {

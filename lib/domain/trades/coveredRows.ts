@@ -1,7 +1,7 @@
 import { multiplyDivide } from '../money';
 import { subtractNoteTrades } from '../noteCoverage';
 import type { RecordDraft, RecordSet, Trade } from '../records';
-import { applyDrafts } from '../simulation/hypothesis';
+import { applyDrafts } from '../recordSet';
 
 /**
  * A note's trade hides the spreadsheet rows that repeat it. Returns those rows without the quantity

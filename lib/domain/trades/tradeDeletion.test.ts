@@ -1,7 +1,7 @@
 import { buildNote, buildNoteTrade, buildRecordSet, buildTrade } from '@/test/builders';
 
 import { selectCountedTrades } from '../countedTrades';
-import { applyDrafts } from '../simulation/hypothesis';
+import { applyDrafts } from '../recordSet';
 import { buildBulkDeletionDrafts, buildTradeDeletionDrafts } from './tradeDeletion';
 
 const NOTE = buildNote({ withheldTax: 1_50, dayTradeWithheldTax: 25_00 });
@@ -47,7 +47,7 @@ describe('buildTradeDeletionDrafts', () => {
   }
 
   it.each([
-    ['typed trade', typedPurchase],
+    ['manual trade', typedPurchase],
     ['spreadsheet row', buildTrade({ source: 'b3sheet', brokerId: NOTE.brokerId })],
   ])('does not count the %s that the deleted line hid', (_name, hiddenTrade) => {
     const { trade, note } = deleteTrade(PURCHASE, [hiddenTrade]);
@@ -55,7 +55,7 @@ describe('buildTradeDeletionDrafts', () => {
     expect(selectCountedTrades(trade, note)).toEqual([]);
   });
 
-  it('deletes only the typed trade that the deleted line replaced', () => {
+  it('deletes only the manual trade that the deleted line replaced', () => {
     const typedSale = buildTrade({ side: 'sell', replacedByNoteId: NOTE.id });
 
     const { trade } = deleteTrade(SALE, [PURCHASE, typedPurchase, typedSale]);

@@ -20,7 +20,7 @@ export function buildBulkDeletionDrafts(
   return [...trades.map(toTombstone), ...noteDrafts];
 }
 
-/** Also deletes the spreadsheet rows and typed trades that repeat `trade` and would replace it. */
+/** Also deletes the spreadsheet rows and manual trades that repeat `trade` and would replace it. */
 export function buildTradeDeletionDrafts(records: RecordSet, trade: Trade): RecordDraft[] {
   return [
     ...buildBulkDeletionDrafts(records, [trade]),
@@ -69,7 +69,7 @@ function hasDayTrade(trades: readonly Trade[]): boolean {
   return trades.some(({ side, ticker }) => side === 'sell' && purchasedTickers.has(ticker));
 }
 
-/** Returns the replaced typed trades for which `deletedTrade` is the last line of its note. */
+/** Returns the replaced manual trades for which `deletedTrade` is the last line of its note. */
 function listReplacedTrades(records: RecordSet, deletedTrade: Trade): Trade[] {
   const { id, noteId, ticker, side } = deletedTrade;
   if (noteId === null) return [];

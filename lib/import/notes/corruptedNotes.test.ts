@@ -4,7 +4,7 @@ import { layOutNote } from '@/test/notePdf/buildNotePdf';
 import { readPlacedPages } from '@/test/notePdf/readPlacedPages';
 import { SPOT_LAYOUTS } from '@/test/notePdf/spotLayouts';
 
-const RUNS = { seed: 20250310, numRuns: 100 };
+const PROPERTY_OPTIONS = { seed: 20250310, numRuns: 100 };
 const FIGURE = /^-?[\d.]+(,\d+)?$/;
 const TABLE_TOP = 246;
 const GRID_VALUE_OFFSET = 9;
@@ -79,7 +79,7 @@ function hasLabel(figure, pages, labelPattern) {
 }
 
 /** Excludes a tax outside the net amount, which no total covers. */
-function pickFigure(note, pages, index) {
+function selectFigure(note, pages, index) {
   const uncoveredTaxLabel = note.deductedTaxes?.length ? /^IRRF/ : /^I\.?R\.?R\.?F/;
   const figures = listFigures(pages).filter(
     (figure) => !hasLabel(figure, pages, uncoveredTaxLabel),
@@ -118,7 +118,7 @@ describe.each([
           withheldTax: note.withheldTax ?? 0,
         });
       }),
-      RUNS,
+      PROPERTY_OPTIONS,
     );
   });
 
@@ -126,13 +126,13 @@ describe.each([
     fc.assert(
       fc.property(notes, indexes, (note, index) => {
         const pages = layOutNote(note);
-        const figure = pickFigure(note, pages, index);
+        const figure = selectFigure(note, pages, index);
         const dropRow = (page) =>
           page.includes(figure) ? page.filter(({ y }) => y !== figure.y) : page;
 
         expectRefusedOrUnchanged(pages, pages.map(dropRow));
       }),
-      RUNS,
+      PROPERTY_OPTIONS,
     );
   });
 
@@ -140,14 +140,14 @@ describe.each([
     fc.assert(
       fc.property(notes, indexes, (note, index) => {
         const pages = layOutNote(note);
-        const figure = pickFigure(note, pages, index);
+        const figure = selectFigure(note, pages, index);
 
         expectRefusedOrUnchanged(
           pages,
           pages.map((page) => page.filter((item) => item !== figure)),
         );
       }),
-      RUNS,
+      PROPERTY_OPTIONS,
     );
   });
 
@@ -156,7 +156,7 @@ describe.each([
     fc.assert(
       fc.property(notes, indexes, indexes, increments, (note, index, digitIndex, increment) => {
         const pages = layOutNote(note);
-        const figure = pickFigure(note, pages, index);
+        const figure = selectFigure(note, pages, index);
         const damagedFigure = { ...figure, text: changeDigit(figure.text, digitIndex, increment) };
         const replaceFigure = (item) => (item === figure ? damagedFigure : item);
 
@@ -165,7 +165,7 @@ describe.each([
           pages.map((page) => page.map(replaceFigure)),
         );
       }),
-      RUNS,
+      PROPERTY_OPTIONS,
     );
   });
 });

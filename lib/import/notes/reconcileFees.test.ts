@@ -110,7 +110,7 @@ describe('withheld tax', () => {
     expect((await readOnlyNote(pages)).dayTradeWithheldTax).toBe(0);
   });
 
-  it('does not stand in for a lost fee of the same amount', async () => {
+  it('is not mistaken for a missing fee of the same amount', async () => {
     const [page] = layOutNote({ lines: [SALE], fees: { Emolumentos: 20 }, withheldTax: 20 });
     const feeY = page.find(({ text }) => text === 'Emolumentos').y;
 

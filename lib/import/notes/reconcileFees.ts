@@ -6,7 +6,7 @@ import { listSignedValues, type SignedAmount } from './printedValues';
 /** Brokers round each fee and its subtotal separately. */
 const FEE_ROUNDING_TOLERANCE: Centavos = 5;
 
-export interface FeeEvidence {
+export interface PrintedTotals {
   /** Credits minus debits of the note's lines. */
   netOperations: Centavos;
   netAmount: SignedAmount;
@@ -27,20 +27,20 @@ interface ReconciledFees {
 /**
  * Determines the fees from three printed sources: the fee rows, the subtotals and the net amount.
  * Two of them must agree, so that one wrong figure cannot become a wrong fee. Each withheld tax
- * can be inside or outside the net amount, and only this arithmetic tells which.
+ * can be inside or outside the net amount, and only this arithmetic determines which.
  */
-export function reconcileFees(evidence: FeeEvidence): ReconciledFees {
-  const { netOperations, feeItems, subtotalCharges, withheldTax, dayTradeWithheldTax } = evidence;
+export function reconcileFees(totals: PrintedTotals): ReconciledFees {
+  const { netOperations, feeItems, subtotalCharges, withheldTax, dayTradeWithheldTax } = totals;
   const itemizedFees = sumBy(feeItems, (fee) => fee);
   const taxDeductions = [0, withheldTax, dayTradeWithheldTax, withheldTax + dayTradeWithheldTax];
   const getDifference = ({ fees }: ReconciledFees) => Math.abs(fees - itemizedFees);
   const matchesSubtotals = (fees: Centavos) =>
     taxDeductions.some((deduction) => subtotalCharges.includes(fees + deduction));
 
-  const [derived] = listSignedValues(evidence.netAmount)
+  const [derived] = listSignedValues(totals.netAmount)
     .flatMap((netAmount) => {
       const charges = netOperations - netAmount;
-      const maxDeduction = subtotalCharges.includes(charges) ? evidence.lastSubtotal : charges;
+      const maxDeduction = subtotalCharges.includes(charges) ? totals.lastSubtotal : charges;
       return taxDeductions
         .filter((deduction) => deduction <= maxDeduction)
         .map((deduction) => ({ fees: charges - deduction, netAmount }));
@@ -61,6 +61,6 @@ export function reconcileFees(evidence: FeeEvidence): ReconciledFees {
   }
   throw new NoteError(
     'totalsMismatch',
-    `Net operations ${netOperations} less fees ${itemizedFees} is not the net amount ${evidence.netAmount.magnitude}`,
+    `Net operations ${netOperations} less fees ${itemizedFees} is not the net amount ${totals.netAmount.magnitude}`,
   );
 }

@@ -62,7 +62,7 @@ export interface ParsedNote {
 /** `spot` is the B3 equities note, which includes options; `futures` is the BM&F note. */
 export type NoteLayout = 'spot' | 'futures';
 
-/** A line before it is filed under `lines` or `skippedLines`. */
+/** A line before it is assigned to `lines` or `skippedLines`. */
 export interface PrintedLine extends NoteLine {
   skipReason: SkippedLineReason | null;
 }

@@ -55,7 +55,7 @@ async function extractPages(
   for (let pageNumber = 1; pageNumber <= pageCount; pageNumber += 1) {
     pages.push(await extractPage(document, pageNumber));
     onProgress?.({ page: pageNumber, pageCount });
-    // pdf.js shares the UI thread, which needs a turn to draw the progress and handle a cancel.
+    // pdf.js blocks the JavaScript thread, which must render the progress and handle a cancel.
     if (performance.now() - lastYieldTime >= YIELD_INTERVAL_MS) {
       await yieldToEventLoop();
       lastYieldTime = performance.now();

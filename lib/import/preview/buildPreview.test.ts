@@ -40,8 +40,8 @@ describe('buildPreview', () => {
   });
 
   it("continues the day's sequence, taking notes in the order of their numbers", async () => {
-    const typedTrade = buildPurchase(DATE, 5, 9_00, { ticker: 'ITSA4', sequence: 3 });
-    const importer = await createImporter([typedTrade]);
+    const manualTrade = buildPurchase(DATE, 5, 9_00, { ticker: 'ITSA4', sequence: 3 });
+    const importer = await createImporter([manualTrade]);
 
     await importer.importFiles([
       await buildPdf('10', 'VALE ON'),
@@ -55,7 +55,7 @@ describe('buildPreview', () => {
     ]);
   });
 
-  it("derives a split's ratio from the trades of the same pick", async () => {
+  it("derives a split's ratio from the trades of the same batch", async () => {
     const importer = await createImporter();
     const movements = buildMovementsSheet([
       { date: '2025-04-01', movement: 'Desdobro', quantity: 200 },

@@ -2,11 +2,11 @@ import { createAssetClassResolver } from '@/lib/domain/instruments/assetClass';
 import { sumBy } from '@/lib/domain/money';
 import { compareStrings } from '@/lib/domain/ordering';
 import type { RecordDraft, RecordSet } from '@/lib/domain/records';
-import { applyRecords, getRecordKey } from '@/lib/domain/recordSet';
+import { applyDrafts, applyRecords, getRecordKey } from '@/lib/domain/recordSet';
 import type { ParsedFile } from '@/lib/import/reading/types';
 
 import { countSupersededRows, getRemainingQuantities, markCoveredRow } from './coverage';
-import { applyDrafts, createFilePlan, type FilePlan, isBlocked } from './filePlan';
+import { createFilePlan, type FilePlan, isBlocked } from './filePlan';
 import { planMovements } from './planMovements';
 import { planNotes } from './planNotes';
 import { planSheet } from './planSheet';
@@ -46,10 +46,10 @@ export function buildPreview(files: readonly ParsedFile[], context: PreviewConte
     if (content && 'trades' in content) addDrafts(changes, planSheet(plan, content, getContext()));
   }
   // Proposals depend on asset classes, so they see the answers about trades as records.
-  rememberAnswers(plans, changes, getContext());
+  addAnswerDrafts(plans, changes, getContext());
   for (const { plan, sheet } of listMovementSheets(plans)) {
     addDrafts(changes, planMovements(plan, sheet, getContext()));
-    rememberAnswers([plan], changes, getContext());
+    addAnswerDrafts([plan], changes, getContext());
   }
   return assemblePreview(plans, changes, context.records);
 }
@@ -70,7 +70,7 @@ function restoreExports(plans: readonly FilePlan[], changes: PendingChanges): vo
   }
 }
 
-function rememberAnswers(
+function addAnswerDrafts(
   plans: readonly FilePlan[],
   changes: PendingChanges,
   context: SecurityContext,

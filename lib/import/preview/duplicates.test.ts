@@ -28,7 +28,7 @@ describe('duplicate notes', () => {
     expect(drafts).toEqual([]);
   });
 
-  it('imports a note once when two files of one pick hold it', async () => {
+  it('imports a note once when two files of one batch hold it', async () => {
     const importer = await createImporter();
 
     const { counts } = await importer.importFiles([await buildPdf(), await buildPdf()]);
@@ -107,7 +107,7 @@ describe('duplicate spreadsheet rows', () => {
   it.each([
     [2, 3],
     [3, 2],
-  ])('counts occurrences across files of %i and %i rows in one pick', async (...rowCounts) => {
+  ])('counts occurrences across files of %i and %i rows in one batch', async (...rowCounts) => {
     const importer = await createImporter();
 
     await importer.importFiles(rowCounts.map((count) => buildTradesSheet(Array(count).fill(ROW))));
@@ -120,7 +120,7 @@ describe('duplicate spreadsheet rows', () => {
     { brokerId: null, expectedQuantity: 200 },
     { brokerId: 'inter', expectedQuantity: 300 },
   ])(
-    'holds $expectedQuantity after two rows and a typed trade at broker $brokerId',
+    'holds $expectedQuantity after two rows and a manual trade at broker $brokerId',
     async ({ brokerId, expectedQuantity }) => {
       const importer = await createImporter([buildPurchase(DATE, 100, 10_00, { brokerId })]);
 
@@ -147,11 +147,11 @@ describe('a note and a spreadsheet of the same trades', () => {
     [[['sheet'], ['note']]],
     [[['note', 'sheet']]],
     [[['sheet', 'note']]],
-  ])('counts only the note after the picks %j', async (picks) => {
+  ])('counts only the note after the batches %j', async (batches) => {
     const importer = await createImporter();
     const contents = { note: await buildPdf(), sheet: buildTradesSheet([ROW]) };
 
-    for (const pick of picks) await importer.importFiles(pick.map((name) => contents[name]));
+    for (const batch of batches) await importer.importFiles(batch.map((name) => contents[name]));
 
     expect(importer.getCalculation().trades).toMatchObject([{ source: 'pdf', fees: 30 }]);
   });

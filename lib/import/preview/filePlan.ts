@@ -1,5 +1,3 @@
-import type { RecordDraft, RecordSet } from '@/lib/domain/records';
-import { applyRecords } from '@/lib/domain/recordSet';
 import type { ParsedFile } from '@/lib/import/reading/types';
 
 import { selectUnansweredQuestions, selectUniqueQuestions } from './questions';
@@ -11,9 +9,6 @@ export interface FilePlan {
   preview: FilePreview;
   questions: Question[];
 }
-
-/** No stage compares a draft's `updatedAt`; the record store assigns the real one. */
-const UNSAVED_TIMESTAMP = '1970-01-01T00:00:00.000Z';
 
 export function createFilePlan(file: ParsedFile): FilePlan {
   return {
@@ -42,12 +37,4 @@ export function setQuestions(plan: FilePlan, questions: readonly Question[]): vo
 
 export function isBlocked(plan: FilePlan): boolean {
   return plan.preview.unansweredQuestions.length > 0;
-}
-
-/** Returns `records` as they will be once `drafts` are saved. */
-export function applyDrafts(records: RecordSet, drafts: readonly RecordDraft[]): RecordSet {
-  return applyRecords(
-    records,
-    drafts.map((draft) => ({ ...draft, updatedAt: UNSAVED_TIMESTAMP })),
-  );
 }

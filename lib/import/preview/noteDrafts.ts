@@ -30,7 +30,7 @@ interface ResolvedLine {
   amount: Centavos;
 }
 
-/** Stands for the broker of a note that prints neither a name nor a CNPJ. */
+/** The broker of a note that prints neither a name nor a CNPJ. */
 const UNKNOWN_BROKER = { id: 'unknown', name: '?' };
 
 export function buildNoteDrafts(parsedNote: ParsedNote, context: SecurityContext): NoteDrafts {

@@ -7,7 +7,7 @@ import { type FilePlan, isBlocked, setQuestions } from './filePlan';
 import { buildNoteDrafts, type NoteDrafts } from './noteDrafts';
 import type { SecurityContext } from './securities';
 import { isWithinRecordLimits } from './tradeLimits';
-import { createTradePool, takeTypedTrades } from './tradeMatching';
+import { createTradePool, takeManualTrades } from './tradeMatching';
 import { toTradePreview } from './tradeRows';
 import type { NotePreview, TradeStatus } from './types';
 
@@ -46,7 +46,7 @@ export function planNotes(plans: readonly FilePlan[], context: SecurityContext):
       isSaved ? draft : { ...draft, sequence: allocateSequence(draft.date) },
     ),
   );
-  return [...notes.map(({ note }) => note), ...trades, ...replaceTypedTrades(notes, context)];
+  return [...notes.map(({ note }) => note), ...trades, ...replaceManualTrades(notes, context)];
 }
 
 /** The id of a note with no number derives from its lines. */
@@ -113,7 +113,7 @@ function toNotePreview(
   };
 }
 
-function replaceTypedTrades(
+function replaceManualTrades(
   plannedNotes: readonly PlannedNote[],
   { records, answers }: SecurityContext,
 ): RecordDraft<'trade'>[] {
@@ -126,14 +126,14 @@ function replaceTypedTrades(
 
   return plannedNotes.flatMap(({ note, rows, preview }) => {
     const lines = rows.map(({ draft }) => draft);
-    preview.replacements = takeTypedTrades(pool, lines).map((typedTrade) => ({
-      typedTrade,
-      isEnabled: !answers.keptTradeIds.includes(typedTrade.id),
+    preview.replacements = takeManualTrades(pool, lines).map((manualTrade) => ({
+      manualTrade,
+      isEnabled: !answers.keptTradeIds.includes(manualTrade.id),
     }));
-    return preview.replacements.flatMap(({ typedTrade, isEnabled }) => {
+    return preview.replacements.flatMap(({ manualTrade, isEnabled }) => {
       const replacedByNoteId = isEnabled ? note.id : null;
-      const isUnchanged = replacedByNoteId === typedTrade.replacedByNoteId;
-      return isUnchanged ? [] : [{ ...typedTrade, replacedByNoteId }];
+      const isUnchanged = replacedByNoteId === manualTrade.replacedByNoteId;
+      return isUnchanged ? [] : [{ ...manualTrade, replacedByNoteId }];
     });
   });
 }

@@ -24,7 +24,7 @@ describe('tickers and classes', () => {
     expect(importer.getQuantities()).toEqual({ MGLU3: 100 });
   });
 
-  it('tells apart a unit, an FII and an ETF although all end in 11', async () => {
+  it('distinguishes a unit, an FII and an ETF although all end in 11', async () => {
     const importer = await createImporter();
 
     await importer.importFiles([
@@ -59,7 +59,7 @@ describe('questions', () => {
     expect(importer.getQuantities()).toEqual({ PETR4: 100 });
   });
 
-  it('remembers the ticker for later imports', async () => {
+  it('stores the ticker for later imports', async () => {
     const importer = await createImporter();
     const answers = { tickers: { EMPRESANOVAON: ' novz3f' } };
     await importer.importFiles([await buildPdf([UNKNOWN_NAME])], answers);
@@ -108,7 +108,7 @@ describe('questions', () => {
     expect(files[0].unansweredQuestions).toMatchObject([{ type: 'assetClass', ticker: 'ZZZZ11' }]);
   });
 
-  it('remembers the class of a spreadsheet ticker', async () => {
+  it('stores the class of a spreadsheet ticker', async () => {
     const importer = await createImporter();
     const answers = { assetClasses: { ZZZZ11: 'fiagro' as const } };
     await importer.importFiles([buildTradesSheet([{ ticker: 'ZZZZ11' }])], answers);
@@ -120,7 +120,7 @@ describe('questions', () => {
     ]);
   });
 
-  describe('about an exercise whose stock is unclear', () => {
+  describe('about an exercise whose stock is ambiguous', () => {
     const sheet = buildTradesSheet([
       { ticker: 'PETRC300E', market: 'Exercício de Opção de Compra' },
     ]);

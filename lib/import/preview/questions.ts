@@ -12,7 +12,7 @@ export function selectUnansweredQuestions(questions: readonly Question[]): Quest
   return questions.filter((question) => question.answer === null);
 }
 
-/** Returns the instrument records that remember the answers, so that no later import asks again. */
+/** Returns the instrument records that store the answers, so that no later import asks again. */
 export function buildInstrumentDrafts(
   questions: readonly Question[],
   { records, answers, getAssetClass }: SecurityContext,

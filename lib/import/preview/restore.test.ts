@@ -61,7 +61,7 @@ describe('restoring an export', () => {
     expect(importer.getRecords().trade).toMatchObject([{ fees: testCase.expectedFees }]);
   });
 
-  it('takes the later write from two exports of one pick', async () => {
+  it('takes the later write from two exports of one batch', async () => {
     const trade = buildTrade({ updatedAt: EARLIER_TIME });
     const editedTrade = { ...trade, fees: 5_00, updatedAt: LATER_TIME };
     const importer = await createImporter();

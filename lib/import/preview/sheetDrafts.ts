@@ -17,7 +17,7 @@ interface IdentifiedRow {
 /** Hashing the ids is the preview's largest cost, and the preview is rebuilt on every answer. */
 const identifiedRowsCache = new WeakMap<readonly SheetTradeRow[], IdentifiedRow[]>();
 
-function identifyRows(sheetRows: readonly SheetTradeRow[]): IdentifiedRow[] {
+function assignRowIds(sheetRows: readonly SheetTradeRow[]): IdentifiedRow[] {
   const institutions = [...new Set(sheetRows.map(({ institution }) => institution))];
   const brokerIds = new Map(institutions.map((name) => [name, resolveBroker(name ?? '')?.id]));
   const createRowId = createRowIdGenerator();
@@ -34,7 +34,7 @@ export function buildSheetRows(
   sheetRows: readonly SheetTradeRow[],
   context: SecurityContext,
 ): TradeRow[] {
-  const identifiedRows = identifiedRowsCache.get(sheetRows) ?? identifyRows(sheetRows);
+  const identifiedRows = identifiedRowsCache.get(sheetRows) ?? assignRowIds(sheetRows);
   identifiedRowsCache.set(sheetRows, identifiedRows);
 
   return identifiedRows.map(({ row, id, brokerId }) => {

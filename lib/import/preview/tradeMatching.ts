@@ -3,7 +3,7 @@ import type { RecordDraft, Trade } from '@/lib/domain/records';
 
 type TradeDraft = RecordDraft<'trade'>;
 
-/** Saved trades that can each be matched once, which is what counts occurrences. */
+/** Saved trades by `getPoolKey`. A match removes its trade, so each one matches once. */
 export type TradePool = Map<string, Trade[]>;
 
 function getPoolKey({ date, ticker, side }: TradeDraft): string {
@@ -46,14 +46,14 @@ export function takeIdenticalTrade(pool: TradePool, draft: TradeDraft): Trade | 
   );
 }
 
-/** A typed average price can be rounded either way. */
+/** A manual average price can be rounded either way. */
 const AVERAGE_PRICE_TOLERANCE = 1;
 
 /**
- * Removes and returns the typed trades that a note's `lines` list: identical ones first, then
- * those typed as one order that the note prints as several executions.
+ * Removes and returns the manual trades that a note's `lines` list: identical ones first, then
+ * those entered as one order that the note prints as several executions.
  */
-export function takeTypedTrades(pool: TradePool, lines: readonly TradeDraft[]): Trade[] {
+export function takeManualTrades(pool: TradePool, lines: readonly TradeDraft[]): Trade[] {
   const matches: Trade[] = [];
   const unmatchedLines = new Map<string, [TradeDraft, ...TradeDraft[]]>();
   for (const line of lines) {

@@ -13,7 +13,7 @@ export interface ImportAnswers {
   tickers: Readonly<Record<string, string>>;
   /** Classes by `AssetClassQuestion.ticker`. */
   assetClasses: Readonly<Record<string, AssetClass>>;
-  /** Typed trades whose replacement the user switched off. */
+  /** Manual trades whose replacement the user switched off. */
   keptTradeIds: readonly string[];
   proposalEdits: ProposalEdits;
 }
@@ -29,16 +29,16 @@ export interface PreviewContext {
   records: RecordSet;
   /** Receives the imported trades. */
   portfolioId: string;
-  /** From `createImportId`, once for each pick. */
+  /** From `createImportId`, once for each batch. */
   importId: string;
-  /** From `loadTickerResolver`, once for each pick. */
+  /** From `loadTickerResolver`, once for each batch. */
   tickerResolver: TickerResolver;
   answers: ImportAnswers;
 }
 
 export interface TickerQuestion {
   type: 'unknownName' | 'ambiguousName' | 'exerciseStock';
-  /** The trading name key under which the answer is remembered. */
+  /** The trading name key under which the answer is stored. */
   id: string;
   /** As printed: `ALPHABET DRN`, `KLBNM199E`. */
   securityText: string;
@@ -57,7 +57,7 @@ export interface AssetClassQuestion {
 export type Question = TickerQuestion | AssetClassQuestion;
 
 /**
- * - `duplicate`: already saved, or in an earlier file of the pick; not saved again.
+ * - `duplicate`: already saved, or in an earlier file of the batch; not saved again.
  * - `coveredByNote`: a spreadsheet row that a note covers; saved, but not counted.
  * - `partlyCovered`: the same, except that `remainingQuantity` is counted.
  * - `blocked`: its file has an unanswered question.
@@ -81,9 +81,9 @@ export interface TradePreview {
   fees: Centavos;
 }
 
-/** A typed trade that a note of this import also lists. */
+/** A manual trade that a note of this import also lists. */
 export interface Replacement {
-  typedTrade: Trade;
+  manualTrade: Trade;
   isEnabled: boolean;
 }
 
@@ -135,7 +135,7 @@ export interface ImportCounts {
 }
 
 export interface ImportPreview {
-  /** In the order of the pick. */
+  /** In the order of the batch. */
   files: FilePreview[];
   /** Each question once, answered ones included. */
   questions: Question[];

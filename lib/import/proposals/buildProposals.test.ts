@@ -37,9 +37,9 @@ const listDuplicateFlags = ({ proposals }) => proposals.map((proposal) => propos
 
 describe('a history of events', () => {
   it('ends at the position that B3 holds', async () => {
-    const saved = saveProposals(await proposeRows(HISTORY, HOLDING));
+    const savedRecords = saveProposals(await proposeRows(HISTORY, HOLDING));
 
-    const { ledger } = calculate(buildRecordSet([...HOLDING, ...saved]), '2025-07-01');
+    const { ledger } = calculate(buildRecordSet([...HOLDING, ...savedRecords]), '2025-07-01');
 
     expect(ledger.positions).toContainEqual(
       expect.objectContaining({ ticker: 'PETR4', quantity: 240, fractionCost: null }),
@@ -134,40 +134,42 @@ describe('subscriptions', () => {
 
 describe('duplicates', () => {
   it('marks every proposal of a file that was imported before', async () => {
-    const saved = saveProposals(await proposeRows(HISTORY, HOLDING));
+    const savedRecords = saveProposals(await proposeRows(HISTORY, HOLDING));
 
-    const result = await proposeRows(HISTORY, [...HOLDING, ...saved]);
+    const result = await proposeRows(HISTORY, [...HOLDING, ...savedRecords]);
 
     expect(listDuplicateFlags(result)).toEqual([true, true, true, true, true]);
   });
 
   it('shows the saved ratio of a split that was imported before', async () => {
-    const saved = saveProposals(await proposeRows([SPLIT], HOLDING));
+    const savedRecords = saveProposals(await proposeRows([SPLIT], HOLDING));
 
-    const { proposals } = await proposeRows([SPLIT], [...HOLDING, ...saved]);
+    const { proposals } = await proposeRows([SPLIT], [...HOLDING, ...savedRecords]);
 
     expect(proposals[0].draft).toMatchObject({ ratioFrom: 1, ratioTo: 2 });
   });
 
-  it('marks a split that was typed with its earlier ex-date', async () => {
-    const typed = buildCorporateAction({
+  it('marks a split that was entered manually with its earlier ex-date', async () => {
+    const manualRecord = buildCorporateAction({
       date: '2025-02-06',
       ticker: 'PETR4',
       actionType: 'split',
     });
 
-    expect(listDuplicateFlags(await proposeRows([SPLIT], [...HOLDING, typed]))).toEqual([true]);
+    expect(listDuplicateFlags(await proposeRows([SPLIT], [...HOLDING, manualRecord]))).toEqual([
+      true,
+    ]);
   });
 
-  it('lets one typed payment cover only one of two identical rows', async () => {
-    const typed = buildIncome({
+  it('lets one manual payment cover only one of two identical rows', async () => {
+    const manualRecord = buildIncome({
       date: '2025-05-12',
       ticker: 'PETR4',
       incomeType: 'dividend',
       amount: 4250,
     });
 
-    const result = await proposeRows([DIVIDEND, DIVIDEND], [typed]);
+    const result = await proposeRows([DIVIDEND, DIVIDEND], [manualRecord]);
 
     expect(listDuplicateFlags(result)).toEqual([true, false]);
   });

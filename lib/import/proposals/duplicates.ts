@@ -37,7 +37,7 @@ function isSameIncome(saved: RecordDraft<'income'>, draft: RecordDraft<'income'>
   );
 }
 
-/** Removes the first match, so that each typed record covers one row. */
+/** Removes the first match, so that each manual record covers one row. */
 function takeMatch<Saved>(
   unmatched: Saved[],
   isMatch: (saved: Saved) => boolean,
@@ -47,8 +47,8 @@ function takeMatch<Saved>(
 }
 
 /**
- * Returns a function that finds the saved record of the same fact as a draft. An imported record has
- * the draft's id, even after an edit; a typed one is compared by its values.
+ * Returns a function that finds the saved record of the same event as a draft. An imported record has
+ * the draft's id, even after an edit; a manual one is compared by its values.
  */
 export function createDuplicateMatcher(
   records: RecordSet,
@@ -60,10 +60,10 @@ export function createDuplicateMatcher(
       record,
     ]),
   );
-  const isTyped = (record: ProposalDraft): boolean => record.importId === null;
-  const typedActions = records.corporateAction.filter(isTyped);
-  const typedTrades = records.trade.filter(isTyped);
-  const typedIncome = records.income.filter(isTyped);
+  const isManual = (record: ProposalDraft): boolean => record.importId === null;
+  const manualActions = records.corporateAction.filter(isManual);
+  const manualTrades = records.trade.filter(isManual);
+  const manualIncome = records.income.filter(isManual);
 
   return (draft) => {
     if (recordsById.has(draft.id)) {
@@ -71,11 +71,11 @@ export function createDuplicateMatcher(
     }
     switch (draft.recordType) {
       case 'corporateAction':
-        return takeMatch(typedActions, (saved) => isSameAction(saved, draft));
+        return takeMatch(manualActions, (saved) => isSameAction(saved, draft));
       case 'trade':
-        return takeMatch(typedTrades, (saved) => isSameSubscription(saved, draft));
+        return takeMatch(manualTrades, (saved) => isSameSubscription(saved, draft));
       case 'income':
-        return takeMatch(typedIncome, (saved) => isSameIncome(saved, draft));
+        return takeMatch(manualIncome, (saved) => isSameIncome(saved, draft));
     }
   };
 }

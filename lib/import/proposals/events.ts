@@ -17,7 +17,7 @@ const EVENT_KINDS = [
   'yield',
 ] as const;
 
-/** Income and subscriptions belong to one broker; a corporate action is one fact for all of them. */
+/** Income and subscriptions belong to one broker; a corporate action is one event for all of them. */
 const PER_ROW_KINDS: readonly MovementKind[] = [
   'subscriptionExercise',
   'dividend',
@@ -27,7 +27,7 @@ const PER_ROW_KINDS: readonly MovementKind[] = [
 
 export type EventKind = (typeof EVENT_KINDS)[number];
 
-/** The rows that describe one fact. */
+/** The rows that describe one event. */
 export interface MovementEvent extends Pick<MovementRow, 'date' | 'ticker' | 'institution'> {
   kind: EventKind;
   rows: MovementRow[];

@@ -5,12 +5,9 @@ import { buildLedger } from '@/lib/domain/ledger/buildLedger';
 import { getPosition } from '@/lib/domain/ledger/queries';
 import type { ActionRefusal, Ledger } from '@/lib/domain/ledger/types';
 import type { CorporateAction, RecordDraft, RecordSet, Trade } from '@/lib/domain/records';
-import { compareTrades } from '@/lib/domain/recordSet';
+import { compareTrades, toUnsavedRecord } from '@/lib/domain/recordSet';
 
 import type { ProposalDraft } from './types';
-
-/** The ledger does not read `updatedAt`. */
-const UNSAVED = { updatedAt: new Date(0).toISOString() };
 
 /** The user's holdings under the saved records and the proposals accepted so far. */
 export interface Holdings {
@@ -65,7 +62,7 @@ export function createHoldings(records: RecordSet): Holdings {
       getPosition(buildOpeningLedger(ticker, date, actions), ticker)?.quantity ?? 0,
 
     findRefusal(action) {
-      const allActions = [...actions, { ...action, ...UNSAVED }];
+      const allActions = [...actions, toUnsavedRecord(action)];
       const { warnings } = buildOpeningLedger(action.ticker, action.date, allActions);
       const warning = warnings.find(({ recordId }) => recordId === action.id);
       return warning?.code === 'actionRefused' ? warning.refusal : null;
@@ -73,9 +70,9 @@ export function createHoldings(records: RecordSet): Holdings {
 
     addDraft(draft) {
       if (draft.recordType === 'corporateAction') {
-        actions.push({ ...draft, ...UNSAVED });
+        actions.push(toUnsavedRecord(draft));
       } else if (draft.recordType === 'trade') {
-        addTrade({ ...draft, ...UNSAVED });
+        addTrade(toUnsavedRecord(draft));
       }
     },
   };

@@ -46,7 +46,7 @@ export interface Proposal {
   heldQuantity: number | null;
   /** Why a complete corporate action cannot apply to the holding on its date. */
   refusal: ActionRefusal | null;
-  /** The same fact is already saved, and `draft` is that record. */
+  /** The same event is already saved, and `draft` is that record. */
   isDuplicate: boolean;
   /** Whether confirming the import saves it: complete, applicable, not a duplicate and not declined. */
   isAccepted: boolean;

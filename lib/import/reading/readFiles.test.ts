@@ -37,7 +37,7 @@ describe('readFiles', () => {
     ]);
   });
 
-  it('reads the files after a bad one', async () => {
+  it('reads the files after an unreadable one', async () => {
     const unreadableFile = {
       name: 'a',
       size: 1,
@@ -126,7 +126,7 @@ describe('readFiles', () => {
 });
 
 describe('readFiles with protected PDFs', () => {
-  it('reuses a password for the other files of the pick', async () => {
+  it('reuses a password for the other files of the batch', async () => {
     const requestPassword = jest.fn().mockResolvedValue('123');
     const files = [await pickProtectedPdf('123'), await pickProtectedPdf('123')];
 
@@ -150,7 +150,7 @@ describe('readFiles with protected PDFs', () => {
   it.each([
     { passwords: [], code: 'passwordRequired' },
     { passwords: ['999'], code: 'wrongPassword' },
-  ])('fails with $code when the user gives up after $passwords', async ({ passwords, code }) => {
+  ])('fails with $code when the user cancels after $passwords', async ({ passwords, code }) => {
     const requestPassword = async () => passwords.shift() ?? null;
 
     const [parsedFile] = await readFiles(

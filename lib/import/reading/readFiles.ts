@@ -18,7 +18,7 @@ interface FileOptions extends ReadOptions {
   knownPasswords: string[];
 }
 
-/** Reads `files` in order. A bad file yields its failures; only cancellation rejects. */
+/** Reads `files` in order. An invalid file yields its failures; only cancellation rejects. */
 export async function readFiles(
   files: readonly PickedFile[],
   options: ReadOptions,

@@ -1,12 +1,12 @@
 import { ImportError } from '@/lib/import/errors';
 
 interface UnlockOptions {
-  /** Passwords that opened earlier files of the pick. One that opens this file is appended. */
+  /** Passwords that opened earlier files of the batch. One that opens this file is appended. */
   knownPasswords: string[];
   requestPassword(isRetry: boolean): Promise<string | null>;
 }
 
-/** Calls `read` with no password, then each known one, then typed ones until the user gives up. */
+/** Calls `read` with no password, then each known one, then requested ones until the user cancels. */
 export async function unlockPdf<Result>(
   read: (password?: string) => Promise<Result>,
   { knownPasswords, requestPassword }: UnlockOptions,

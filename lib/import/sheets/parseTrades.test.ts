@@ -108,8 +108,8 @@ describe('Negociação', () => {
     ['a negative quantity', { quantity: -100 }, 'invalidCell', 'Quantidade'],
     ['a zero price', { unitPrice: 0 }, 'invalidCell', 'Preço'],
     ['an amount that is not quantity times price', { amount: 300 }, 'amountMismatch', 'Valor'],
-  ])('names the row and column of %s', async (_name, badRow, code, column) => {
-    await expect(readTrades([badRow, {}])).rejects.toMatchObject({
+  ])('names the row and column of %s', async (_name, invalidRow, code, column) => {
+    await expect(readTrades([invalidRow, {}])).rejects.toMatchObject({
       code,
       details: { row: 3, column },
     });

@@ -22,7 +22,7 @@ async function readGrids(bytes: Uint8Array): Promise<Grid[]> {
   return readWorkbook(bytes, isZip ? 'zip' : 'compoundFile');
 }
 
-/** Reads a B3 export saved as xlsx, xls, ods or CSV. Throws `ImportError` at the first bad row. */
+/** Reads a B3 export saved as xlsx, xls, ods or CSV. Throws `ImportError` at the first invalid row. */
 export async function readSheet(bytes: Uint8Array): Promise<ParsedSheet> {
   const table = findTable(await readGrids(bytes));
   return table.layout === 'movements' ? parseMovements(table) : parseTrades(table);

@@ -52,10 +52,10 @@ const FORMATS = [
   { format: 'csv', delimiter: '\t', decimalMark: ',', encoding: 'utf16le' },
 ];
 
-async function readFacts(bytes) {
+async function readParsedRows(bytes) {
   const sheet = await readSheet(bytes);
   return (sheet.trades ?? sheet.movements).map(
-    ({ rowNumber, description, institution, ...facts }) => facts,
+    ({ rowNumber, description, institution, ...fields }) => fields,
   );
 }
 
@@ -63,45 +63,45 @@ describe.each([
   ['Negociação', TRADES],
   ['Movimentação', MOVEMENTS],
 ])('%s saved again', (_name, cells) => {
-  let expectedFacts;
+  let expectedRows;
 
   beforeAll(async () => {
-    expectedFacts = await readFacts(writeSheet(cells));
+    expectedRows = await readParsedRows(writeSheet(cells));
   });
 
   it.each(FORMATS)('gives the same result as %j', async (options) => {
-    expect(await readFacts(writeSheet(cells, options))).toEqual(expectedFacts);
+    expect(await readParsedRows(writeSheet(cells, options))).toEqual(expectedRows);
   });
 
   it.each(Object.keys(EDITS))('gives the same result as xlsx with %s', async (editName) => {
-    expect(await readFacts(writeSheet(EDITS[editName](cells)))).toEqual(expectedFacts);
+    expect(await readParsedRows(writeSheet(EDITS[editName](cells)))).toEqual(expectedRows);
   });
 
   it.each(Object.keys(EDITS))('gives the same result as CSV with %s', async (editName) => {
     const bytes = writeSheet(EDITS[editName](cells), { format: 'csv', encoding: 'latin1' });
 
-    expect(await readFacts(bytes)).toEqual(expectedFacts);
+    expect(await readParsedRows(bytes)).toEqual(expectedRows);
   });
 
   it('is recognised by its header in a renamed second worksheet', async () => {
     const bytes = writeWorkbook({ Notas: [['Lembrete']], Dados: cells });
 
-    expect(await readFacts(bytes)).toEqual(expectedFacts);
+    expect(await readParsedRows(bytes)).toEqual(expectedRows);
   });
 });
 
 describe('ambiguous cells', () => {
   const [header] = TRADES;
   const buildRow = (date, ...figures) => [date, 'Compra', 'Vista', '-', 'XP', 'PETR4', ...figures];
-  const readRows = (...rows) => readFacts(writeSheet([header, ...rows]));
+  const readRows = (...rows) => readParsedRows(writeSheet([header, ...rows]));
 
-  it('settles 1.000 by quantity times price', async () => {
+  it('resolves 1.000 by quantity times price', async () => {
     const trades = await readRows(buildRow('03/02/2025', '1.000', '10', '10000'));
 
     expect(trades).toMatchObject([{ quantity: 1000, amount: 1_000_000 }]);
   });
 
-  it('settles 1.000 by the decimal mark of another row', async () => {
+  it('resolves 1.000 by the decimal mark of another row', async () => {
     const trades = await readRows(
       buildRow('04/02/2025', '1.000', '10', '10.000'),
       buildRow('03/02/2025', '2', '10,5', '21'),
@@ -110,7 +110,7 @@ describe('ambiguous cells', () => {
     expect(trades[1]).toMatchObject({ quantity: 1000, amount: 1_000_000 });
   });
 
-  it("settles 1.000 by its own column's decimal mark when the columns differ", async () => {
+  it("resolves 1.000 by its own column's decimal mark when the columns differ", async () => {
     const trades = await readRows(
       buildRow('04/02/2025', '1.000', '1.125', '1125'),
       buildRow('03/02/2025', '2,0', '10.5', '21'),
@@ -119,7 +119,7 @@ describe('ambiguous cells', () => {
     expect(trades[1]).toMatchObject({ quantity: 1000, amount: 112_500 });
   });
 
-  it('refuses 1.000 when nothing settles it', async () => {
+  it('refuses 1.000 when nothing resolves it', async () => {
     await expect(readRows(buildRow('03/02/2025', '1.000', '10', '10.000'))).rejects.toMatchObject({
       code: 'ambiguousCell',
       details: { row: 2, column: 'Quantidade' },

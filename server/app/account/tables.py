@@ -14,7 +14,7 @@ users = Table(
     Column("last_synced_at", DateTime(timezone=True)),
 )
 
-# Lets a device that was offline during an account deletion learn of it.
+# Lets the API return `account_deleted` to a device that was offline during the deletion.
 deleted_users = Table("deleted_users", metadata, Column("id", Uuid(), primary_key=True))
 
 sessions = Table(

@@ -32,7 +32,7 @@ from app.records.tables import TABLE_BY_RECORD_TYPE
 SYNCED_AT_INCREMENT = timedelta(milliseconds=1)
 
 # The update locks the user's row until commit, so a user's writes commit in `synced_at` order
-# and a pull cannot pass over one that is still in progress.
+# and a pull cannot skip one that is still in progress.
 ALLOCATE_SYNCED_AT = (
     update(users)
     .where(users.c.id == bindparam("user_id"))

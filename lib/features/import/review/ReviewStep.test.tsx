@@ -93,8 +93,8 @@ describe('notes and spreadsheets', () => {
     { action: 'replaces a typed trade by default', isKept: false, countedTradeCount: 2 },
     { action: 'keeps a typed trade when switched off', isKept: true, countedTradeCount: 3 },
   ])('$action', async ({ isKept, countedTradeCount }) => {
-    const typedTrade = buildPurchase('2026-11-03', 1000, 2700, { ticker: 'PETR4' });
-    const { pickFiles, getSavedRecords } = await openImport([typedTrade]);
+    const manualTrade = buildPurchase('2026-11-03', 1000, 2700, { ticker: 'PETR4' });
+    const { pickFiles, getSavedRecords } = await openImport([manualTrade]);
     await pickFiles(await buildNotePdf([PURCHASE_NOTE]));
 
     if (isKept) await pressRole('switch', /Substituir PETR4/);

@@ -12,7 +12,7 @@ import { useSaveOnce, type SaveStatus } from '../useSaveOnce';
 export interface AnswerActions {
   setTicker(questionId: string, ticker: string): void;
   setAssetClass(ticker: string, assetClass: AssetClass): void;
-  setReplacement(typedTradeId: string, isEnabled: boolean): void;
+  setReplacement(manualTradeId: string, isEnabled: boolean): void;
   editProposal(proposalId: string, edit: ProposalEdit): void;
 }
 
@@ -34,10 +34,10 @@ function createAnswerActions(
       updateAnswers(({ assetClasses }) => ({
         assetClasses: { ...assetClasses, [ticker]: assetClass },
       })),
-    setReplacement: (typedTradeId, isEnabled) =>
+    setReplacement: (manualTradeId, isEnabled) =>
       updateAnswers(({ keptTradeIds }) => {
-        const otherIds = keptTradeIds.filter((id) => id !== typedTradeId);
-        return { keptTradeIds: isEnabled ? otherIds : [...otherIds, typedTradeId] };
+        const otherIds = keptTradeIds.filter((id) => id !== manualTradeId);
+        return { keptTradeIds: isEnabled ? otherIds : [...otherIds, manualTradeId] };
       }),
     editProposal: (proposalId, edit) =>
       updateAnswers(({ proposalEdits }) => ({

@@ -12,7 +12,7 @@ import { Text } from '@/lib/components/Text';
 import type { Centavos } from '@/lib/domain/money';
 import { SALES_WITHHOLDING_WAIVER_LIMIT } from '@/lib/domain/tax/rules';
 import type { TaxMonth } from '@/lib/domain/tax/types';
-import { confirmWithheldTax, type WithheldTaxKind } from '@/lib/domain/withheldTaxConfirmation';
+import { buildWithheldTaxDraft, type WithheldTaxKind } from '@/lib/domain/withheldTaxConfirmation';
 import { createAmountSchema } from '@/lib/features/tax/amountSchema';
 import { useTaxSave } from '@/lib/features/tax/useTaxSave';
 import { formatMoney } from '@/lib/i18n/formatNumber';
@@ -35,7 +35,7 @@ export function WithheldTaxForm({ month, kind, onSaved }: WithheldTaxFormProps):
 
   function saveAmount(amount: Centavos | null): Promise<void> {
     const message = t(amount === null ? 'withheld.unconfirmed' : 'withheld.confirmed');
-    return save([confirmWithheldTax(records, month.id, kind, amount)], message);
+    return save([buildWithheldTaxDraft(records, month.id, kind, amount)], message);
   }
 
   const form = useFormik<{ amount: Centavos | null }>({

@@ -9,23 +9,23 @@ import { useTradeDescription } from './useTradeDescription';
 
 interface ReplacementRowProps {
   replacement: Replacement;
-  onChange: (typedTradeId: string, isEnabled: boolean) => void;
+  onChange: (manualTradeId: string, isEnabled: boolean) => void;
 }
 
 export function ReplacementRow({ replacement, onChange }: ReplacementRowProps): ReactElement {
   const { t } = useTranslation('import');
   const describeTrade = useTradeDescription();
-  const { typedTrade, isEnabled } = replacement;
+  const { manualTrade, isEnabled } = replacement;
   const outcome = t(isEnabled ? 'replacement.replaced' : 'replacement.kept');
   return (
     <Switch
       label={t('replacement.label', {
-        ticker: typedTrade.ticker,
-        date: formatDate(typedTrade.date),
+        ticker: manualTrade.ticker,
+        date: formatDate(manualTrade.date),
       })}
-      hint={`${describeTrade(typedTrade)}\n${outcome}`}
+      hint={`${describeTrade(manualTrade)}\n${outcome}`}
       value={isEnabled}
-      onChange={(value) => onChange(typedTrade.id, value)}
+      onChange={(value) => onChange(manualTrade.id, value)}
     />
   );
 }

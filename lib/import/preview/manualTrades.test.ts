@@ -9,31 +9,31 @@ function buildPdf(lines = [LINE]) {
   return buildNotePdf([{ tradeDate: DATE, lines }]);
 }
 
-describe('a note line that matches a typed trade', () => {
-  it('replaces the typed trade by default', async () => {
-    const typedTrade = buildPurchase(DATE, 100, 10_00);
-    const importer = await createImporter([typedTrade]);
+describe('a note line that matches a manual trade', () => {
+  it('replaces the manual trade by default', async () => {
+    const manualTrade = buildPurchase(DATE, 100, 10_00);
+    const importer = await createImporter([manualTrade]);
 
     const { files } = await importer.importFiles([await buildPdf()]);
 
     expect(files[0].notes[0].replacements).toMatchObject([
-      { typedTrade: { id: typedTrade.id }, isEnabled: true },
+      { manualTrade: { id: manualTrade.id }, isEnabled: true },
     ]);
     expect(importer.getCalculation().trades).toMatchObject([{ source: 'pdf' }]);
   });
 
   it('keeps both when the user switches the replacement off', async () => {
-    const typedTrade = buildPurchase(DATE, 100, 10_00);
-    const importer = await createImporter([typedTrade]);
+    const manualTrade = buildPurchase(DATE, 100, 10_00);
+    const importer = await createImporter([manualTrade]);
 
-    await importer.importFiles([await buildPdf()], { keptTradeIds: [typedTrade.id] });
+    await importer.importFiles([await buildPdf()], { keptTradeIds: [manualTrade.id] });
 
     expect(importer.getQuantities()).toEqual({ PETR4: 200 });
   });
 
-  it('replaces one typed trade for each line', async () => {
-    const typedTrades = [buildPurchase(DATE, 100, 10_00), buildPurchase(DATE, 100, 10_00)];
-    const importer = await createImporter(typedTrades);
+  it('replaces one manual trade for each line', async () => {
+    const manualTrades = [buildPurchase(DATE, 100, 10_00), buildPurchase(DATE, 100, 10_00)];
+    const importer = await createImporter(manualTrades);
 
     await importer.importFiles([await buildPdf()]);
 
@@ -50,7 +50,7 @@ describe('a note line that matches a typed trade', () => {
     expect(importer.getQuantities()).toEqual({ PETR4: 150 });
   });
 
-  it('leaves a typed trade at another broker', async () => {
+  it('leaves a manual trade at another broker', async () => {
     const importer = await createImporter([buildPurchase(DATE, 100, 10_00, { brokerId: 'inter' })]);
 
     await importer.importFiles([await buildPdf()]);
@@ -58,7 +58,7 @@ describe('a note line that matches a typed trade', () => {
     expect(importer.getQuantities()).toEqual({ PETR4: 200 });
   });
 
-  it('counts the typed trade again once the note is undone', async () => {
+  it('counts the manual trade again once the note is undone', async () => {
     const importer = await createImporter([buildPurchase(DATE, 100, 10_00)]);
     await importer.importFiles([await buildPdf()]);
 
