@@ -1,19 +1,10 @@
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import type { Api } from '@/lib/api/types';
 
 import { TEST_CREDENTIALS } from './renderApp';
+import { fillField, openTab, pressButton } from './screenActions';
 import type { TestServices } from './testServices';
-
-export async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
-/** Resolves after the form's asynchronous validation. */
-export async function fillField(label: string, text: string) {
-  const field = await screen.findByLabelText(label);
-  await act(async () => fireEvent.changeText(field, text));
-}
 
 export async function submitCredentials(buttonName: string, credentials = TEST_CREDENTIALS) {
   await fillField('E-mail', credentials.email);
@@ -27,7 +18,7 @@ export async function setOnline(services: TestServices, isOnline: boolean) {
 
 /** Saves a purchase of 100 PETR4 at R$ 31,42 through the form, from the Trades tab. */
 export async function addTrade() {
-  await userEvent.press(screen.getByRole('tab', { name: /^Operações/ }));
+  await openTab(/^Operações/);
   await pressButton('Adicionar operação');
   await fillField('Ativo', 'PETR4');
   await fillField('Quantidade', '100');
@@ -37,7 +28,7 @@ export async function addTrade() {
 }
 
 export async function openSettingsTab() {
-  await userEvent.press(await screen.findByRole('tab', { name: /^(Ajustes|Settings)/ }));
+  await openTab(/^(Ajustes|Settings)/);
 }
 
 /** Holds every call of `api[method]` until the returned function is called. */

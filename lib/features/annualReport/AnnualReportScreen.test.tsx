@@ -1,9 +1,10 @@
-import { screen, userEvent, waitFor, within } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
 
 import { buildIncome, buildInstrument, buildPayment, buildPurchase } from '@/test/builders';
 import { renderApp } from '@/test/renderApp';
 import { buildSwingTrade } from '@/test/roundTrips';
+import { expectRowValue, pressButton, selectOption } from '@/test/screenActions';
 import { listServerRecords } from '@/test/serverRecords';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
@@ -15,18 +16,6 @@ async function renderReport(records, year = 2026) {
   const services = await renderApp({ path: `/annual-report/${year}`, records });
   await screen.findByText(/Toque em um valor|Nada a declarar em|não existe mais/);
   return services;
-}
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
-async function selectOption(name) {
-  await userEvent.press(await screen.findByRole('radio', { name }));
-}
-
-function expectRow(name, expectedValue) {
-  expect(within(screen.getByRole('button', { name })).getByText(expectedValue)).toBeVisible();
 }
 
 async function submitCnpj(cnpj) {
@@ -95,7 +84,7 @@ describe('income and tax', () => {
     await selectOption('Rendas');
 
     expect(screen.getByText('Código 09')).toBeVisible();
-    expectRow('Valor', 'R$ 684,20');
+    expectRowValue('Valor', 'R$ 684,20');
   });
 
   it('does not list a BDR dividend as exempt', async () => {
@@ -115,8 +104,8 @@ describe('income and tax', () => {
 
     await selectOption('Meses');
 
-    expectRow('Comum · à vista', 'R$ 2.000,00');
-    expectRow('Imposto pago', 'R$ 298,50');
+    expectRowValue('Comum · à vista', 'R$ 2.000,00');
+    expectRowValue('Imposto pago', 'R$ 298,50');
   });
 
   it("opens with the previous year's loss", async () => {
@@ -125,7 +114,7 @@ describe('income and tax', () => {
     await selectOption('Meses');
 
     expect(screen.getByText('Prejuízo de anos anteriores')).toBeVisible();
-    expectRow('Comum', 'R$ 800,00');
+    expectRowValue('Comum', 'R$ 800,00');
   });
 
   it('warns about tax that is not marked as paid', async () => {

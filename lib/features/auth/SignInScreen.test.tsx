@@ -1,25 +1,20 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { ApiError } from '@/lib/api/apiError';
-import {
-  fillField,
-  pressButton,
-  setOnline,
-  suspendRequests,
-  submitCredentials,
-} from '@/test/accountActions';
+import { setOnline, suspendRequests, submitCredentials } from '@/test/accountActions';
 import { renderApp, TEST_CREDENTIALS } from '@/test/renderApp';
+import { fillField, pressButton, selectOption } from '@/test/screenActions';
 
 const { email } = TEST_CREDENTIALS;
 
-async function renderAsGuest() {
+async function renderSignedOut() {
   const services = await renderApp({ isSignedIn: false });
   await services.api.register(TEST_CREDENTIALS);
   return services;
 }
 
 async function selectRegistration() {
-  await userEvent.press(screen.getByRole('radio', { name: 'Criar conta' }));
+  await selectOption('Criar conta');
 }
 
 async function requestCode() {
@@ -41,7 +36,7 @@ function findPortfolioTab() {
 
 describe('signing in', () => {
   it('opens Portfolio', async () => {
-    await renderAsGuest();
+    await renderSignedOut();
 
     await submitCredentials('Entrar');
 
@@ -49,7 +44,7 @@ describe('signing in', () => {
   });
 
   it('accepts an e-mail with surrounding spaces', async () => {
-    await renderAsGuest();
+    await renderSignedOut();
 
     await submitCredentials('Entrar', { ...TEST_CREDENTIALS, email: ` ${email} ` });
 
@@ -57,7 +52,7 @@ describe('signing in', () => {
   });
 
   it('rejects a malformed e-mail', async () => {
-    await renderAsGuest();
+    await renderSignedOut();
 
     await submitCredentials('Entrar', { ...TEST_CREDENTIALS, email: 'investor' });
 
@@ -65,7 +60,7 @@ describe('signing in', () => {
   });
 
   it('reports a wrong password', async () => {
-    await renderAsGuest();
+    await renderSignedOut();
 
     await submitCredentials('Entrar', { email, password: 'wrong' });
 
@@ -73,7 +68,7 @@ describe('signing in', () => {
   });
 
   it('clears the error when the password changes', async () => {
-    await renderAsGuest();
+    await renderSignedOut();
     await submitCredentials('Entrar', { email, password: 'wrong' });
     await screen.findByText('E-mail ou senha incorretos.');
 
@@ -83,7 +78,7 @@ describe('signing in', () => {
   });
 
   it('reports no network and keeps the input', async () => {
-    await setOnline(await renderAsGuest(), false);
+    await setOnline(await renderSignedOut(), false);
 
     await submitCredentials('Entrar');
 
@@ -92,7 +87,7 @@ describe('signing in', () => {
   });
 
   it('reports the rate limit', async () => {
-    const { api } = await renderAsGuest();
+    const { api } = await renderSignedOut();
     jest.spyOn(api, 'login').mockRejectedValue(new ApiError('rateLimited'));
 
     await submitCredentials('Entrar');
@@ -101,7 +96,7 @@ describe('signing in', () => {
   });
 
   it('locks the fields during the request', async () => {
-    const { api } = await renderAsGuest();
+    const { api } = await renderSignedOut();
     const resumeRequest = suspendRequests(api, 'login');
 
     await submitCredentials('Entrar');
@@ -124,7 +119,7 @@ describe('creating an account', () => {
   });
 
   it('asks the password manager for a new password', async () => {
-    await renderAsGuest();
+    await renderSignedOut();
 
     await selectRegistration();
 
@@ -132,7 +127,7 @@ describe('creating an account', () => {
   });
 
   it('rejects a password of 7 characters', async () => {
-    await renderAsGuest();
+    await renderSignedOut();
     await selectRegistration();
 
     await submitCredentials('Criar conta', { email, password: '1234567' });
@@ -141,7 +136,7 @@ describe('creating an account', () => {
   });
 
   it('offers to sign in when the account exists', async () => {
-    await renderAsGuest();
+    await renderSignedOut();
     await selectRegistration();
     await submitCredentials('Criar conta');
     await screen.findByText('Já existe uma conta com este e-mail.');
@@ -155,7 +150,7 @@ describe('creating an account', () => {
 
 describe('resetting the password', () => {
   it('signs in with the code and a new password', async () => {
-    const { api } = await renderAsGuest();
+    const { api } = await renderSignedOut();
     await requestCode();
 
     await submitCode(api.getResetCode(email));
@@ -165,7 +160,7 @@ describe('resetting the password', () => {
   });
 
   it('keeps only the digits of a pasted code', async () => {
-    await renderAsGuest();
+    await renderSignedOut();
     await requestCode();
 
     await fillField('Código', ' 123 456.');
@@ -174,7 +169,7 @@ describe('resetting the password', () => {
   });
 
   it('reports a wrong code', async () => {
-    await renderAsGuest();
+    await renderSignedOut();
     await requestCode();
 
     await submitCode('000000');
@@ -183,7 +178,7 @@ describe('resetting the password', () => {
   });
 
   it('requests another code', async () => {
-    const { api } = await renderAsGuest();
+    const { api } = await renderSignedOut();
     await requestCode();
     const requestReset = jest.spyOn(api, 'requestReset');
 
@@ -194,7 +189,7 @@ describe('resetting the password', () => {
   });
 
   it('reports the rate limit on requesting another code', async () => {
-    const { api } = await renderAsGuest();
+    const { api } = await renderSignedOut();
     await requestCode();
     jest.spyOn(api, 'requestReset').mockRejectedValue(new ApiError('rateLimited'));
 

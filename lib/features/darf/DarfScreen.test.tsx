@@ -1,4 +1,4 @@
-import { fireEvent, screen, userEvent, waitFor, within } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
 import { Linking } from 'react-native';
 
@@ -6,6 +6,7 @@ import { getDarfId } from '@/lib/domain/recordIds';
 import { buildDarf, buildPayment, buildTaxpayer } from '@/test/builders';
 import { renderApp } from '@/test/renderApp';
 import { buildSwingTrade } from '@/test/roundTrips';
+import { expectRowValue, pressButton, selectDate } from '@/test/screenActions';
 import { listServerRecords } from '@/test/serverRecords';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
@@ -16,14 +17,6 @@ const TAXPAYER = buildTaxpayer({ name: 'Marina Albuquerque', cpf: '52998224725' 
 function renderDarf(monthId, records = [TAXPAYER], today = undefined) {
   const trades = buildSwingTrade(monthId, { sales: 30_000_00, result: 2_000_00 });
   return renderApp({ path: `/darf/${monthId}`, records: [...trades, ...records], today });
-}
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
-function expectRow(name, expectedValue) {
-  expect(within(screen.getByRole('button', { name })).getByText(expectedValue)).toBeVisible();
 }
 
 async function sharePdf({ fileSharing }) {
@@ -38,10 +31,10 @@ describe('a due DARF', () => {
   it('shows code 6015, the period, the due date and the total', async () => {
     await renderDarf('2026-12');
 
-    expectRow('Código da receita', '6015');
-    expectRow('Período de apuração', '31/12/2026');
-    expectRow('Vencimento', '29/01/2027');
-    expectRow('Total', 'R$ 298,50');
+    expectRowValue('Código da receita', '6015');
+    expectRowValue('Período de apuração', '31/12/2026');
+    expectRowValue('Vencimento', '29/01/2027');
+    expectRowValue('Total', 'R$ 298,50');
   });
 
   it('copies an amount without its currency sign', async () => {
@@ -66,7 +59,7 @@ describe('a due DARF', () => {
     await renderDarf('2026-12', [TAXPAYER], '2027-01-29');
 
     expect(screen.getByText('Pague até 29/01/2027')).toBeVisible();
-    expectRow('Total', 'R$ 298,50');
+    expectRowValue('Total', 'R$ 298,50');
   });
 
   it('shows the payment date after it is marked as paid', async () => {
@@ -123,9 +116,9 @@ describe('a late DARF', () => {
     await renderDarf('2026-11');
 
     expect(screen.getByText('Para pagar em 11/01/2027')).toBeVisible();
-    expectRow('Multa', 'R$ 7,88');
-    expectRow('Juros', 'R$ 2,98');
-    expectRow('Total', 'R$ 309,36');
+    expectRowValue('Multa', 'R$ 7,88');
+    expectRowValue('Juros', 'R$ 2,98');
+    expectRowValue('Total', 'R$ 309,36');
   });
 
   it('shares an edited fine and the date for which it holds', async () => {
@@ -142,10 +135,9 @@ describe('a late DARF', () => {
     await renderDarf('2026-11');
     fireEvent.changeText(screen.getByLabelText('Multa'), '10,00');
 
-    await pressButton(/^Data do pagamento/);
-    fireEvent.changeText(await screen.findByLabelText('Digite a data'), '20/01/2027');
+    await selectDate(/^Data do pagamento/, '20/01/2027');
 
-    await waitFor(() => expectRow('Multa', 'R$ 16,74'));
+    await waitFor(() => expectRowValue('Multa', 'R$ 16,74'));
   });
 
   it('names a missing Selic month and refuses to share', async () => {
@@ -229,7 +221,7 @@ describe('other months', () => {
     await renderDarf('2026-12', [buildPayment({ taxMonthId: '2026-12', principal: 200_00 })]);
 
     expect(screen.getByText('DARF complementar')).toBeVisible();
-    expectRow('Total', 'R$ 98,50');
+    expectRowValue('Total', 'R$ 98,50');
   });
 
   it('warns when the principal changed after a slip was issued', async () => {

@@ -1,34 +1,28 @@
 import { RecordStore } from '@/lib/db/recordStore';
-import { pressControl } from '@/test/tradeScreens';
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import { screen, userEvent } from '@testing-library/react-native';
 
 import type { SyncRecord } from '@/lib/domain/records';
 import { buildCorporateAction, buildIncome, buildPurchase } from '@/test/builders';
 import { renderApp } from '@/test/renderApp';
+import { fillField, pressButton, selectDate, selectOption } from '@/test/screenActions';
 
 const PURCHASE = buildPurchase('2026-01-05', 1000, 10_00);
 const SPLIT = buildCorporateAction({ date: '2026-02-02', ratioFrom: 1, ratioTo: 2 });
 
-async function typeText(label: string, text: string) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-  await screen.findAllByDisplayValue(text);
-}
-
 async function openFromPosition(buttonName: string | RegExp, records: SyncRecord[] = []) {
   await renderApp({ path: '/position/PETR4', records: [PURCHASE, ...records] });
-  await pressControl('button', buttonName);
+  await pressButton(buttonName);
 }
 
 async function startAction(typeName: RegExp, date: string, records: SyncRecord[] = []) {
   await openFromPosition('Adicionar evento', records);
-  await pressControl('button', typeName);
-  await pressControl('button', /^Data (ex|do leilão)/);
-  fireEvent.changeText(await screen.findByLabelText('Digite a data'), date);
-  await waitFor(() => expect(screen.queryByLabelText('Digite a data')).toBeNull());
+  await pressButton(typeName);
+  await selectDate(/^Data (ex|do leilão)/, date);
 }
 
 async function confirmDeletion(label: string) {
-  await pressControl('button', label);
+  await pressButton(label);
   await screen.findByRole('button', { name: 'Cancelar' });
   const confirmButton = screen.getAllByRole('button', { name: label }).pop();
   if (confirmButton) await userEvent.press(confirmButton);
@@ -37,9 +31,9 @@ async function confirmDeletion(label: string) {
 describe('corporate action form', () => {
   it('saves a split into the history', async () => {
     await startAction(/^Desdobramento/, '02/02/2026');
-    await typeText('Passa a ter', '1,5');
+    await fillField('Passa a ter', '1,5');
 
-    await pressControl('button', 'Salvar');
+    await pressButton('Salvar');
 
     expect(
       await screen.findByRole('button', { name: /Desdobramento · 2 para 3/ }),
@@ -49,8 +43,8 @@ describe('corporate action form', () => {
   it("previews a bonus's exempt income", async () => {
     await startAction(/^Bonificação/, '02/02/2026');
 
-    await typeText('Você ganha', '30');
-    await typeText('Custo atribuído por ação', '5');
+    await fillField('Você ganha', '30');
+    await fillField('Custo atribuído por ação', '5');
 
     expect(await screen.findByText('1.000 → 1.300')).toBeVisible();
     expect(screen.getByText('R$ 1.500,00')).toBeVisible();
@@ -59,7 +53,7 @@ describe('corporate action form', () => {
   it("previews a conversion's new ticker", async () => {
     await startAction(/^Incorporação/, '02/02/2026');
 
-    await typeText('Novo ativo', 'VBBR3');
+    await fillField('Novo ativo', 'VBBR3');
 
     expect(await screen.findByText('0 → 1.000')).toBeVisible();
   });
@@ -67,9 +61,9 @@ describe('corporate action form', () => {
   it('previews the cost that a spin-off transfers', async () => {
     await startAction(/^Cisão/, '02/02/2026');
 
-    await typeText('Novo ativo', 'VBBR3');
-    await typeText('Você recebe', '0,5');
-    await typeText('Parte do custo transferida', '12,5');
+    await fillField('Novo ativo', 'VBBR3');
+    await fillField('Você recebe', '0,5');
+    await fillField('Parte do custo transferida', '12,5');
 
     expect(await screen.findByText('R$ 0,00 → R$ 1.250,00')).toBeVisible();
   });
@@ -77,7 +71,7 @@ describe('corporate action form', () => {
   it('previews the average after a capital return', async () => {
     await startAction(/^Amortização/, '02/02/2026');
 
-    await typeText('Valor por cota ou ação', '0,755');
+    await fillField('Valor por cota ou ação', '0,755');
 
     expect(await screen.findByText('R$ 10,00 → R$ 9,245')).toBeVisible();
   });
@@ -86,25 +80,25 @@ describe('corporate action form', () => {
     const reverseSplit = buildCorporateAction({ date: '2026-02-02', ratioFrom: 3, ratioTo: 1 });
     await startAction(/^Leilão de frações/, '02/03/2026', [reverseSplit]);
 
-    await typeText('Valor recebido', '12,00');
+    await fillField('Valor recebido', '12,00');
 
     expect(await screen.findByText('+R$ 2,00')).toBeVisible();
   });
 
   it('refuses a zero ratio', async () => {
     await startAction(/^Desdobramento/, '02/02/2026');
-    await typeText('Passa a ter', '0');
+    await fillField('Passa a ter', '0');
 
-    await pressControl('button', 'Salvar');
+    await pressButton('Salvar');
 
     expect(await screen.findByText('Informe um número maior que zero.')).toBeVisible();
   });
 
   it('refuses an action dated before the position', async () => {
     await startAction(/^Desdobramento/, '02/01/2026');
-    await typeText('Passa a ter', '2');
+    await fillField('Passa a ter', '2');
 
-    await pressControl('button', 'Salvar');
+    await pressButton('Salvar');
 
     expect(screen.getByText(/Você não tinha PETR4 na véspera dessa data/)).toBeVisible();
     expect(screen.queryByText('Evento salvo')).toBeNull();
@@ -113,16 +107,16 @@ describe('corporate action form', () => {
   it('refuses an action that is already recorded', async () => {
     await startAction(/^Desdobramento/, '02/02/2026', [SPLIT]);
 
-    await typeText('Passa a ter', '2');
+    await fillField('Passa a ter', '2');
 
     expect(await screen.findByText(/Um evento igual de PETR4 já está registrado/)).toBeVisible();
   });
 
   it('edits a stored action', async () => {
     await openFromPosition(/Desdobramento · 1 para 2/, [SPLIT]);
-    await typeText('Passa a ter', '4');
+    await fillField('Passa a ter', '4');
 
-    await pressControl('button', 'Salvar');
+    await pressButton('Salvar');
 
     expect(await screen.findByText('Desdobramento · 1 para 4')).toBeVisible();
   });
@@ -139,9 +133,9 @@ describe('corporate action form', () => {
 
   it("leads from a subscription to the trade form with the right's ticker", async () => {
     await openFromPosition('Adicionar evento');
-    await pressControl('button', /^Subscrição/);
+    await pressButton(/^Subscrição/);
 
-    await pressControl('button', 'Registrar subscrição');
+    await pressButton('Registrar subscrição');
 
     expect(await screen.findByDisplayValue('PETR2')).toBeVisible();
   });
@@ -156,15 +150,15 @@ describe('corporate action form', () => {
 describe('income form', () => {
   async function openStoredIncome() {
     await renderApp({ path: '/position/PETR4', records: [PURCHASE, buildIncome()] });
-    await userEvent.press(screen.getByRole('radio', { name: 'Proventos' }));
-    await pressControl('button', /Dividendo/);
+    await selectOption('Proventos');
+    await pressButton(/Dividendo/);
   }
 
   it('adds the income to the position', async () => {
     await openFromPosition('Adicionar provento');
-    await typeText('Valor líquido recebido', '45,50');
+    await fillField('Valor líquido recebido', '45,50');
 
-    await pressControl('button', 'Salvar');
+    await pressButton('Salvar');
 
     expect(await screen.findByText('R$ 45,50')).toBeVisible();
   });
@@ -177,10 +171,10 @@ describe('income form', () => {
 
   it('keeps the typed amount after a failed save', async () => {
     await openFromPosition('Adicionar provento');
-    await typeText('Valor líquido recebido', '45,50');
+    await fillField('Valor líquido recebido', '45,50');
     jest.spyOn(RecordStore.prototype, 'saveRecords').mockRejectedValueOnce(new Error('Disk full'));
 
-    await pressControl('button', 'Salvar');
+    await pressButton('Salvar');
 
     expect(await screen.findByText('Não foi possível salvar')).toBeVisible();
     expect(screen.getByLabelText('Valor líquido recebido')).toHaveDisplayValue('45,50');
@@ -189,25 +183,25 @@ describe('income form', () => {
   it('requires an amount', async () => {
     await openFromPosition('Adicionar provento');
 
-    await pressControl('button', 'Salvar');
+    await pressButton('Salvar');
 
     expect(await screen.findByText('Informe o valor recebido.')).toBeVisible();
   });
 
   it('asks before discarding a typed amount', async () => {
     await openFromPosition('Adicionar provento');
-    await typeText('Valor líquido recebido', '45,50');
+    await fillField('Valor líquido recebido', '45,50');
 
-    await pressControl('button', 'Fechar');
+    await pressButton('Fechar');
 
     expect(await screen.findByText('Descartar alterações?')).toBeVisible();
   });
 
   it('changes the type of a stored income', async () => {
     await openStoredIncome();
-    await userEvent.press(await screen.findByRole('radio', { name: 'JCP' }));
+    await selectOption('JCP');
 
-    await pressControl('button', 'Salvar');
+    await pressButton('Salvar');
 
     expect(await screen.findByRole('button', { name: /JCP/ })).toHaveTextContent(/R\$ 50,00/);
   });

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { serializeExport } from '@/lib/domain/exportFile';
 import type { SyncRecord } from '@/lib/domain/records';
@@ -6,8 +6,9 @@ import { createImportId } from '@/lib/import/importId';
 import { buildPortfolio, buildPurchase, buildRecordSet } from '@/test/builders';
 import { createPickedFile } from '@/test/importer';
 import { PURCHASE_NOTE, SALE_NOTE, THREE_TRADE_ROWS } from '@/test/importFixtures';
-import { EMPTY_HISTORY_TEXT, findHeading, openImport, pressButton } from '@/test/importScreen';
+import { EMPTY_HISTORY_TEXT, openImport } from '@/test/importScreen';
 import { buildNotePdf, renderPdf } from '@/test/notePdf/buildNotePdf';
+import { fillField, findHeading, pressButton, selectOption } from '@/test/screenActions';
 import { buildTradesSheet } from '@/test/sheets/buildSheets';
 
 const TRADES_SHEET = buildTradesSheet(THREE_TRADE_ROWS);
@@ -43,7 +44,7 @@ describe('choosing files', () => {
     await openImport();
 
     await pressButton('Onde encontro esses arquivos');
-    await userEvent.press(await screen.findByRole('radio', { name: 'Planilha' }));
+    await selectOption('Planilha');
 
     expect(screen.getByText(/investidor\.b3\.com\.br/)).toBeOnTheScreen();
   });
@@ -52,7 +53,7 @@ describe('choosing files', () => {
     const portfolio = buildPortfolio({ name: 'Dividendos' });
     const { pickFiles, getSavedRecords } = await openImport([portfolio]);
     await pressButton('Carteira de destino, Principal');
-    await userEvent.press(await screen.findByRole('radio', { name: 'Dividendos' }));
+    await selectOption('Dividendos');
 
     await pickFiles(TRADES_SHEET);
     await pressButton('Importar 3 operações');
@@ -83,7 +84,7 @@ describe('reading files', () => {
     const { pickFiles } = await openImport();
     await pickFiles(await buildNotePdf([PURCHASE_NOTE], { password: '123' }));
 
-    fireEvent.changeText(await screen.findByLabelText('Senha do PDF'), '999');
+    await fillField('Senha do PDF', '999');
     await pressButton('Abrir arquivo');
 
     expect(await screen.findByText(/Senha incorreta/)).toBeOnTheScreen();
@@ -96,7 +97,7 @@ describe('reading files', () => {
       await buildNotePdf([SALE_NOTE], { password: '123' }),
     );
 
-    fireEvent.changeText(await screen.findByLabelText('Senha do PDF'), '123');
+    await fillField('Senha do PDF', '123');
     await pressButton('Abrir arquivo');
 
     expect(await findHeading('3 operações novas')).toBeOnTheScreen();

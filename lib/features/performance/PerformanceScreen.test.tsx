@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
@@ -6,6 +6,7 @@ import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import * as performanceModule from '@/lib/domain/performance/performance';
 import { buildClosedTrades } from '@/test/closedTrades';
 import { renderApp } from '@/test/renderApp';
+import { selectDate, selectOption } from '@/test/screenActions';
 
 const MIXED_RESULTS = [100_00, -50_00, 200_00, -100_00];
 const CHART_WIDTH = 342;
@@ -22,17 +23,7 @@ function expectMetric(label: string, ...texts: string[]) {
   for (const text of texts) expect(within(getMetric(label)).getByText(text)).toBeOnTheScreen();
 }
 
-function selectRange(name: string) {
-  fireEvent.press(screen.getByRole('radio', { name }));
-}
-
-async function typeDate(fieldName: RegExp, date: string) {
-  fireEvent.press(await screen.findByRole('button', { name: fieldName }));
-  fireEvent.changeText(await screen.findByLabelText('Digite a data'), date);
-  await waitFor(() => expect(screen.queryByLabelText('Digite a data')).toBeNull());
-}
-
-// `fireGestureHandler` always ends the gesture, so it cannot show a finger that is still down.
+// `fireGestureHandler` always ends the gesture, so it cannot show a touch that is still active.
 function touchChart(x: number) {
   fireEvent(screen.getByRole('img', { name: /^Curva/ }), 'layout', {
     nativeEvent: { layout: { width: CHART_WIDTH } },
@@ -122,7 +113,7 @@ describe('equity curve', () => {
     ).toBeOnTheScreen();
   });
 
-  it('shows the running total and the trade under the finger', async () => {
+  it('shows the running total and the trade at the touched point', async () => {
     await renderPerformance(MIXED_RESULTS);
 
     touchChart(275);
@@ -156,7 +147,7 @@ describe('date range', () => {
   it('keeps only the trades of the chosen preset', async () => {
     await renderPerformance(MIXED_RESULTS, '2026-12-09');
 
-    selectRange('1M');
+    await selectOption('1M');
 
     expect(screen.getByText('2 operações encerradas · 1 mês')).toBeOnTheScreen();
     expect(screen.getByLabelText('+R$ 100,00')).toBeOnTheScreen();
@@ -165,9 +156,9 @@ describe('date range', () => {
   it('applies custom dates given in either order', async () => {
     await renderPerformance(MIXED_RESULTS);
 
-    selectRange('Escolher período');
-    await typeDate(/^De,/, '16/12/2026');
-    await typeDate(/^Até,/, '14/12/2026');
+    await selectOption('Escolher período');
+    await selectDate(/^De,/, '16/12/2026');
+    await selectDate(/^Até,/, '14/12/2026');
     fireEvent.press(screen.getByRole('button', { name: 'Aplicar' }));
 
     expect(await screen.findByText('14/12/2026 a 16/12/2026')).toBeOnTheScreen();
@@ -176,7 +167,7 @@ describe('date range', () => {
 
   it('offers all trades when the range has too few', async () => {
     await renderPerformance(MIXED_RESULTS);
-    selectRange('Ano');
+    await selectOption('Ano');
     expect(screen.getByText('Nenhuma operação encerrada · este ano')).toBeOnTheScreen();
 
     fireEvent.press(screen.getByRole('button', { name: 'Ver tudo' }));

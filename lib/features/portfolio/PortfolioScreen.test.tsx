@@ -1,8 +1,9 @@
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { i18n } from '@/lib/i18n/i18n';
 import { buildPortfolio, buildPurchase, buildSale, buildWatch } from '@/test/builders';
 import { renderApp } from '@/test/renderApp';
+import { fillField, pressButton, selectOption } from '@/test/screenActions';
 
 const PETR4_PURCHASE = buildPurchase('2026-03-02', 200, 31_42);
 const VALE3_PURCHASE = buildPurchase('2026-03-02', 200, 60_00, { ticker: 'VALE3' });
@@ -11,10 +12,6 @@ const TAXABLE_DECEMBER = [
   buildPurchase('2026-11-03', 1000, 28_00, { ticker: 'BBAS3' }),
   buildSale('2026-12-10', 1000, 30_00, { ticker: 'BBAS3' }),
 ];
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 /** FlashList positions recycled cells absolutely, so the tree order is not the displayed order. */
 function getRowIndex(ticker: string) {
@@ -86,7 +83,7 @@ describe('positions', () => {
     await renderApp({ records: [PETR4_PURCHASE] });
 
     await pressButton('Informar cotação de PETR4');
-    fireEvent.changeText(await screen.findByLabelText('Cotação'), '35,10');
+    await fillField('Cotação', '35,10');
     await pressButton('Salvar');
 
     expect(await screen.findByLabelText('R$ 7.020,00')).toBeVisible();
@@ -101,7 +98,7 @@ describe('positions', () => {
   it('sorts by ticker on request', async () => {
     await renderApp({ records: [PETR4_PURCHASE, VALE3_PURCHASE] });
 
-    await userEvent.press(screen.getByRole('radio', { name: 'A–Z' }));
+    await selectOption('A–Z');
 
     expect([getRowIndex('PETR4'), getRowIndex('VALE3')]).toEqual([0, 1]);
   });
@@ -176,7 +173,7 @@ describe('tax banner', () => {
 describe('watched tickers', () => {
   async function addTicker(text: string) {
     await pressButton('Adicionar ativo');
-    fireEvent.changeText(await screen.findByLabelText('Ativo'), text);
+    await fillField('Ativo', text);
     await pressButton('Adicionar');
   }
 

@@ -5,16 +5,13 @@ import { createMemoryNotifications } from '@/dev/services/memoryNotifications';
 import { loadSession } from '@/lib/auth/sessionStorage';
 import { renderApp, TEST_CREDENTIALS } from '@/test/renderApp';
 import { buildSwingTrade } from '@/test/roundTrips';
+import { pressButton, selectOption, toggleSwitch } from '@/test/screenActions';
 import { createTestServices } from '@/test/testServices';
 
 const DARF_PATH = '/darf/2026-12';
 const TAXABLE_DECEMBER = buildSwingTrade('2026-12', { sales: 30_000_00, result: 2_000_00 });
 const OFFER_TITLE = 'Quer um lembrete do vencimento?';
 const SWITCH_NAME = /^Lembretes do DARF/;
-
-async function pressControl(name, role = 'button') {
-  await userEvent.press(await screen.findByRole(role, { name }));
-}
 
 function waitForReminderCount({ notifications }, expectedCount) {
   return waitFor(() => expect(notifications.getScheduled()).toHaveLength(expectedCount));
@@ -37,7 +34,7 @@ describe('the offer', () => {
   it('schedules reminders with no amount when it is accepted', async () => {
     const services = await renderApp({ path: DARF_PATH, records: TAXABLE_DECEMBER });
 
-    await pressControl('Ativar lembretes');
+    await pressButton('Ativar lembretes');
 
     await waitForReminderCount(services, 2);
     const body = 'Pague o imposto de dezembro até 29/01 para evitar multa e juros.';
@@ -47,10 +44,10 @@ describe('the offer', () => {
     ]);
   });
 
-  it('goes away without the system prompt when it is dismissed', async () => {
+  it('is removed without the system prompt when it is dismissed', async () => {
     const { notifications } = await renderApp({ path: DARF_PATH, records: TAXABLE_DECEMBER });
 
-    await pressControl('Dispensar');
+    await pressButton('Dispensar');
 
     expect(screen.queryByText(OFFER_TITLE)).toBeNull();
     expect(await notifications.getPermission()).toBe('undetermined');
@@ -59,7 +56,7 @@ describe('the offer', () => {
   it('is not repeated when the system could prompt again after a refusal', async () => {
     await renderWithPermission(DARF_PATH, 'undetermined');
 
-    await pressControl('Ativar lembretes');
+    await pressButton('Ativar lembretes');
 
     await waitFor(() => expect(screen.queryByText(OFFER_TITLE)).toBeNull());
   });
@@ -76,8 +73,8 @@ describe('scheduled reminders', () => {
   it('are cancelled by the payment', async () => {
     const services = await renderWithReminders(DARF_PATH);
 
-    await pressControl('Marcar como pago');
-    await pressControl('Confirmar pagamento');
+    await pressButton('Marcar como pago');
+    await pressButton('Confirmar pagamento');
 
     await waitForReminderCount(services, 0);
   });
@@ -85,7 +82,7 @@ describe('scheduled reminders', () => {
   it('are cancelled by signing out', async () => {
     const services = await renderWithReminders('/settings');
 
-    await pressControl('Sair');
+    await pressButton('Sair');
 
     await waitForReminderCount(services, 0);
   });
@@ -94,7 +91,7 @@ describe('scheduled reminders', () => {
     const services = await renderWithReminders('/settings');
     await services.api.logout(await loadSession(services.tokenStorage));
 
-    await pressControl('Sincronizar agora');
+    await pressButton('Sincronizar agora');
 
     await waitForReminderCount(services, 0);
   });
@@ -102,9 +99,9 @@ describe('scheduled reminders', () => {
   it('are cancelled by deleting the account', async () => {
     const services = await renderWithReminders('/settings');
 
-    await pressControl('Excluir conta');
+    await pressButton('Excluir conta');
     await userEvent.paste(await screen.findByLabelText('Digite EXCLUIR para confirmar'), 'EXCLUIR');
-    await pressControl('Excluir minha conta');
+    await pressButton('Excluir minha conta');
 
     await waitForReminderCount(services, 0);
   });
@@ -130,8 +127,8 @@ describe('scheduled reminders', () => {
   it('follow the language', async () => {
     const { notifications } = await renderWithReminders('/settings');
 
-    await pressControl(/^Idioma/);
-    await pressControl('English', 'radio');
+    await pressButton(/^Idioma/);
+    await selectOption('English');
 
     await waitFor(() =>
       expect(notifications.getScheduled()[1].title).toBe('Your DARF is due today'),
@@ -151,7 +148,7 @@ describe('the Settings switch', () => {
   it('cancels the reminders when it is turned off', async () => {
     const services = await renderWithReminders('/settings');
 
-    await pressControl(SWITCH_NAME, 'switch');
+    await toggleSwitch(SWITCH_NAME);
 
     await waitForReminderCount(services, 0);
   });
@@ -159,7 +156,7 @@ describe('the Settings switch', () => {
   it('asks for permission when it is turned on', async () => {
     const services = await renderApp({ path: '/settings', records: TAXABLE_DECEMBER });
 
-    await pressControl(SWITCH_NAME, 'switch');
+    await toggleSwitch(SWITCH_NAME);
 
     await waitForReminderCount(services, 2);
     expect(screen.getByRole('switch', { name: SWITCH_NAME })).toBeChecked();
@@ -169,7 +166,7 @@ describe('the Settings switch', () => {
     const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
     await renderWithPermission('/settings', 'denied');
 
-    await pressControl(/Notificações bloqueadas/, 'switch');
+    await toggleSwitch(/Notificações bloqueadas/);
 
     expect(openSettings).toHaveBeenCalled();
     expect(screen.getByRole('switch', { name: SWITCH_NAME })).not.toBeChecked();

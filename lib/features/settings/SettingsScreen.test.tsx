@@ -1,16 +1,11 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { ApiError } from '@/lib/api/apiError';
 import { parseExport } from '@/lib/domain/exportFile';
-import {
-  addTrade,
-  fillField,
-  openSettingsTab,
-  pressButton,
-  setOnline,
-} from '@/test/accountActions';
+import { addTrade, openSettingsTab, setOnline } from '@/test/accountActions';
 import { buildTrade } from '@/test/builders';
 import { renderApp, TEST_CREDENTIALS } from '@/test/renderApp';
+import { fillField, openTab, pressButton, selectOption, toggleSwitch } from '@/test/screenActions';
 import { listServerRecords } from '@/test/serverRecords';
 
 const TRADE = buildTrade();
@@ -32,7 +27,7 @@ async function renderWithPendingTrade() {
 
 async function selectEnglish() {
   await pressButton(/^Idioma/);
-  await userEvent.press(await screen.findByRole('radio', { name: 'English' }));
+  await selectOption('English');
 }
 
 it('shows the e-mail and the month the account was created', async () => {
@@ -70,7 +65,7 @@ describe('preferences', () => {
   it('selects the dark appearance', async () => {
     await renderSettings();
 
-    await userEvent.press(screen.getByRole('radio', { name: 'Escura' }));
+    await selectOption('Escura');
 
     expect(screen.getByText('investor@example.com')).toHaveStyle({ color: '#EEF1EE' });
   });
@@ -78,8 +73,8 @@ describe('preferences', () => {
   it('hides the amounts on other screens', async () => {
     await renderSettings([TRADE]);
 
-    await userEvent.press(screen.getByRole('switch', { name: 'Ocultar valores' }));
-    await userEvent.press(screen.getByRole('tab', { name: 'Carteira' }));
+    await toggleSwitch('Ocultar valores');
+    await openTab('Carteira');
 
     expect(await screen.findByRole('button', { name: 'Mostrar valores' })).toBeOnTheScreen();
   });
@@ -88,7 +83,7 @@ describe('preferences', () => {
     await renderSettings();
 
     await pressButton(/^Day trade e isenção/);
-    await userEvent.press(await screen.findByRole('switch', { name: /^Contar vendas/ }));
+    await toggleSwitch(/^Contar vendas/);
 
     expect(await screen.findByText('Conta para o limite')).toBeOnTheScreen();
   });

@@ -1,7 +1,8 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildPurchase, buildSale } from '@/test/builders';
 import { renderApp } from '@/test/renderApp';
+import { openTab } from '@/test/screenActions';
 
 const TAXABLE_DECEMBER = [
   buildPurchase('2026-11-03', 1000, 2700),
@@ -12,7 +13,7 @@ describe('tab bar', () => {
   it('selects the pressed tab', async () => {
     await renderApp();
 
-    await userEvent.press(screen.getByRole('tab', { name: 'Desempenho' }));
+    await openTab('Desempenho');
 
     expect(screen.getByRole('tab', { name: 'Desempenho' })).toBeSelected();
   });

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { ApiError } from '@/lib/api/apiError';
-import { fillField, pressButton } from '@/test/accountActions';
 import { buildPurchase, buildSale, buildTaxpayer } from '@/test/builders';
 import { renderApp } from '@/test/renderApp';
+import { fillField, pressButton } from '@/test/screenActions';
 import { createTestServices } from '@/test/testServices';
 
 const GATE_TITLE = 'Disponível após sincronizar';

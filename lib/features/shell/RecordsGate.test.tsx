@@ -4,12 +4,12 @@ import { ApiError } from '@/lib/api/apiError';
 import {
   addTrade,
   openSettingsTab,
-  pressButton,
   setOnline,
   submitCredentials,
   suspendRequests,
 } from '@/test/accountActions';
 import { renderApp, TEST_CREDENTIALS } from '@/test/renderApp';
+import { pressButton } from '@/test/screenActions';
 import { createTestServices } from '@/test/testServices';
 
 describe('RecordsGate', () => {

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { IdentityCard } from '@/lib/features/settings/IdentityCard';
-import { pressButton } from '@/test/accountActions';
 import { renderApp } from '@/test/renderApp';
+import { pressButton } from '@/test/screenActions';
 
 jest.mock('@/lib/features/settings/IdentityCard');
 

@@ -1,23 +1,21 @@
 import { screen } from '@testing-library/react-native';
 
 import { loadSession } from '@/lib/auth/sessionStorage';
-import {
-  addTrade,
-  fillField,
-  openSettingsTab,
-  pressButton,
-  setOnline,
-} from '@/test/accountActions';
+import { addTrade, openSettingsTab, setOnline } from '@/test/accountActions';
 import { renderApp, TEST_CREDENTIALS } from '@/test/renderApp';
+import { fillField, pressButton } from '@/test/screenActions';
 import { listServerRecords } from '@/test/serverRecords';
 
 describe('route guards', () => {
-  it.each(['/', '/settings', '/darf/2026-12'])('shows a guest Sign-in at %s', async (path) => {
-    await renderApp({ path, isSignedIn: false });
+  it.each(['/', '/settings', '/darf/2026-12'])(
+    'shows a signed-out user Sign-in at %s',
+    async (path) => {
+      await renderApp({ path, isSignedIn: false });
 
-    expect(screen.getByRole('button', { name: 'Entrar' })).toBeVisible();
-    expect(screen.queryAllByRole('tab')).toEqual([]);
-  });
+      expect(screen.getByRole('button', { name: 'Entrar' })).toBeVisible();
+      expect(screen.queryAllByRole('tab')).toEqual([]);
+    },
+  );
 
   it('shows a signed-in user Portfolio at /sign-in', async () => {
     await renderApp({ path: '/sign-in' });

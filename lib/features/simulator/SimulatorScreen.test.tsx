@@ -1,8 +1,9 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import type { SyncRecord } from '@/lib/domain/records';
 import { buildPurchase, buildSale, buildTaxpayer } from '@/test/builders';
 import { renderApp } from '@/test/renderApp';
+import { fillField, pressButton } from '@/test/screenActions';
 
 const PURCHASE = buildPurchase('2026-01-05', 1000, 27_00);
 const EXEMPT_GAIN_IN_JANUARY = [
@@ -10,22 +11,17 @@ const EXEMPT_GAIN_IN_JANUARY = [
   buildSale('2027-01-05', 200, 60_00, { ticker: 'VALE3' }),
 ];
 
-async function typeText(label: string, text: string) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-  await screen.findAllByDisplayValue(text);
-}
-
 async function simulateSaleAt30(records: SyncRecord[] = []) {
   await renderApp({ path: '/position/PETR4', records: [PURCHASE, ...records] });
-  await userEvent.press(screen.getByRole('button', { name: 'Simular venda' }));
+  await pressButton('Simular venda');
   await screen.findByLabelText('Preço de venda');
-  await typeText('Preço de venda', '30,00');
+  await fillField('Preço de venda', '30,00');
 }
 
 it('shows the result after fees', async () => {
   await simulateSaleAt30();
 
-  await typeText('Custos', '12,00');
+  await fillField('Custos', '12,00');
 
   expect(await screen.findByLabelText('+R$ 2.988,00')).toBeVisible();
 });
@@ -55,7 +51,7 @@ it("warns that the month's earlier gain becomes taxable", async () => {
 it('offers the largest quantity that stays exempt', async () => {
   await simulateSaleAt30(EXEMPT_GAIN_IN_JANUARY);
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Simular com 266' }));
+  await pressButton('Simular com 266');
 
   expect(await screen.findByText('O imposto de janeiro não muda')).toBeVisible();
 });
@@ -69,7 +65,7 @@ it("matches today's purchase at its broker as a day trade", async () => {
 it('refuses more than the held quantity', async () => {
   await simulateSaleAt30();
 
-  await typeText('Quantidade', '1.001');
+  await fillField('Quantidade', '1.001');
 
   expect(await screen.findByText('Informe de 1 a 1.000, a quantidade que você tem.')).toBeVisible();
 });
@@ -77,7 +73,7 @@ it('refuses more than the held quantity', async () => {
 it('leaves the position unchanged', async () => {
   await simulateSaleAt30();
 
-  await userEvent.press(screen.getByRole('button', { name: 'Voltar' }));
+  await pressButton('Voltar');
 
   expect(await screen.findByLabelText('R$ 27.000,00')).toBeVisible();
 });
@@ -85,8 +81,8 @@ it('leaves the position unchanged', async () => {
 it('turns the simulated sale into a trade', async () => {
   await simulateSaleAt30();
 
-  await userEvent.press(screen.getByRole('button', { name: 'Registrar esta venda' }));
-  await userEvent.press(await screen.findByRole('button', { name: 'Salvar' }));
+  await pressButton('Registrar esta venda');
+  await pressButton('Salvar');
 
   expect(await screen.findByRole('button', { name: /Venda · 1\.000/ })).toHaveTextContent(
     /\+R\$ 3\.000,00/,

@@ -1,31 +1,28 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildPayment, buildPurchase, buildTaxpayer } from '@/test/builders';
 import { renderApp } from '@/test/renderApp';
+import { fillField, pressButton } from '@/test/screenActions';
 
-const path = '/starting-point';
+const PATH = '/starting-point';
 const OPENING_BALANCE = buildPurchase('2025-12-31', 800, 31_42, { tradeType: 'openingBalance' });
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function typeLoss(poolName: string, text: string) {
   await pressButton(new RegExp(`^${poolName}`));
-  fireEvent.changeText(await screen.findByLabelText('Prejuízo a compensar'), text);
+  await fillField('Prejuízo a compensar', text);
 }
 
 describe('opening positions', () => {
   it('lists opening balances and no other trade', async () => {
     const purchase = buildPurchase('2026-03-02', 100, 60_00, { ticker: 'VALE3' });
-    await renderApp({ path, records: [OPENING_BALANCE, purchase] });
+    await renderApp({ path: PATH, records: [OPENING_BALANCE, purchase] });
 
     expect(screen.getByText('Qtd. 800 em 31/12/2025')).toBeVisible();
     expect(screen.queryByText('VALE3')).toBeNull();
   });
 
   it('proposes the day before the first trade for a new one', async () => {
-    await renderApp({ path, records: [buildPurchase('2026-03-03', 100, 60_00)] });
+    await renderApp({ path: PATH, records: [buildPurchase('2026-03-03', 100, 60_00)] });
 
     await pressButton('Adicionar posição');
 
@@ -33,7 +30,7 @@ describe('opening positions', () => {
   });
 
   it('opens one in the trade form', async () => {
-    await renderApp({ path, records: [OPENING_BALANCE] });
+    await renderApp({ path: PATH, records: [OPENING_BALANCE] });
 
     await pressButton(/^PETR4/);
 
@@ -43,7 +40,7 @@ describe('opening positions', () => {
 
 describe('opening losses', () => {
   it('shows a saved loss', async () => {
-    await renderApp({ path });
+    await renderApp({ path: PATH });
 
     await typeLoss('Day trade', '1.250,00');
     await pressButton('Salvar');
@@ -55,7 +52,7 @@ describe('opening losses', () => {
     const openingLosses = { swing: 500_00, dayTrade: 0, realEstateFund: 70_00 };
     const fields = { name: 'Titular', cpf: '52998224725', countsDayTradeSales: true };
     const { api } = await renderApp({
-      path,
+      path: PATH,
       records: [buildTaxpayer({ ...fields, openingLosses })],
     });
     const push = jest.spyOn(api, 'push');
@@ -70,7 +67,7 @@ describe('opening losses', () => {
   });
 
   it('warns that paid months may change', async () => {
-    await renderApp({ path, records: [buildPayment()] });
+    await renderApp({ path: PATH, records: [buildPayment()] });
 
     await typeLoss('Swing trade', '100,00');
 

@@ -1,12 +1,19 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { RecordStore } from '@/lib/db/recordStore';
 import { buildPayment, buildSale, buildTaxMonthRecord } from '@/test/builders';
 import { renderApp } from '@/test/renderApp';
 import { buildDayTrade, buildSwingTrade } from '@/test/roundTrips';
-import { waitForSheetToClose } from '@/test/waitForSheetToClose';
+import {
+  fillField,
+  pressButton,
+  selectDate,
+  selectOption,
+  toggleSwitch,
+  waitForSheetToClose,
+} from '@/test/screenActions';
 
-function buildTaxedMonth(monthId) {
+function buildTaxableMonth(monthId) {
   return buildSwingTrade(monthId, { sales: 30_000_00, result: 2_000_00 });
 }
 
@@ -18,15 +25,11 @@ function renderMonth(monthId, records, today = undefined) {
   return renderApp({ path: `/tax-month/${monthId}`, records, today });
 }
 
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
 function getFigure(label) {
   return screen.getByRole('button', { name: label });
 }
 
-const DECEMBER = buildTaxedMonth('2026-12');
+const DECEMBER = buildTaxableMonth('2026-12');
 const SMALL_TAX_IN_NOVEMBER = buildSwingTrade('2026-11', {
   ticker: 'BOVA11',
   sales: 1_000_00,
@@ -86,7 +89,7 @@ describe('figures', () => {
     await renderMonth('2026-12', [...DECEMBER, ...dayTrade]);
 
     await pressButton('Ver 2 operações');
-    await userEvent.press(await screen.findByRole('radio', { name: 'Day trade' }));
+    await selectOption('Day trade');
 
     expect(screen.getByRole('button', { name: /VALE3/ })).toHaveTextContent(/\+R\$ 100,00/);
     expect(screen.queryByRole('button', { name: /PETR4/ })).toBeNull();
@@ -110,7 +113,7 @@ describe('withheld tax', () => {
     await renderMonth('2026-12', DECEMBER);
 
     await pressButton(/Sobre vendas/);
-    fireEvent.changeText(await screen.findByLabelText('Valor retido'), '3,00');
+    await fillField('Valor retido', '3,00');
     await pressButton('Confirmar valor');
     await waitForSheetToClose();
 
@@ -138,7 +141,7 @@ describe('day-trade sales', () => {
     ]);
     expect(screen.getByText('R$ 300,00')).toBeVisible();
 
-    await userEvent.press(screen.getByRole('switch', { name: /Contar vendas de day trade/ }));
+    await toggleSwitch(/Contar vendas de day trade/);
 
     expect(await screen.findByLabelText('R$ 300,00')).toBeVisible();
   });
@@ -149,8 +152,7 @@ describe('payments', () => {
     await renderMonth('2026-12', DECEMBER);
 
     await pressButton('Marcar como pago');
-    await pressButton(/Data do pagamento/);
-    fireEvent.changeText(await screen.findByLabelText('Digite a data'), '05/01/2027');
+    await selectDate(/Data do pagamento/, '05/01/2027');
     await pressButton('Confirmar pagamento');
     await waitForSheetToClose();
 
@@ -169,7 +171,7 @@ describe('payments', () => {
   });
 
   it('records the fine and interest of a late payment', async () => {
-    await renderMonth('2026-08', buildTaxedMonth('2026-08'), '2026-10-07');
+    await renderMonth('2026-08', buildTaxableMonth('2026-08'), '2026-10-07');
 
     await pressButton('Marcar como pago');
     await pressButton('Confirmar pagamento');

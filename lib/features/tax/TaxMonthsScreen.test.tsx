@@ -3,9 +3,9 @@ import { screen, userEvent } from '@testing-library/react-native';
 import { buildPayment, buildSale, buildTaxpayer } from '@/test/builders';
 import { renderApp } from '@/test/renderApp';
 import { buildSwingTrade } from '@/test/roundTrips';
-import { waitForSheetToClose } from '@/test/waitForSheetToClose';
+import { pressButton, waitForSheetToClose } from '@/test/screenActions';
 
-function buildTaxedMonth(monthId) {
+function buildTaxableMonth(monthId) {
   return buildSwingTrade(monthId, { sales: 30_000_00, result: 2_000_00 });
 }
 
@@ -26,25 +26,25 @@ describe('amount to pay', () => {
   });
 
   it('shows the tax due with the days left', async () => {
-    await renderTaxMonths(buildTaxedMonth('2026-12'));
+    await renderTaxMonths(buildTaxableMonth('2026-12'));
 
     expect(screen.getByLabelText('R$ 298,50')).toBeVisible();
     expect(screen.getByText('Vence em 29/01 · faltam 19 dias')).toBeVisible();
   });
 
   it('offers the DARF of the overdue month first', async () => {
-    await renderTaxMonths([...buildTaxedMonth('2026-10'), ...buildTaxedMonth('2026-12')]);
+    await renderTaxMonths([...buildTaxableMonth('2026-10'), ...buildTaxableMonth('2026-12')]);
 
     expect(screen.getByText('R$ 298,50 em atraso desde 30/11/2026')).toBeVisible();
     expect(getButton('Gerar DARF de outubro de 2026')).toBeVisible();
   });
 
   it('marks only the selected earlier months as paid', async () => {
-    await renderTaxMonths([...buildTaxedMonth('2026-10'), ...buildTaxedMonth('2026-11')]);
+    await renderTaxMonths([...buildTaxableMonth('2026-10'), ...buildTaxableMonth('2026-11')]);
 
-    await userEvent.press(getButton(/Marcar meses anteriores como pagos/));
+    await pressButton(/Marcar meses anteriores como pagos/);
     await userEvent.press(await screen.findByRole('checkbox', { name: /Novembro de 2026/ }));
-    await userEvent.press(getButton('Marcar 1 mês como pago'));
+    await pressButton('Marcar 1 mês como pago');
     await waitForSheetToClose();
 
     expect(await screen.findByText('R$ 298,50 em atraso desde 30/12/2026')).toBeVisible();
@@ -67,9 +67,9 @@ describe('exemption meter', () => {
 describe('losses to offset', () => {
   it('explains the loss of a pool', async () => {
     const openingLosses = { swing: 0, dayTrade: 0, realEstateFund: 500_00 };
-    await renderTaxMonths([buildTaxpayer({ openingLosses }), ...buildTaxedMonth('2026-12')]);
+    await renderTaxMonths([buildTaxpayer({ openingLosses }), ...buildTaxableMonth('2026-12')]);
 
-    await userEvent.press(getButton('R$ 500,00'));
+    await pressButton('R$ 500,00');
 
     expect(await screen.findByText(/Abate apenas lucros futuros com a venda de FII/)).toBeVisible();
   });
@@ -84,14 +84,14 @@ describe('month rows', () => {
   });
 
   it('marks the current month as in progress', async () => {
-    await renderTaxMonths(buildTaxedMonth('2026-12'));
+    await renderTaxMonths(buildTaxableMonth('2026-12'));
 
     expect(getButton(/Janeiro/)).toHaveTextContent(/Em andamento/);
   });
 
   it('shows the difference of a paid month whose tax rose', async () => {
     const payment = buildPayment({ taxMonthId: '2026-12', principal: 286_10 });
-    await renderTaxMonths([...buildTaxedMonth('2026-12'), payment]);
+    await renderTaxMonths([...buildTaxableMonth('2026-12'), payment]);
 
     expect(getButton(/Dezembro/)).toHaveTextContent(/Diferença de R\$ 12,40/);
   });
@@ -99,7 +99,7 @@ describe('month rows', () => {
   it('opens the oldest month that has a warning', async () => {
     await renderTaxMonths([buildSale('2026-11-10', 100, 10_00)]);
 
-    await userEvent.press(getButton(/1 mês precisa de conferência/));
+    await pressButton(/1 mês precisa de conferência/);
 
     expect(await screen.findByRole('heading', { name: 'Novembro de 2026' })).toBeVisible();
   });
@@ -107,9 +107,9 @@ describe('month rows', () => {
 
 describe('annual report', () => {
   it('is offered for every year since the first trade', async () => {
-    await renderTaxMonths(buildTaxedMonth('2025-12'));
+    await renderTaxMonths(buildTaxableMonth('2025-12'));
 
-    await userEvent.press(getButton(/Relatório para a declaração/));
+    await pressButton(/Relatório para a declaração/);
 
     expect(await screen.findByRole('button', { name: /Para a declaração de 2026/ })).toBeVisible();
     expect(getButton(/Para a declaração de 2027/)).toBeVisible();

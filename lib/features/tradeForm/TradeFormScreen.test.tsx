@@ -11,8 +11,9 @@ import {
   buildSale,
 } from '@/test/builders';
 import { renderApp, TEST_CREDENTIALS } from '@/test/renderApp';
+import { pasteIntoFields, pressButton, selectDate, selectOption } from '@/test/screenActions';
+import { listServerRecords } from '@/test/serverRecords';
 import type { TestServices } from '@/test/testServices';
-import { fillFields, getServerRecords, pressControl, selectDate } from '@/test/tradeScreens';
 
 const PURCHASE = buildPurchase('2026-11-03', 100, 10_00, { fees: 1_00 });
 const VALID_QUERY = 'ticker=PETR4&quantity=100&unitPrice=1200';
@@ -22,10 +23,10 @@ function openForm(query = '', records: SyncRecord[] = []) {
 }
 
 async function expectSaveToStore(services: TestServices, expectedTrade: Partial<Trade>) {
-  await pressControl('button', 'Salvar');
+  await pressButton('Salvar');
   await screen.findByText('Operação salva');
   await waitFor(async () => {
-    const { trade: trades } = await getServerRecords(services);
+    const trades = await listServerRecords(services, 'trade');
     expect(trades).toContainEqual(expect.objectContaining(expectedTrade));
   });
 }
@@ -36,7 +37,7 @@ describe('new trade', () => {
   it('saves a typed purchase under the ticker without its odd-lot F', async () => {
     const services = await openForm();
 
-    await fillFields({ Ativo: 'petr4f', Quantidade: '1.000', Preço: '31,42', Custos: '1,50' });
+    await pasteIntoFields({ Ativo: 'petr4f', Quantidade: '1.000', Preço: '31,42', Custos: '1,50' });
 
     await expectSaveToStore(services, {
       date: '2027-01-10',
@@ -73,7 +74,7 @@ describe('new trade', () => {
   it('names each missing field', async () => {
     await openForm();
 
-    await pressControl('button', 'Salvar');
+    await pressButton('Salvar');
 
     expect(await screen.findByText('Informe o código do ativo, como PETR4.')).toBeVisible();
     expect(screen.getByText('Informe uma quantidade maior que zero.')).toBeVisible();
@@ -91,8 +92,8 @@ describe('new trade', () => {
   ])('refuses "%s" with %j', async (query, fields, expectedMessage) => {
     await openForm(`${VALID_QUERY}&${query}`);
 
-    await fillFields(fields);
-    await pressControl('button', 'Salvar');
+    await pasteIntoFields(fields);
+    await pressButton('Salvar');
 
     expect(await screen.findByText(expectedMessage)).toBeVisible();
   });
@@ -100,7 +101,7 @@ describe('new trade', () => {
   it('fills the ticker from a chip', async () => {
     await openForm('', [PURCHASE]);
 
-    await pressControl('button', 'PETR4');
+    await pressButton('PETR4');
 
     expect(screen.getByLabelText('Ativo')).toHaveDisplayValue('PETR4');
   });
@@ -109,8 +110,8 @@ describe('new trade', () => {
     await openForm('ticker=ZZZZ11&quantity=10&unitPrice=9000');
     const saveRecords = jest.spyOn(RecordStore.prototype, 'saveRecords');
 
-    await pressControl('radio', 'FII');
-    await pressControl('button', 'Salvar');
+    await selectOption('FII');
+    await pressButton('Salvar');
     await screen.findByText('Operação salva');
 
     expect(saveRecords.mock.calls).toMatchObject([
@@ -132,7 +133,7 @@ describe('new trade', () => {
   ])('saves %s at %s points', async (ticker, points, unitPrice, amount) => {
     const services = await openForm();
 
-    await fillFields({ Ativo: ticker, Contratos: '2', Pontos: points });
+    await pasteIntoFields({ Ativo: ticker, Contratos: '2', Pontos: points });
 
     await expectSaveToStore(services, { unitPrice, amount });
   });
@@ -141,9 +142,9 @@ describe('new trade', () => {
     const call = buildPurchase('2027-01-04', 100, 1_20, { ticker: 'PETRA300' });
     const services = await openForm(VALID_QUERY, [call]);
 
-    await pressControl('button', 'Tipo');
-    await pressControl('radio', /^Exercício/);
-    await pressControl('button', 'PETRA300');
+    await pressButton('Tipo');
+    await selectOption(/^Exercício/);
+    await pressButton('PETRA300');
 
     await expectSaveToStore(services, { tradeType: 'exercise', exercisedTicker: 'PETRA300' });
   });
@@ -151,7 +152,7 @@ describe('new trade', () => {
   it('saves an opening balance from an average price with four decimals', async () => {
     const services = await openForm('tradeType=openingBalance&ticker=ITSA4&quantity=1200');
 
-    await fillFields({ 'Preço médio': '9,4275' });
+    await pasteIntoFields({ 'Preço médio': '9,4275' });
 
     await expectSaveToStore(services, { tradeType: 'openingBalance', amount: 11_313_00 });
   });
@@ -159,8 +160,8 @@ describe('new trade', () => {
   it('saves an opening balance with a total cost of zero', async () => {
     const services = await openForm('tradeType=openingBalance&ticker=ITSA4&quantity=1200');
 
-    await pressControl('radio', 'Sei o custo total');
-    await fillFields({ 'Custo total': '0' });
+    await selectOption('Sei o custo total');
+    await pasteIntoFields({ 'Custo total': '0' });
 
     await expectSaveToStore(services, { quantity: 1200, amount: 0 });
   });
@@ -181,8 +182,8 @@ describe('new trade', () => {
     const services = await openForm(VALID_QUERY);
     jest.spyOn(RecordStore.prototype, 'saveRecords').mockRejectedValueOnce(new Error('Disk full'));
 
-    await fillFields({ Quantidade: '700' });
-    await pressControl('button', 'Salvar');
+    await pasteIntoFields({ Quantidade: '700' });
+    await pressButton('Salvar');
     await screen.findByText('Não foi possível salvar');
 
     await expectSaveToStore(services, { quantity: 700 });
@@ -190,10 +191,10 @@ describe('new trade', () => {
 
   it('asks before discarding typed input', async () => {
     await renderApp({ path: '/trades' });
-    await pressControl('button', 'Nova operação');
+    await pressButton('Nova operação');
 
-    await fillFields({ Ativo: 'PETR4' });
-    await pressControl('button', 'Fechar');
+    await pasteIntoFields({ Ativo: 'PETR4' });
+    await pressButton('Fechar');
 
     expect(await screen.findByText('Descartar alterações?')).toBeVisible();
   });
@@ -222,7 +223,7 @@ describe('preview', () => {
   it('offers the broker that makes it a day trade', async () => {
     await openForm(`${VALID_QUERY}&side=sell&date=2026-11-03`, [{ ...PURCHASE, brokerId: 'xp' }]);
 
-    await pressControl('button', /^Usar XP/);
+    await pressButton(/^Usar XP/);
 
     expect(await screen.findByText('Será classificada como day trade')).toBeVisible();
   });
@@ -231,16 +232,16 @@ describe('preview', () => {
     const put = buildPurchase('2027-01-04', 100, 1_20, { ticker: 'PETRM300' });
     await openForm(`${VALID_QUERY}&tradeType=exercise&exercisedTicker=PETRM300`, [put]);
 
-    await pressControl('button', 'Mudar para venda');
+    await pressButton('Mudar para venda');
 
     expect(screen.getByRole('radio', { name: 'Venda' })).toBeChecked();
   });
 
   it("offers the first trade's date for a later opening balance", async () => {
     await openForm('tradeType=openingBalance&ticker=PETR4&quantity=100', [PURCHASE]);
-    await fillFields({ 'Preço médio': '9,00' });
+    await pasteIntoFields({ 'Preço médio': '9,00' });
 
-    await pressControl('button', 'Usar 03/11/2026');
+    await pressButton('Usar 03/11/2026');
 
     expect(screen.getByRole('button', { name: 'Data do saldo, 03/11/2026' })).toBeVisible();
   });
@@ -263,7 +264,7 @@ describe('stored trade', () => {
     const services = await openForm(`id=${importedTrade.id}`, [note, importedTrade]);
     expect(screen.getByText('Importada da nota 4821')).toBeVisible();
 
-    await fillFields({ Custos: '2,00' });
+    await pasteIntoFields({ Custos: '2,00' });
 
     await expectSaveToStore(services, { fees: 2_00, amount: 1_012_35, noteId: note.id });
   });
@@ -284,10 +285,10 @@ describe('stored trade', () => {
 
   it('deletes the trade and closes', async () => {
     await renderApp({ path: '/trades', records: [PURCHASE] });
-    await pressControl('button', /^PETR4/);
+    await pressButton(/^PETR4/);
 
-    await pressControl('button', 'Excluir operação');
-    await pressControl('button', 'Excluir');
+    await pressButton('Excluir operação');
+    await pressButton('Excluir');
 
     expect(await screen.findByText('Nenhuma operação ainda')).toBeVisible();
   });

@@ -3,7 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { RecordStore } from '@/lib/db/recordStore';
 import { buildPurchase, buildSale } from '@/test/builders';
 import { renderApp } from '@/test/renderApp';
-import { fillFields, pressControl } from '@/test/tradeScreens';
+import { pasteIntoFields, pressButton, selectOption } from '@/test/screenActions';
 
 const RECORDS = [
   buildPurchase('2026-11-03', 500, 10_00),
@@ -27,9 +27,9 @@ function requestDeletion(name: RegExp) {
 }
 
 async function editQuantity() {
-  await pressControl('button', /^VALE3/);
-  await fillFields({ Quantidade: '70' });
-  await pressControl('button', 'Salvar');
+  await pressButton(/^VALE3/);
+  await pasteIntoFields({ Quantidade: '70' });
+  await pressButton('Salvar');
 }
 
 afterEach(() => jest.restoreAllMocks());
@@ -69,7 +69,7 @@ describe('trades tab', () => {
   it('filters by kind', async () => {
     await openTrades();
 
-    await pressControl('radio', 'Day trade');
+    await selectOption('Day trade');
 
     expect(queryRows(/^(PETR4|VALE3)/)).toHaveLength(2);
   });
@@ -78,7 +78,7 @@ describe('trades tab', () => {
     await openTrades();
     fireEvent.changeText(screen.getByLabelText('Buscar ativo'), 'BBAS3');
 
-    await pressControl('button', 'Limpar filtros');
+    await pressButton('Limpar filtros');
 
     expect(screen.getByLabelText('Buscar ativo')).toHaveDisplayValue('');
     expect(queryRows(/^(PETR4|VALE3)/)).toHaveLength(4);
@@ -110,7 +110,7 @@ describe('trades tab', () => {
 
     requestDeletion(/^VALE3/);
     await screen.findByText('Excluir compra de 50 VALE3?');
-    await pressControl('button', 'Excluir');
+    await pressButton('Excluir');
 
     await screen.findByRole('button', { name: /^PETR4, Venda/ });
     await waitFor(() => expect(queryRows(/^VALE3/).length).toBe(0));
@@ -120,7 +120,7 @@ describe('trades tab', () => {
     await openTrades();
 
     requestDeletion(/^VALE3/);
-    await pressControl('button', 'Cancelar');
+    await pressButton('Cancelar');
 
     expect(await screen.findByRole('button', { name: /^VALE3/ })).toBeVisible();
   });
@@ -130,7 +130,7 @@ describe('trades tab', () => {
     jest.spyOn(RecordStore.prototype, 'saveRecords').mockRejectedValueOnce(new Error('Disk full'));
 
     requestDeletion(/^VALE3/);
-    await pressControl('button', 'Excluir');
+    await pressButton('Excluir');
 
     expect(await screen.findByText('Não foi possível excluir')).toBeVisible();
   });

@@ -1,18 +1,15 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildPortfolio, buildTrade } from '@/test/builders';
 import { renderApp } from '@/test/renderApp';
+import { fillField, pressButton, selectOption } from '@/test/screenActions';
 
 const DIVIDENDS = buildPortfolio({ name: 'Dividendos' });
 const RECORDS = [DIVIDENDS, buildTrade({ ticker: 'TAEE11', portfolioId: DIVIDENDS.id })];
 
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
 async function createPortfolio(name: string) {
   await pressButton('Nova carteira');
-  fireEvent.changeText(await screen.findByLabelText('Nome'), name);
+  await fillField('Nome', name);
   await pressButton('Criar carteira');
 }
 
@@ -21,7 +18,7 @@ describe('portfolio selector', () => {
     await renderApp({ records: RECORDS });
 
     await pressButton('Trocar de carteira, Principal');
-    await userEvent.press(await screen.findByRole('radio', { name: /Dividendos/ }));
+    await selectOption(/Dividendos/);
 
     expect(await screen.findByRole('button', { name: /^TAEE11/ })).toBeVisible();
   });
@@ -51,7 +48,7 @@ describe('portfolios screen', () => {
 
   it('renames the default portfolio', async () => {
     await pressButton('Renomear Principal');
-    fireEvent.changeText(await screen.findByLabelText('Nome'), 'Ações');
+    await fillField('Nome', 'Ações');
     await pressButton('Salvar');
 
     expect(await screen.findByRole('radio', { name: /Ações/ })).toBeChecked();
@@ -72,7 +69,7 @@ describe('portfolios screen', () => {
 
   it('deletes the trades with the portfolio on request', async () => {
     await pressButton('Excluir Dividendos');
-    await userEvent.press(await screen.findByRole('radio', { name: /Excluir junto/ }));
+    await selectOption(/Excluir junto/);
     await pressButton('Excluir carteira');
 
     expect(await screen.findByText('Carteira excluída')).toBeOnTheScreen();

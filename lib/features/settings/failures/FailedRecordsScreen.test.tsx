@@ -1,9 +1,10 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { parseExport } from '@/lib/domain/exportFile';
-import { addTrade, openSettingsTab, pressButton, setOnline } from '@/test/accountActions';
+import { addTrade, openSettingsTab, setOnline } from '@/test/accountActions';
 import { buildTrade } from '@/test/builders';
 import { renderApp, TEST_CREDENTIALS } from '@/test/renderApp';
+import { openTab, pressButton } from '@/test/screenActions';
 import { listServerRecords } from '@/test/serverRecords';
 
 const TRADE_TITLE = /^Compra · 100 PETR4/;
@@ -109,7 +110,7 @@ describe('data deleted on another device', () => {
     await pressButton('Limpar');
 
     expect(await screen.findByText('Tudo sincronizado')).toBeOnTheScreen();
-    await userEvent.press(screen.getByRole('tab', { name: 'Carteira' }));
+    await openTab('Carteira');
     expect(await screen.findByText('Nenhuma operação ainda')).toBeOnTheScreen();
   });
 });
