@@ -106,6 +106,14 @@ test('first sync, then its failure, with a long e-mail', async ({ page }) => {
   await captureScreen(page, 'shell-first-sync');
   await expect(page.getByText('Ainda faltam dados')).toBeVisible();
   await captureScreen(page, 'shell-incomplete');
+  await pressButton(page, 'Importar');
+  await expect(page.getByText('Disponível após sincronizar')).toBeVisible();
+  await captureScreen(page, 'import-before-download');
+  await pressButton(page, 'Voltar');
+  await pressButton(page, /^Já investia antes/);
+  await expect(page.getByText('Disponível após sincronizar')).toBeVisible();
+  await captureScreen(page, 'starting-point-before-download');
+  await pressButton(page, 'Voltar');
 
   await openTab(page, 'Ajustes');
   await captureScreen(page, 'settings-sync-failed-narrow', { width: 320, height: FULL_HEIGHT });
