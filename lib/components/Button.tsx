@@ -57,6 +57,7 @@ export function Button({
       style={[
         styles.button,
         isCompact && styles.compact,
+        variant === 'ghost' && styles.ghost,
         { backgroundColor: colors[fill], borderColor: colors[border] },
         style,
       ]}
@@ -83,13 +84,18 @@ const styles = StyleSheet.create({
   button: {
     minHeight: sizes.button,
     justifyContent: 'center',
-    paddingHorizontal: spacing.xl,
+    paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
     borderRadius: radii.button,
     borderCurve: 'continuous',
     borderWidth: borderWidths.thick,
   },
-  compact: { minHeight: sizes.touchTarget, borderRadius: radii.full },
+  compact: {
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.xl,
+    borderRadius: radii.full,
+  },
+  ghost: { minHeight: sizes.touchTarget },
   content: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { borderWidths, radii, sizes, spacing } from '@/lib/theme/metrics';
 import { useTheme } from '@/lib/theme/ThemeProvider';
+import { maxFontScales } from '@/lib/theme/typography';
 
 import { Icon, type IconName } from './Icon';
 import type { ChoiceProps } from './option';
@@ -47,7 +48,13 @@ export function Chip({
     >
       <View style={[styles.pill, pillColors, isSelected && styles.selected]}>
         {leadingIcon && <Icon name={leadingIcon} size="sm" color={textColor} />}
-        <Text variant="captionStrong" color={textColor} numberOfLines={1} style={styles.label}>
+        <Text
+          variant="captionStrong"
+          maxFontSizeMultiplier={maxFontScales.compact}
+          color={textColor}
+          numberOfLines={1}
+          style={styles.label}
+        >
           {label}
         </Text>
         {trailingIcon && <Icon name={trailingIcon} size="sm" color={textColor} />}
@@ -83,7 +90,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.pill,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.xs,
+    gap: spacing.xs + spacing.xxs,
     paddingHorizontal: spacing.row,
     borderRadius: radii.full,
     borderWidth: borderWidths.thin,

@@ -5,9 +5,10 @@ import { spacing } from '@/lib/theme/metrics';
 
 import { Divider } from './Divider';
 import { Text } from './Text';
+import { useIsLargeText } from './useIsLargeText';
 
 interface DockedBarProps {
-  /** A figure to the left of the buttons. */
+  /** A figure to the left of the buttons. A large font scale omits it. */
   figure?: { label: string; value: string };
   /** Puts the buttons side by side; they stack when they do not fit. */
   isRow?: boolean;
@@ -21,12 +22,13 @@ export function DockedBar({
   hasDivider = true,
   children,
 }: DockedBarProps): ReactElement {
-  const isHorizontal = isRow || figure !== undefined;
+  const hasFigure = !useIsLargeText() && figure !== undefined;
+  const isHorizontal = isRow || hasFigure;
   return (
     <View>
       {hasDivider && <Divider />}
       <View style={[styles.bar, isHorizontal && styles.row]}>
-        {figure && (
+        {hasFigure && (
           <View accessible style={styles.item}>
             <Text variant="overline" color="textSubtle">
               {figure.label}
@@ -45,7 +47,7 @@ export function DockedBar({
 }
 
 const styles = StyleSheet.create({
-  bar: { gap: spacing.sm, paddingHorizontal: spacing.cardGutter, paddingVertical: spacing.md },
+  bar: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingVertical: spacing.md },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   item: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -94,7 +94,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
   },
   side: { flex: 1, minWidth: sizes.touchTarget, flexDirection: 'row', alignItems: 'center' },
-  leading: { flexShrink: 1, marginLeft: spacing.sm },
+  leading: { flexShrink: 1, marginLeft: spacing.md },
   center: { flexShrink: 1, maxWidth: '60%' },
   trailing: { justifyContent: 'flex-end' },
 });

@@ -16,8 +16,8 @@ import { useFittedFontSize } from './useFittedFontSize';
 const SYMBOL = { scale: 0.62, top: 0.14 };
 const CENTS = { scale: 0.42, top: 0.17 };
 const LINE_HEIGHT = 1.22;
-const TRACKING = -0.04;
-const SYMBOL_GAP = 0.12;
+const TRACKING = -0.03;
+const SYMBOL_GAP = 0.14;
 
 function getRunStyle(baseSize: number, { scale, top } = { scale: 1, top: 0 }): TextStyle {
   const fontSize = baseSize * scale;
@@ -77,7 +77,11 @@ export function HeroAmount({
         >
           {symbol}
         </Text>
-        <Text {...runProps} color={textColor} style={getRunStyle(fontSize)}>
+        <Text
+          {...runProps}
+          color={textColor}
+          style={getRunStyle(fontSize, isHidden ? SYMBOL : undefined)}
+        >
           {integer}
         </Text>
         <Text

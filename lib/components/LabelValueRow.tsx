@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { ColorName } from '@/lib/theme/colors';
@@ -7,10 +8,13 @@ import { spacing } from '@/lib/theme/metrics';
 import { Icon, type IconName } from './Icon';
 import { Pressable } from './Pressable';
 import { Text } from './Text';
+import { useIsLargeText } from './useIsLargeText';
 
 interface LabelValueRowProps {
   label: string;
   value: string;
+  /** Shown before `value` as `100 → 200`, unless they are equal. */
+  previousValue?: string;
   hint?: string;
   valueColor?: ColorName;
   /** The sign before the label when rows are laid out as a sum. An empty one only indents. */
@@ -25,6 +29,7 @@ interface LabelValueRowProps {
 export function LabelValueRow({
   label,
   value,
+  previousValue = value,
   hint,
   valueColor,
   operator,
@@ -33,31 +38,36 @@ export function LabelValueRow({
   onPress,
   actionIcon = 'info',
 }: LabelValueRowProps): ReactElement {
+  const { t } = useTranslation();
+  const isChanged = previousValue !== value;
   const rowStyle = [styles.row, { paddingVertical: isCompact ? spacing.xs : spacing.md }];
   const labelColor = isEmphasized ? 'textPrimary' : 'textSubtle';
+  const isLargeText = useIsLargeText();
   const content = (
     <>
-      {operator !== undefined && (
-        <Text variant="value" color={labelColor} align="center" style={styles.operator}>
-          {operator}
-        </Text>
-      )}
-      <View style={styles.labels}>
-        <View style={styles.inline}>
-          <Text
-            variant={isEmphasized ? 'value' : 'label'}
-            color={labelColor}
-            style={styles.shrinkable}
-          >
-            {label}
+      <View style={[styles.leading, isLargeText ? styles.contentBasis : styles.columnBasis]}>
+        {operator !== undefined && (
+          <Text variant="value" color={labelColor} align="center" style={styles.operator}>
+            {operator}
           </Text>
-          {onPress && actionIcon === 'info' && <Icon name="info" size="xs" color="textSubtle" />}
+        )}
+        <View style={styles.shrinkable}>
+          <View style={styles.inline}>
+            <Text
+              variant={isEmphasized ? 'value' : 'label'}
+              color={labelColor}
+              style={styles.shrinkable}
+            >
+              {label}
+            </Text>
+            {onPress && actionIcon === 'info' && <Icon name="info" size="xs" color="textSubtle" />}
+          </View>
+          {hint ? (
+            <Text variant="footnote" color="textSubtle">
+              {hint}
+            </Text>
+          ) : null}
         </View>
-        {hint ? (
-          <Text variant="footnote" color="textSubtle">
-            {hint}
-          </Text>
-        ) : null}
       </View>
       <View style={[styles.inline, styles.value]}>
         <Text
@@ -67,6 +77,9 @@ export function LabelValueRow({
           isTabular
           style={styles.shrinkable}
         >
+          {isChanged && (
+            <Text variant="label" color="textSubtle" isTabular>{`${previousValue}\u00A0→ `}</Text>
+          )}
           {value}
         </Text>
         {onPress && actionIcon !== 'info' && (
@@ -76,9 +89,15 @@ export function LabelValueRow({
     </>
   );
 
+  const changeProps = isChanged && {
+    role: 'group' as const,
+    'aria-label': t('amounts.change', { label, before: previousValue, after: value }),
+    accessibilityHint: hint,
+  };
+
   if (!onPress)
     return (
-      <View accessible style={rowStyle}>
+      <View accessible {...changeProps} style={rowStyle}>
         {content}
       </View>
     );
@@ -97,8 +116,11 @@ const styles = StyleSheet.create({
     alignContent: 'center',
     columnGap: spacing.md,
   },
-  operator: { minWidth: spacing.md, marginRight: -spacing.xs },
-  labels: { flexGrow: 1, flexBasis: '35%' },
+  leading: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  // The value moves to its own line when less than this basis remains for the label.
+  columnBasis: { flexBasis: '42%' },
+  contentBasis: { maxWidth: '100%' },
+  operator: { minWidth: spacing.md },
   inline: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   value: { marginLeft: 'auto', maxWidth: '100%' },
   shrinkable: { flexShrink: 1 },

@@ -8,6 +8,7 @@ import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Pressable } from './Pressable';
 import { Text } from './Text';
+import { useIsLargeText } from './useIsLargeText';
 
 export interface ListRowProps {
   title: string;
@@ -18,6 +19,8 @@ export interface ListRowProps {
   value?: string;
   /** Replaces the chevron of a pressable row; `null` removes it. */
   trailing?: ReactNode;
+  /** Moves `trailing` under the title at a large font scale. */
+  isTrailingWide?: boolean;
   onPress?: () => void;
   role?: 'button' | 'radio' | 'checkbox' | 'switch';
   isChecked?: boolean;
@@ -35,6 +38,7 @@ export function ListRow({
   leading,
   value,
   trailing,
+  isTrailingWide = false,
   onPress,
   role,
   isChecked,
@@ -46,6 +50,9 @@ export function ListRow({
   const color = isDisabled ? 'textSubtle' : enabledColor;
   const hasChevron = onPress !== undefined && trailing === undefined && !isDisabled;
   const rowStyle = [styles.row, !isFlush && styles.padded];
+  const isLargeText = useIsLargeText();
+  const detail = isLargeText ? [subtitle, value].filter(Boolean).join('\n') : subtitle;
+  const isTrailingStacked = isLargeText && isTrailingWide;
   const content = (
     <>
       {leading}
@@ -54,18 +61,19 @@ export function ListRow({
         <Text variant="bodyStrong" color={color}>
           {title}
         </Text>
-        {subtitle ? (
+        {detail ? (
           <Text variant="caption" color="textSubtle">
-            {subtitle}
+            {detail}
           </Text>
         ) : null}
+        {isTrailingStacked && trailing}
       </View>
-      {value ? (
+      {value && !isLargeText ? (
         <Text variant="caption" color="textSubtle" align="right" style={styles.value}>
           {value}
         </Text>
       ) : null}
-      {trailing ? <View>{trailing}</View> : null}
+      {trailing && !isTrailingStacked ? <View>{trailing}</View> : null}
       {hasChevron && <Icon name="chevron-right" color="textSubtle" />}
     </>
   );

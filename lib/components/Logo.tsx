@@ -5,6 +5,7 @@ import Svg, { Path } from 'react-native-svg';
 
 import { iconSizes, spacing } from '@/lib/theme/metrics';
 import { useTheme } from '@/lib/theme/ThemeProvider';
+import { maxFontScales } from '@/lib/theme/typography';
 
 import { LOGO_CHECK_PATH, LOGO_CHECK_WIDTH, LOGO_SIZE, LOGO_SLIP_PATH } from './logoPaths';
 import { Text } from './Text';
@@ -30,7 +31,11 @@ export function Logo({ size = iconSizes.xxl, hasName = false }: LogoProps): Reac
           strokeLinejoin="round"
         />
       </Svg>
-      {hasName && <Text variant="subheading">{t('appName')}</Text>}
+      {hasName && (
+        <Text variant="subheading" maxFontSizeMultiplier={maxFontScales.compact}>
+          {t('appName')}
+        </Text>
+      )}
     </View>
   );
 }

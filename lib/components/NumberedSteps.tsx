@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { radii, sizes, spacing } from '@/lib/theme/metrics';
 import { useTheme } from '@/lib/theme/ThemeProvider';
+import { maxFontScales } from '@/lib/theme/typography';
 
 import { Text } from './Text';
 
@@ -13,7 +14,7 @@ export function NumberedSteps({ steps }: { steps: readonly string[] }): ReactEle
       {steps.map((step, index) => (
         <View key={step} accessible style={styles.step}>
           <View style={[styles.number, { backgroundColor: colors.surfaceSecondary }]}>
-            <Text variant="footnoteStrong" isTabular>
+            <Text variant="footnoteStrong" maxFontSizeMultiplier={maxFontScales.compact} isTabular>
               {index + 1}
             </Text>
           </View>

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { TONE_COLORS } from '@/lib/theme/colors';
 import { radii, sizes, spacing } from '@/lib/theme/metrics';
 import { useTheme } from '@/lib/theme/ThemeProvider';
+import { maxFontScales } from '@/lib/theme/typography';
 
 import { Icon } from './Icon';
 import type { ChoiceProps } from './option';
@@ -43,7 +44,11 @@ export function RangePills<Value>({
               {option.icon ? (
                 <Icon name={option.icon} size="sm" color={color} />
               ) : (
-                <Text variant="captionStrong" color={color}>
+                <Text
+                  variant="captionStrong"
+                  maxFontSizeMultiplier={maxFontScales.compact}
+                  color={color}
+                >
                   {option.label}
                 </Text>
               )}

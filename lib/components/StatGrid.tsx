@@ -1,41 +1,71 @@
-import { Children, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import {
+  Children,
+  createContext,
+  useContext,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
 import type { ColorName } from '@/lib/theme/colors';
 import { borderWidths, spacing } from '@/lib/theme/metrics';
 import { useTheme } from '@/lib/theme/ThemeProvider';
 import { typography } from '@/lib/theme/typography';
 
+import { DividedList } from './Divider';
 import { Icon } from './Icon';
 import { Pressable } from './Pressable';
 import { Text } from './Text';
 import { useFittedFontSize } from './useFittedFontSize';
+import { useIsLargeText } from './useIsLargeText';
 
-const COLUMN_COUNT = 2;
+interface LabelAlignment {
+  /** The height of the row's taller label, so that both values start at the same offset. */
+  minHeight: number;
+  onLayout?: (event: LayoutChangeEvent) => void;
+}
 
-/** Lays out its direct children in two columns. An unpaired last child takes the whole row. */
-export function StatGrid({ children }: { children: ReactNode }): ReactElement {
+const LabelAlignmentContext = createContext<LabelAlignment>({ minHeight: 0 });
+
+function StatPair({ left, right }: { left: ReactNode; right: ReactNode }): ReactElement {
   const { colors } = useTheme();
-  const cells = Children.toArray(children);
-  const unpairedIndex = cells.length % COLUMN_COUNT === 0 ? null : cells.length - 1;
+  const [leftLabelHeight, setLeftLabelHeight] = useState(0);
+  const [rightLabelHeight, setRightLabelHeight] = useState(0);
+  const createAlignment = (setLabelHeight: (height: number) => void): LabelAlignment => ({
+    minHeight: Math.max(leftLabelHeight, rightLabelHeight),
+    onLayout: (event) => setLabelHeight(event.nativeEvent.layout.height),
+  });
   return (
-    <View style={styles.grid}>
-      {cells.map((cell, index) => (
-        <View
-          key={index}
-          style={[
-            styles.slot,
-            index % COLUMN_COUNT === 0 ? styles.leftSlot : styles.rightSlot,
-            index === unpairedIndex && styles.fullSlot,
-            index >= COLUMN_COUNT && styles.lowerSlot,
-            { borderColor: colors.divider },
-          ]}
-        >
-          {cell}
-        </View>
-      ))}
+    <View style={styles.pair}>
+      <View style={[styles.leftSlot, { borderColor: colors.divider }]}>
+        <LabelAlignmentContext value={createAlignment(setLeftLabelHeight)}>
+          {left}
+        </LabelAlignmentContext>
+      </View>
+      <View style={styles.rightSlot}>
+        <LabelAlignmentContext value={createAlignment(setRightLabelHeight)}>
+          {right}
+        </LabelAlignmentContext>
+      </View>
     </View>
   );
+}
+
+/**
+ * Lays out its direct children in two columns, or in one at a large font scale. An unpaired last
+ * child takes the whole row.
+ */
+export function StatGrid({ children }: { children: ReactNode }): ReactElement {
+  const cells = Children.toArray(children);
+  if (useIsLargeText()) return <DividedList>{cells}</DividedList>;
+
+  const rows = cells.flatMap((cell, index) => {
+    if (index % 2 === 1) return [];
+    const right = cells[index + 1];
+    return right ? <StatPair key={index} left={cell} right={right} /> : cell;
+  });
+  return <DividedList>{rows}</DividedList>;
 }
 
 interface StatCellProps {
@@ -57,13 +87,16 @@ export function StatCell({
 }: StatCellProps): ReactElement {
   const variant = isCompact ? 'subheading' : 'heading';
   const { fontSize, onLayout } = useFittedFontSize(value.length, typography[variant].fontSize);
+  const alignment = useContext(LabelAlignmentContext);
   const content = (
     <>
-      <View onLayout={onLayout} style={styles.labelRow}>
-        <Text variant="caption" color="textSubtle" style={styles.label}>
-          {label}
-        </Text>
-        {onPress && <Icon name="info" size="xs" color="textSubtle" />}
+      <View onLayout={onLayout} style={{ minHeight: alignment.minHeight }}>
+        <View onLayout={alignment.onLayout} style={styles.labelRow}>
+          <Text variant="caption" color="textSubtle" style={styles.label}>
+            {label}
+          </Text>
+          {onPress && <Icon name="info" size="xs" color="textSubtle" />}
+        </View>
       </View>
       <Text
         variant={variant}
@@ -99,12 +132,9 @@ export function StatCell({
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap' },
-  slot: { width: '50%' },
-  leftSlot: { paddingRight: spacing.row, borderRightWidth: borderWidths.thin },
-  rightSlot: { paddingLeft: spacing.row },
-  fullSlot: { width: '100%', borderRightWidth: 0 },
-  lowerSlot: { borderTopWidth: borderWidths.thin },
+  pair: { flexDirection: 'row' },
+  leftSlot: { width: '50%', paddingRight: spacing.row, borderRightWidth: borderWidths.thin },
+  rightSlot: { width: '50%', paddingLeft: spacing.row },
   cell: { paddingVertical: spacing.row, gap: spacing.xs },
   labelRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   label: { flexShrink: 1 },

@@ -8,7 +8,7 @@ import {
 import type { ColorName } from '@/lib/theme/colors';
 import { useTheme } from '@/lib/theme/ThemeProvider';
 import {
-  maxFontScales,
+  getMaxFontScale,
   tabularFigures,
   typography,
   type TextVariant,
@@ -31,10 +31,9 @@ export function Text({
 }: TextProps): ReactElement {
   const { colors } = useTheme();
   const variantStyle = typography[variant];
-  const isTitle = variantStyle.fontSize >= typography.heading.fontSize;
   return (
     <NativeText
-      maxFontSizeMultiplier={isTitle ? maxFontScales.compact : maxFontScales.regular}
+      maxFontSizeMultiplier={getMaxFontScale(variantStyle.fontSize)}
       style={[
         variantStyle,
         { color: colors[color], textAlign: align },

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useWindowDimensions, type LayoutChangeEvent } from 'react-native';
 
 import { spacing } from '@/lib/theme/metrics';
-import { maxFontScales } from '@/lib/theme/typography';
+import { getMaxFontScale } from '@/lib/theme/typography';
 
 /** An upper bound, in ems, for the mean character width of a formatted number. */
 const CHARACTER_WIDTH = 0.58;
@@ -21,7 +21,7 @@ export function useFittedFontSize(characterCount: number, preferredSize: number)
   const { width: windowWidth, fontScale } = useWindowDimensions();
   const [measuredWidth, setMeasuredWidth] = useState(0);
   const width = measuredWidth || windowWidth - 2 * spacing.gutter;
-  const scaledSize = preferredSize * Math.min(fontScale, maxFontScales.compact);
+  const scaledSize = preferredSize * Math.min(fontScale, getMaxFontScale(preferredSize));
   return {
     fontSize: Math.floor(Math.min(scaledSize, width / (characterCount * CHARACTER_WIDTH))),
     onLayout: (event) => setMeasuredWidth(event.nativeEvent.layout.width),

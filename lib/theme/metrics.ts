@@ -9,7 +9,6 @@ export const spacing = {
   xxl: 24,
   section: 32,
   gutter: 24,
-  cardGutter: 20,
 } as const;
 
 export const radii = {

@@ -6,6 +6,7 @@ import Svg, { Circle, G, Line } from 'react-native-svg';
 import { Text } from '@/lib/components/Text';
 import { sizes, spacing } from '@/lib/theme/metrics';
 import { useTheme } from '@/lib/theme/ThemeProvider';
+import { maxFontScales } from '@/lib/theme/typography';
 
 import { createChartScale, findNearestIndex } from './chartGeometry';
 import { ChartPlot, DASH_PATTERN, type ChartSeriesProps } from './ChartPlot';
@@ -92,11 +93,21 @@ export function LineChart({
         </View>
       </GestureDetector>
       <View style={styles.labels}>
-        <Text variant="footnote" color="textSubtle" isTabular>
+        <Text
+          variant="footnote"
+          maxFontSizeMultiplier={maxFontScales.compact}
+          color="textSubtle"
+          isTabular
+        >
           {startLabel}
         </Text>
         {legend}
-        <Text variant="footnote" color="textSubtle" isTabular>
+        <Text
+          variant="footnote"
+          maxFontSizeMultiplier={maxFontScales.compact}
+          color="textSubtle"
+          isTabular
+        >
           {endLabel}
         </Text>
       </View>

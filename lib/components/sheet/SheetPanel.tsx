@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -13,6 +13,7 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { contentColumn } from '@/lib/components/contentColumn';
+import { Divider } from '@/lib/components/Divider';
 import { IconButton } from '@/lib/components/IconButton';
 import { Text } from '@/lib/components/Text';
 import { borderWidths, durations, radii, spacing } from '@/lib/theme/metrics';
@@ -46,6 +47,9 @@ export function SheetPanel({
   const { height: windowHeight } = useWindowDimensions();
   const progress = useSharedValue(0);
   const dragOffset = useSharedValue(0);
+  const [viewportHeight, setViewportHeight] = useState(Infinity);
+  const [contentHeight, setContentHeight] = useState(0);
+  const isScrollable = Math.floor(contentHeight) > Math.ceil(viewportHeight);
 
   useEffect(() => {
     progress.set(isOpen ? withTiming(1, ENTER_TIMING) : withTiming(0, EXIT_TIMING));
@@ -116,11 +120,15 @@ export function SheetPanel({
           <ScrollView
             keyboardShouldPersistTaps="handled"
             alwaysBounceVertical={false}
+            tabIndex={isScrollable ? 0 : undefined}
+            onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
+            onContentSizeChange={(_width, height) => setContentHeight(height)}
             style={styles.scroll}
             contentContainerStyle={styles.content}
           >
             {children}
           </ScrollView>
+          {footer && isScrollable ? <Divider /> : null}
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </Animated.View>
       </KeyboardAvoidingView>

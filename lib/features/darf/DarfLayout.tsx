@@ -112,6 +112,6 @@ export function DarfLayout(props: DarfLayoutProps): ReactElement {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  content: { paddingHorizontal: spacing.cardGutter, paddingTop: spacing.xs },
+  content: { paddingTop: spacing.xs },
   sections: { gap: spacing.md },
 });

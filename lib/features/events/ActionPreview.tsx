@@ -13,7 +13,6 @@ import type {
   HoldingChange,
 } from '@/lib/domain/simulation/previewCorporateAction';
 import { formatDate } from '@/lib/i18n/formatDate';
-import { formatChange } from '@/lib/i18n/formatChange';
 import { formatQuantity, UNDEFINED_VALUE } from '@/lib/i18n/formatNumber';
 import { useToday } from '@/lib/records/useToday';
 import { getResultColor } from '@/lib/theme/colors';
@@ -32,17 +31,20 @@ function HoldingRows({ before, after }: HoldingChange): ReactElement {
       <LabelValueRow
         isCompact
         label={t('common:terms.quantity')}
-        value={formatChange(formatQuantity(before.quantity), formatQuantity(after.quantity))}
+        previousValue={formatQuantity(before.quantity)}
+        value={formatQuantity(after.quantity)}
       />
       <LabelValueRow
         isCompact
         label={t('common:terms.averagePrice')}
-        value={formatChange(firstAverage, lastAverage)}
+        previousValue={firstAverage}
+        value={lastAverage}
       />
       <LabelValueRow
         isCompact
         label={t('preview.invested')}
-        value={formatChange(formatMoney(before.investedAmount), formatMoney(after.investedAmount))}
+        previousValue={formatMoney(before.investedAmount)}
+        value={formatMoney(after.investedAmount)}
       />
     </View>
   );

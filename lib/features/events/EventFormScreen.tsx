@@ -49,7 +49,12 @@ function DeleteButton({ label, title, message, onConfirm }: Deletion): ReactElem
 
   return (
     <View style={styles.deletion}>
-      <Button variant="destructive" label={label} onPress={() => setStep('asking')} />
+      <Button
+        variant="destructive"
+        icon="trash-2"
+        label={label}
+        onPress={() => setStep('asking')}
+      />
       <ConfirmSheet
         isOpen={step === 'asking'}
         onClose={() => setStep('idle')}

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '@/lib/components/Text';
 import { borderWidths, radii, spacing } from '@/lib/theme/metrics';
 import { useTheme } from '@/lib/theme/ThemeProvider';
+import { maxFontScales } from '@/lib/theme/typography';
 
 export function DrawdownLegend(): ReactElement {
   const { t } = useTranslation('performance');
@@ -13,7 +14,7 @@ export function DrawdownLegend(): ReactElement {
   return (
     <View style={styles.legend}>
       <View style={[styles.swatch, swatchColors]} />
-      <Text variant="footnote" color="textSubtle">
+      <Text variant="footnote" maxFontSizeMultiplier={maxFontScales.compact} color="textSubtle">
         {t('chart.drawdown')}
       </Text>
     </View>

@@ -33,13 +33,13 @@ export function AllocationBar({ slices }: { slices: readonly AllocationSlice[] }
       <View style={styles.legend}>
         {segments.map(({ name, percent, backgroundColor }) => (
           <View key={name} style={styles.legendEntry}>
-            <View style={[styles.dot, { backgroundColor }]} />
-            <View>
+            <View style={styles.legendName}>
+              <View style={[styles.dot, { backgroundColor }]} />
               <Text variant="footnoteStrong">{name}</Text>
-              <Text variant="footnote" color="textSubtle">
-                {percent}
-              </Text>
             </View>
+            <Text variant="footnote" color="textSubtle" style={styles.percent}>
+              {percent}
+            </Text>
           </View>
         ))}
       </View>
@@ -51,7 +51,9 @@ const styles = StyleSheet.create({
   chart: { gap: spacing.md },
   bar: { flexDirection: 'row', gap: spacing.xs, height: sizes.allocationBar },
   segment: { minWidth: sizes.allocationBar, borderRadius: radii.full },
-  legend: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm },
-  legendEntry: { flexGrow: 1, flexDirection: 'row', gap: spacing.xs, paddingRight: spacing.sm },
-  dot: { marginTop: spacing.xs, width: sizes.dot, height: sizes.dot, borderRadius: radii.full },
+  legend: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm, columnGap: spacing.xs },
+  legendEntry: { flexGrow: 1 },
+  legendName: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  percent: { marginLeft: sizes.dot + spacing.xs },
+  dot: { width: sizes.dot, height: sizes.dot, borderRadius: radii.full },
 });

@@ -6,12 +6,13 @@ import { Icon } from '@/lib/components/Icon';
 import { Text } from '@/lib/components/Text';
 import { borderWidths, radii, sizes, spacing } from '@/lib/theme/metrics';
 import { useTheme } from '@/lib/theme/ThemeProvider';
+import { maxFontScales } from '@/lib/theme/typography';
 
 function LegendItem({ label, symbol }: { label: string; symbol: ReactElement }): ReactElement {
   return (
     <View style={styles.item}>
       {symbol}
-      <Text variant="footnote" color="textSubtle">
+      <Text variant="footnote" maxFontSizeMultiplier={maxFontScales.compact} color="textSubtle">
         {label}
       </Text>
     </View>

@@ -24,7 +24,7 @@ interface DetailProps {
 function StatusBadge({ detail }: DetailProps): ReactElement | null {
   const { t } = useTranslation('position');
   if (detail.status === 'closed') return <Badge icon="check" label={t('badges.closed')} />;
-  if (detail.position.quantity < 0) return <Badge tone="due" label={t('badges.short')} />;
+  if (detail.position.quantity < 0) return <Badge label={t('badges.short')} />;
   return null;
 }
 

@@ -38,6 +38,7 @@ export function PreferencesSection(): ReactElement {
       <SettingsGroup title={t('preferences.title')}>
         <ListRow
           title={t('preferences.appearance')}
+          isTrailingWide
           trailing={
             <Segments
               isCompact

@@ -26,7 +26,7 @@ export function AppTabBar({ state, navigation }: BottomTabBarProps): ReactElemen
     {
       key: 'settings',
       label: t('tabs.settings'),
-      icon: 'sliders',
+      icon: 'settings',
       dot: hasSyncProblem ? 'loss' : undefined,
     },
   ];

@@ -6,7 +6,6 @@ import { LabelValueRow } from '@/lib/components/LabelValueRow';
 import { SectionHeading } from '@/lib/components/SectionHeading';
 import { useFormat } from '@/lib/components/useFormat';
 import type { SaleSimulation } from '@/lib/domain/simulation/simulateSale';
-import { formatChange } from '@/lib/i18n/formatChange';
 import { getResultColor } from '@/lib/theme/colors';
 
 export function SaleBreakdown({ simulation }: { simulation: SaleSimulation }): ReactElement {
@@ -37,7 +36,8 @@ export function SaleBreakdown({ simulation }: { simulation: SaleSimulation }): R
         <LabelValueRow
           label={t('tax', { month: formatMonthName(monthAfter.id) })}
           hint={getTaxHint()}
-          value={formatChange(formatMoney(taxBefore), formatMoney(taxAfter))}
+          previousValue={formatMoney(taxBefore)}
+          value={formatMoney(taxAfter)}
         />
         <LabelValueRow
           isEmphasized

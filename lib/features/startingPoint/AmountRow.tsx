@@ -18,6 +18,7 @@ export function AmountRow({ amount, ...rowProps }: AmountRowProps): ReactElement
   return (
     <ListRow
       {...rowProps}
+      isTrailingWide
       trailing={
         <View style={styles.trailing}>
           <Amount value={amount} color={amount === 0 ? 'textSubtle' : undefined} />

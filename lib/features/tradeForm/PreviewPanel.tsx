@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Card } from '@/lib/components/Card';
-import { Icon } from '@/lib/components/Icon';
 import { LabelValueRow } from '@/lib/components/LabelValueRow';
 import { Text } from '@/lib/components/Text';
 import type { Holding } from '@/lib/domain/ledger/types';
@@ -12,40 +11,6 @@ import { useTradeTerms } from '@/lib/features/trades/useTradeTerms';
 import { formatMoney, formatQuantity, UNDEFINED_VALUE } from '@/lib/i18n/formatNumber';
 import { getResultColor } from '@/lib/theme/colors';
 import { spacing } from '@/lib/theme/metrics';
-
-interface ChangeRowProps {
-  label: string;
-  before: string;
-  after: string;
-}
-
-function ChangeRow({ label, before, after }: ChangeRowProps): ReactElement {
-  const { t } = useTranslation('tradeForm');
-  if (before === after || before === UNDEFINED_VALUE) {
-    return <LabelValueRow isCompact label={label} value={after} />;
-  }
-  return (
-    <View
-      accessible
-      role="group"
-      aria-label={t('preview.change', { label, before, after })}
-      style={styles.row}
-    >
-      <Text variant="label" color="textSubtle">
-        {label}
-      </Text>
-      <View style={styles.values}>
-        <Text variant="label" color="textSubtle" isTabular>
-          {before}
-        </Text>
-        <Icon name="arrow-right" size="xs" color="textSubtle" />
-        <Text variant="value" isTabular>
-          {after}
-        </Text>
-      </View>
-    </View>
-  );
-}
 
 export function PreviewPanel({ preview }: { preview: TradePreview }): ReactElement {
   const { t } = useTranslation(['tradeForm', 'common']);
@@ -61,15 +26,17 @@ export function PreviewPanel({ preview }: { preview: TradePreview }): ReactEleme
       <Text role="heading" variant="overline" color="textSubtle" style={styles.title}>
         {t('preview.title')}
       </Text>
-      <ChangeRow
+      <LabelValueRow
+        isCompact
         label={t('common:terms.quantity')}
-        before={formatQuantity(before.quantity)}
-        after={formatQuantity(after.quantity)}
+        previousValue={formatQuantity(before.quantity)}
+        value={formatQuantity(after.quantity)}
       />
-      <ChangeRow
+      <LabelValueRow
+        isCompact
         label={t('common:terms.averagePrice')}
-        before={formatAverage(before)}
-        after={formatAverage(after)}
+        previousValue={before.quantity === 0 ? undefined : formatAverage(before)}
+        value={formatAverage(after)}
       />
       {result !== null && (
         <LabelValueRow
@@ -86,20 +53,4 @@ export function PreviewPanel({ preview }: { preview: TradePreview }): ReactEleme
 const styles = StyleSheet.create({
   card: { paddingBottom: spacing.md },
   title: { marginBottom: spacing.xs },
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: spacing.md,
-    paddingVertical: spacing.xs,
-  },
-  values: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    flexShrink: 1,
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    columnGap: spacing.sm,
-    marginLeft: 'auto',
-  },
 });

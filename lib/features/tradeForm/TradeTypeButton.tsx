@@ -43,4 +43,4 @@ export function TradeTypeButton(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ container: { marginRight: spacing.sm } });
+const styles = StyleSheet.create({ container: { marginRight: spacing.md } });

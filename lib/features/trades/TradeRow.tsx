@@ -79,15 +79,13 @@ function TradeLines({ item, text, syncStatus }: TradeLinesProps): ReactElement {
           {syncStatus === 'pending' && <Icon name="upload-cloud" size="sm" color="textSubtle" />}
           {syncStatus === 'failed' && <Icon name="alert-circle" size="sm" color="loss" />}
         </View>
-        <Amount value={trade.amount} style={styles.figure} />
+        <Amount value={trade.amount} />
       </View>
       <View style={styles.line}>
         <Text variant="caption" color="textSubtle" isTabular style={styles.description}>
           {text.description}
         </Text>
-        {result !== null && (
-          <Amount isResult value={result} variant="captionStrong" style={styles.figure} />
-        )}
+        {result !== null && <Amount isResult value={result} variant="captionStrong" />}
       </View>
       {!isBadgeInline && badge}
     </View>
@@ -103,7 +101,13 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   lines: { flex: 1, gap: spacing.xxs },
-  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
   title: {
     minHeight: sizes.badge,
     flexDirection: 'row',
@@ -113,6 +117,5 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
   },
   description: { flexShrink: 1 },
-  figure: { marginLeft: 'auto' },
   divider: { marginHorizontal: spacing.gutter },
 });

@@ -55,7 +55,7 @@ export function ChooseStep({
           value={portfolio.id}
           onChange={onPortfolioChange}
         />
-      </DownloadGate>{' '}
+      </DownloadGate>
       <SectionHeading title={t('history.title')} variant="subheading" style={styles.heading} />
     </View>
   );

@@ -19,7 +19,7 @@ export function ChangedPositionRow({ position }: { position: ChangedPosition }):
       <View style={styles.texts}>
         <View style={styles.tickerRow}>
           <Text variant="rowTitle">{ticker}</Text>
-          {quantity < 0 && <Badge label={t('done.short')} tone="due" />}
+          {quantity < 0 && <Badge label={t('done.short')} />}
         </View>
         <Text variant="caption" color="textSubtle" isTabular>
           {t(previousQuantity === quantity ? 'done.quantity' : 'done.quantityChange', {

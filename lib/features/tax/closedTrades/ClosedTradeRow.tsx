@@ -1,16 +1,19 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Amount } from '@/lib/components/Amount';
+import { Badge } from '@/lib/components/Badge';
 import { Divider } from '@/lib/components/Divider';
-import { ListRow } from '@/lib/components/ListRow';
+import { Pressable } from '@/lib/components/Pressable';
+import { Text } from '@/lib/components/Text';
 import { useFormat } from '@/lib/components/useFormat';
 import type { ClosedTrade } from '@/lib/domain/ledger/types';
 import { getEditTradeHref, getPositionHref } from '@/lib/features/shell/routes';
-import { formatDayMonth } from '@/lib/i18n/formatDate';
+import { DateTile } from '@/lib/features/trades/DateTile';
 import { formatQuantity } from '@/lib/i18n/formatNumber';
+import { spacing } from '@/lib/theme/metrics';
 
 export function ClosedTradeRow({ closedTrade }: { closedTrade: ClosedTrade }): ReactElement {
   const { t } = useTranslation(['tax', 'common']);
@@ -20,7 +23,7 @@ export function ClosedTradeRow({ closedTrade }: { closedTrade: ClosedTrade }): R
 
   function formatEvent(): string {
     if (trade)
-      return `${t(`closedTrades.${trade.side}`)} ${quantity} × ${formatMoney(trade.unitPrice)}`;
+      return `${t(`closedTrades.${trade.side}`)} · ${quantity} × ${formatMoney(trade.unitPrice)}`;
     if (closedTrade.quantity === 0) return t('common:actionTypes.fractionSale');
     return t('closedTrades.expiry', { quantity });
   }
@@ -28,13 +31,37 @@ export function ClosedTradeRow({ closedTrade }: { closedTrade: ClosedTrade }): R
   return (
     <View>
       <Divider />
-      <ListRow
-        isFlush
-        title={kind === 'dayTrade' ? `${ticker} · ${t('common:kinds.dayTrade')}` : ticker}
-        subtitle={`${formatDayMonth(date)} · ${formatEvent()}`}
-        trailing={<Amount isResult value={result} />}
+      <Pressable
         onPress={() => router.push(trade ? getEditTradeHref(trade.id) : getPositionHref(ticker))}
-      />
+        style={styles.row}
+      >
+        <DateTile date={date} />
+        <View style={styles.lines}>
+          <View style={styles.line}>
+            <Text variant="rowTitle">{ticker}</Text>
+            <Amount isResult value={result} />
+          </View>
+          <View style={styles.line}>
+            <Text variant="caption" color="textSubtle" isTabular style={styles.description}>
+              {formatEvent()}
+            </Text>
+            {kind === 'dayTrade' && <Badge label={t('common:kinds.dayTrade')} />}
+          </View>
+        </View>
+      </Pressable>
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
+  lines: { flex: 1, gap: spacing.xxs },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  description: { flexShrink: 1 },
+});
