@@ -6,12 +6,14 @@ from uuid import UUID
 from pydantic import TypeAdapter
 from pydantic_core import from_json
 from sqlalchemy import (
+    DateTime,
     Integer,
     Select,
     Table,
     Text,
     bindparam,
     cast,
+    column,
     func,
     literal_column,
     select,
@@ -40,8 +42,10 @@ class RecordPage(ApiModel):
 
 def build_table_query(record_type: str, table: Table) -> Select[str, datetime, str]:
     # Without the subquery, a plan that sorts converts all of the user's rows to JSON for each page.
+    # `*` keeps the whole statement within the 4,096 bytes for which psycopg caches its parsing.
     rows = (
-        select(table)
+        select(literal_column("*"))
+        .select_from(table)
         .where(table.c.user_id == bindparam("user_id"), table.c.synced_at > bindparam("since"))
         .order_by(table.c.synced_at)
         .limit(row_limit)
@@ -49,9 +53,9 @@ def build_table_query(record_type: str, table: Table) -> Select[str, datetime, s
     )
     return select(
         literal_column(f"'{record_type}'", Text).label("record_type"),
-        rows.c.synced_at,
+        column("synced_at", DateTime(timezone=True)),
         cast(func.to_json(rows.table_valued()), Text).label("row_json"),
-    )
+    ).select_from(rows)
 
 
 # One statement reads every table in one snapshot.

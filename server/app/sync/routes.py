@@ -34,4 +34,7 @@ async def pull_records(
     session: CurrentSession, connection: RequestConnection, since: Timestamp | None = None
 ) -> RecordPage:
     """Return the records stored after `since`, which is the `nextSince` of an earlier page."""
-    return await read_page(connection, session.user_id, since or EPOCH)
+    page = await read_page(connection, session.user_id, since or EPOCH)
+    # On a rollback, psycopg discards the connection's prepared statements and their plans.
+    await connection.commit()
+    return page
