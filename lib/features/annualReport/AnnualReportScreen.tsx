@@ -1,17 +1,18 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/lib/components/Button';
-import { EmptyState, LoadErrorState, RecordGoneState } from '@/lib/components/EmptyState';
+import { EmptyState, LoadErrorState } from '@/lib/components/EmptyState';
 import { Header } from '@/lib/components/Header';
 import { Screen } from '@/lib/components/Screen';
-import { Skeleton, SkeletonHero, SkeletonRows } from '@/lib/components/Skeleton';
+import { Skeleton } from '@/lib/components/Skeleton';
 import { useFormat } from '@/lib/components/useFormat';
 import { getYear } from '@/lib/domain/dates';
 import { MIN_DATE } from '@/lib/domain/recordLimits';
 import { navigateBack } from '@/lib/features/shell/navigateBack';
-import { RecordsGate } from '@/lib/features/shell/RecordsGate';
+import { RecordGoneScreen } from '@/lib/features/shell/RecordGoneScreen';
+import { RecordsGate, RecordsSkeleton } from '@/lib/features/shell/RecordsGate';
 import { IMPORT_PATH } from '@/lib/features/shell/routes';
 import { useRecords } from '@/lib/records/useRecords';
 import { useToday } from '@/lib/records/useToday';
@@ -20,12 +21,6 @@ import { ReportList } from './ReportList';
 import { listReportSections } from './reportSections';
 import { useAnnualReport } from './useAnnualReport';
 import { YearTitle } from './YearTitle';
-
-const SKELETON_ROW_COUNT = 5;
-
-function StateScreen({ children }: { children: ReactNode }): ReactElement {
-  return <Screen header={<Header onBack={navigateBack} />}>{children}</Screen>;
-}
 
 function YearReport({ year }: { year: number }): ReactElement {
   const { t } = useTranslation('annualReport');
@@ -41,13 +36,12 @@ function YearReport({ year }: { year: number }): ReactElement {
     return <ReportList report={report} sections={sections} />;
   }
   return (
-    <StateScreen>
+    <Screen header={<Header onBack={navigateBack} />}>
       <YearTitle year={year} />
       {hasFailed && <LoadErrorState onRetry={retry} />}
       {!hasFailed && !report && (
         <Skeleton>
-          <SkeletonHero />
-          <SkeletonRows rowCount={SKELETON_ROW_COUNT} />
+          <RecordsSkeleton />
         </Skeleton>
       )}
       {report && (
@@ -59,7 +53,7 @@ function YearReport({ year }: { year: number }): ReactElement {
           <Button label={t('empty.import')} onPress={() => router.push(IMPORT_PATH)} />
         </EmptyState>
       )}
-    </StateScreen>
+    </Screen>
   );
 }
 
@@ -69,13 +63,7 @@ export function AnnualReportScreen(): ReactElement {
   const currentYear = getYear(useToday());
   const isValidYear = Number.isInteger(year) && year >= getYear(MIN_DATE) && year <= currentYear;
 
-  if (!isValidYear) {
-    return (
-      <StateScreen>
-        <RecordGoneState onBack={navigateBack} />
-      </StateScreen>
-    );
-  }
+  if (!isValidYear) return <RecordGoneScreen />;
   return (
     <RecordsGate title={t('title')}>
       <YearReport year={year} />

@@ -3,10 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { object, string } from 'yup';
 
-import { SaveErrorBanner } from '@/lib/components/Banner';
-import { Button } from '@/lib/components/Button';
 import { FormTextField } from '@/lib/components/fields/FormFields';
-import { useToast } from '@/lib/components/OverlayProvider';
 import { Sheet } from '@/lib/components/sheet/Sheet';
 import { Text } from '@/lib/components/Text';
 import { formatCnpj, parseCnpj } from '@/lib/domain/darf/taxpayerIds';
@@ -14,8 +11,9 @@ import { createAssetClassResolver } from '@/lib/domain/instruments/assetClass';
 import { buildAssetClassDraft } from '@/lib/domain/position/positionDrafts';
 import { MAX_NAME_LENGTH } from '@/lib/domain/recordLimits';
 import type { RecordDraft } from '@/lib/domain/records';
+import { SaveButton } from '@/lib/features/shell/SaveButton';
+import { useSaveAction } from '@/lib/features/shell/useSaveAction';
 import { useRecords } from '@/lib/records/useRecords';
-import { useSaveStatus } from '@/lib/records/useSaveStatus';
 
 interface CompanyFormProps {
   instrument: RecordDraft<'instrument'>;
@@ -23,9 +21,8 @@ interface CompanyFormProps {
 }
 
 function CompanyForm({ instrument, onSaved }: CompanyFormProps): ReactElement {
-  const { t } = useTranslation(['annualReport', 'common']);
-  const { showToast } = useToast();
-  const { status, saveDrafts } = useSaveStatus();
+  const { t } = useTranslation('annualReport');
+  const { status, saveDrafts } = useSaveAction();
 
   const form = useFormik({
     initialValues: {
@@ -40,10 +37,7 @@ function CompanyForm({ instrument, onSaved }: CompanyFormProps): ReactElement {
     }),
     async onSubmit({ cnpj, name }) {
       const draft = { ...instrument, cnpj: parseCnpj(cnpj), companyName: name.trim() || null };
-      const isSaved = await saveDrafts([draft]);
-      if (!isSaved) return;
-      showToast(t('company.saved'));
-      onSaved();
+      if (await saveDrafts([draft], t('company.saved'))) onSaved();
     },
   });
 
@@ -59,10 +53,9 @@ function CompanyForm({ instrument, onSaved }: CompanyFormProps): ReactElement {
         autoCorrect={false}
       />
       <FormTextField name="name" label={t('company.name')} autoCapitalize="words" />
-      {status === 'failed' && <SaveErrorBanner />}
-      <Button
-        label={t('common:actions.save')}
-        isLoading={form.isSubmitting}
+      <SaveButton
+        status={status}
+
         onPress={() => void form.submitForm()}
       />
     </FormikProvider>

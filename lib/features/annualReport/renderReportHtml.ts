@@ -5,6 +5,7 @@ import { createElement, renderDocument, type HtmlElement } from '@/lib/features/
 import { capitalizeText, formatDate, formatMonthYear } from '@/lib/i18n/formatDate';
 import { formatMoney } from '@/lib/i18n/formatNumber';
 import { i18n } from '@/lib/i18n/i18n';
+import { joinFacts } from '@/lib/i18n/joinFacts';
 import type { Language } from '@/lib/i18n/language';
 
 import { listReportSections } from './reportSections';
@@ -32,7 +33,7 @@ function createEntry({ title, code, hint, fields }: ReportEntry, t: Translate): 
     'div',
     'entry-heading',
     createElement('p', 'strong', title),
-    createElement('p', 'muted', [hint, code].filter(Boolean).join(' · ')),
+    createElement('p', 'muted', joinFacts(hint, code)),
   );
   const fieldElements = fields.map((field) => createField(field, t));
   return createElement('div', 'entry', heading, createElement('div', 'fields', ...fieldElements));
@@ -52,7 +53,7 @@ function createSection({ title, note, entries }: ReportSection, t: Translate): H
 function createHeading(report: AnnualReport, calculation: Calculation, t: Translate): HtmlElement {
   const [taxpayer] = calculation.records.taxpayer;
   const { year } = report;
-  const years = `${t('yearTitle', { year })} · ${t('subtitle', { filingYear: year + 1 })}`;
+  const years = joinFacts(t('yearTitle', { year }), t('subtitle', { filingYear: year + 1 }));
   const issuedOn = t('issuedOn', { date: formatDate(calculation.today) });
   return createElement(
     'div',

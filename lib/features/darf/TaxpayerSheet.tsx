@@ -4,18 +4,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { object, string, type Schema } from 'yup';
 
-import { SaveErrorBanner } from '@/lib/components/Banner';
-import { Button } from '@/lib/components/Button';
 import { FormTextField } from '@/lib/components/fields/FormFields';
-import { useToast } from '@/lib/components/OverlayProvider';
 import { Sheet } from '@/lib/components/sheet/Sheet';
 import { Text } from '@/lib/components/Text';
 import { formatCpf, parseCpf } from '@/lib/domain/darf/taxpayerIds';
 import { MAX_NAME_LENGTH, MAX_PHONE_LENGTH } from '@/lib/domain/recordLimits';
 import { buildTaxpayerDraft } from '@/lib/domain/taxpayer';
 import { DownloadGate } from '@/lib/features/shell/DownloadGate';
+import { SaveButton } from '@/lib/features/shell/SaveButton';
+import { useSaveAction } from '@/lib/features/shell/useSaveAction';
 import { useRecords } from '@/lib/records/useRecords';
-import { useSaveStatus } from '@/lib/records/useSaveStatus';
 
 import { maskCpfInput } from './maskCpfInput';
 
@@ -32,10 +30,9 @@ function createTaxpayerSchema(t: TFunction<'darf'>): Schema {
 }
 
 function TaxpayerForm({ onSaved }: { onSaved: () => void }): ReactElement {
-  const { t } = useTranslation(['darf', 'common']);
-  const { showToast } = useToast();
+  const { t } = useTranslation('darf');
   const records = useRecords();
-  const { status, saveDrafts } = useSaveStatus();
+  const { status, saveDrafts } = useSaveAction();
   const [taxpayer] = records.taxpayer;
 
   const form = useFormik({
@@ -47,10 +44,7 @@ function TaxpayerForm({ onSaved }: { onSaved: () => void }): ReactElement {
     validationSchema: createTaxpayerSchema(t),
     async onSubmit({ name, cpf, phone }) {
       const changes = { name: name.trim(), cpf: parseCpf(cpf), phone: phone.trim() || null };
-      const isSaved = await saveDrafts([buildTaxpayerDraft(records, changes)]);
-      if (!isSaved) return;
-      showToast(t('taxpayer.saved'));
-      onSaved();
+      if (await saveDrafts([buildTaxpayerDraft(records, changes)], t('taxpayer.saved'))) onSaved();
     },
   });
 
@@ -71,10 +65,9 @@ function TaxpayerForm({ onSaved }: { onSaved: () => void }): ReactElement {
         transformText={maskCpfInput}
       />
       <FormTextField name="phone" label={t('taxpayer.phone')} inputMode="tel" autoComplete="tel" />
-      {status === 'failed' && <SaveErrorBanner />}
-      <Button
-        label={t('common:actions.save')}
-        isLoading={form.isSubmitting}
+      <SaveButton
+        status={status}
+
         onPress={() => void form.submitForm()}
       />
     </FormikProvider>

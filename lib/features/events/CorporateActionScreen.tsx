@@ -13,6 +13,7 @@ import { usePositionDetail } from '@/lib/features/position/usePositionDetail';
 import { RecordGoneScreen } from '@/lib/features/shell/RecordGoneScreen';
 import { RecordsGate } from '@/lib/features/shell/RecordsGate';
 import { getNewTradeHref } from '@/lib/features/shell/routes';
+import { useSaveAction } from '@/lib/features/shell/useSaveAction';
 import { formatDate } from '@/lib/i18n/formatDate';
 import { useCalculation } from '@/lib/records/useCalculation';
 import { useRecords } from '@/lib/records/useRecords';
@@ -25,15 +26,14 @@ import { SubscriptionSteps } from './SubscriptionSteps';
 import { useActionForm } from './useActionForm';
 import { useEditedRecord, type EditedRecord } from './useEditedRecord';
 import { useEventTypeOptions } from './useEventTypeOptions';
-import { useFormSave } from './useFormSave';
 
 function ActionForm({ edited }: { edited: EditedRecord<CorporateAction> }): ReactElement {
   const { t } = useTranslation(['events', 'common']);
   const { ticker, stored, isGone } = edited;
   const { positions } = useCalculation().ledger;
   const { portfolioId } = usePositionDetail(ticker, null);
-  const { status, saveDraft } = useFormSave();
-  const { formik, evaluation, selectEventType } = useActionForm(edited, saveDraft);
+  const { status, saveDrafts } = useSaveAction();
+  const { formik, evaluation, selectEventType } = useActionForm(edited, saveDrafts);
   const typeOptions = useEventTypeOptions(stored === null);
   const { eventType, date } = formik.values;
 
@@ -64,7 +64,7 @@ function ActionForm({ edited }: { edited: EditedRecord<CorporateAction> }): Reac
     label: t('action.delete'),
     title: t('action.deleteTitle', { ticker }),
     message: t('action.deleteMessage', { date: formatDate(stored.date) }),
-    onConfirm: () => void saveDraft(toTombstone(stored), t('action.deleted')),
+    onConfirm: () => void saveDrafts([toTombstone(stored)], t('action.deleted')),
   };
 
   return (

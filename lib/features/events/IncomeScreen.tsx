@@ -13,6 +13,7 @@ import { INCOME_TYPES, type AssetClass, type Income, type IncomeType } from '@/l
 import { toTombstone } from '@/lib/domain/recordSet';
 import { RecordGoneScreen } from '@/lib/features/shell/RecordGoneScreen';
 import { RecordsGate } from '@/lib/features/shell/RecordsGate';
+import { useSaveAction } from '@/lib/features/shell/useSaveAction';
 import { formatMoney } from '@/lib/i18n/formatNumber';
 import { useRecords } from '@/lib/records/useRecords';
 import { useToday } from '@/lib/records/useToday';
@@ -20,7 +21,6 @@ import { useToday } from '@/lib/records/useToday';
 import { EventFormScreen } from './EventFormScreen';
 import { createIncomeSchema } from './eventSchemas';
 import { useEditedRecord, type EditedRecord } from './useEditedRecord';
-import { useFormSave } from './useFormSave';
 
 interface IncomeFormValues {
   incomeType: IncomeType;
@@ -34,14 +34,14 @@ function IncomeForm({ id, ticker, stored, isGone }: EditedRecord<Income>): React
   const { t } = useTranslation(['events', 'common']);
   const today = useToday();
   const assetClass = createAssetClassResolver(useRecords().instrument)(ticker);
-  const { status, saveDraft } = useFormSave();
+  const { status, saveDrafts } = useSaveAction();
   const defaultType = FUND_CLASSES.includes(assetClass) ? 'fundIncome' : 'dividend';
 
   async function saveIncome({ incomeType, amount, date }: IncomeFormValues): Promise<void> {
     if (amount === null) return;
     const { brokerId = null, importId = null } = stored ?? {};
     const fields = { id, ticker, incomeType, amount, date, brokerId, importId };
-    await saveDraft({ recordType: 'income', deleted: false, ...fields }, t('income.saved'));
+    await saveDrafts([{ recordType: 'income', deleted: false, ...fields }], t('income.saved'));
   }
 
   const formik = useFormik<IncomeFormValues>({
@@ -57,7 +57,7 @@ function IncomeForm({ id, ticker, stored, isGone }: EditedRecord<Income>): React
     label: t('income.delete'),
     title: t('income.deleteTitle', { ticker }),
     message: t('income.deleteMessage', { amount: formatMoney(stored.amount) }),
-    onConfirm: () => void saveDraft(toTombstone(stored), t('income.deleted')),
+    onConfirm: () => void saveDrafts([toTombstone(stored)], t('income.deleted')),
   };
 
   return (

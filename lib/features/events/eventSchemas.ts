@@ -2,7 +2,7 @@ import { number, object, string, type NumberSchema, type Schema, type StringSche
 
 import { parseActionRatio } from '@/lib/domain/actionRatio';
 import { DECIMAL_PATTERN, MAX_AMOUNT } from '@/lib/domain/recordLimits';
-import { createTickerSchema } from '@/lib/features/tradeForm/TickerField';
+import { createTickerSchema } from '@/lib/features/tradeForm/tickerSchema';
 import { formatMoney } from '@/lib/i18n/formatNumber';
 import { i18n } from '@/lib/i18n/i18n';
 import { parseDecimal } from '@/lib/i18n/parseInput';

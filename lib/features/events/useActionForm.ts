@@ -5,6 +5,7 @@ import { lazy } from 'yup';
 
 import { playHaptic } from '@/lib/components/haptics';
 import type { CorporateAction } from '@/lib/domain/records';
+import type { SaveAction } from '@/lib/features/shell/useSaveAction';
 import { useCalculation } from '@/lib/records/useCalculation';
 
 import {
@@ -17,7 +18,6 @@ import {
 import { evaluateAction, type ActionEvaluation } from './evaluateAction';
 import { createActionSchema } from './eventSchemas';
 import type { EditedRecord } from './useEditedRecord';
-import type { FormSave } from './useFormSave';
 
 interface ActionForm {
   formik: FormikProps<ActionFormValues>;
@@ -28,7 +28,7 @@ interface ActionForm {
 
 export function useActionForm(
   { id, ticker, stored }: EditedRecord<CorporateAction>,
-  saveDraft: FormSave['saveDraft'],
+  saveDrafts: SaveAction['saveDrafts'],
 ): ActionForm {
   const { t } = useTranslation('events');
   const calculation = useCalculation();
@@ -36,7 +36,7 @@ export function useActionForm(
   async function saveAction(values: ActionFormValues): Promise<void> {
     const draft = buildActionDraft(values, { id, ticker, stored });
     if (draft === null || evaluateAction(calculation, draft).refusal !== null) playHaptic('error');
-    else await saveDraft(draft, t('action.saved'));
+    else await saveDrafts([draft], t('action.saved'));
   }
 
   const formik = useFormik({

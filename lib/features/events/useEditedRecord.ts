@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
-import { isValidTicker, normalizeTicker } from '@/lib/domain/instruments/ticker';
 import { createRandomId } from '@/lib/domain/recordIds';
+import { parseTickerParam } from '@/lib/features/shell/parseTickerParam';
 
 export interface EditedRecord<Stored> {
   id: string;
@@ -25,7 +25,7 @@ export function useEditedRecord<Stored extends { id: string; ticker: string }>(
   if (stored !== null) {
     return { id: stored.id, ticker: stored.ticker, stored, isGone: current === null };
   }
-  const ticker = typeof params.ticker === 'string' ? normalizeTicker(params.ticker) : '';
-  if (params.id !== undefined || !isValidTicker(ticker)) return null;
+  const ticker = parseTickerParam(params.ticker);
+  if (params.id !== undefined || ticker === null) return null;
   return { id: newId, ticker, stored: null, isGone: false };
 }

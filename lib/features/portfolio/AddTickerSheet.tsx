@@ -3,14 +3,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 
-import { SaveErrorBanner } from '@/lib/components/Banner';
-import { Button } from '@/lib/components/Button';
-import { useToast } from '@/lib/components/OverlayProvider';
 import { Sheet } from '@/lib/components/sheet/Sheet';
 import { Text } from '@/lib/components/Text';
 import { buildLastPriceDraft } from '@/lib/domain/position/positionDrafts';
-import { createTickerSchema, TickerField } from '@/lib/features/tradeForm/TickerField';
-import { useSaveStatus } from '@/lib/records/useSaveStatus';
+import { SaveButton } from '@/lib/features/shell/SaveButton';
+import { useSaveAction } from '@/lib/features/shell/useSaveAction';
+import { TickerField } from '@/lib/features/tradeForm/TickerField';
+import { createTickerSchema } from '@/lib/features/tradeForm/tickerSchema';
 
 import type { PortfolioView } from './usePortfolioView';
 
@@ -21,8 +20,7 @@ interface AddTickerFormProps {
 
 function AddTickerForm({ view, onClose }: AddTickerFormProps): ReactElement {
   const { t } = useTranslation(['portfolio', 'common']);
-  const { showToast } = useToast();
-  const { status, saveDrafts } = useSaveStatus();
+  const { status, saveDrafts } = useSaveAction();
   const { rows, watches } = view.valuation;
   const listedTickers = [...rows, ...watches].map(({ ticker }) => ticker);
   const form = useFormik({
@@ -31,12 +29,8 @@ function AddTickerForm({ view, onClose }: AddTickerFormProps): ReactElement {
       ticker: createTickerSchema().notOneOf(listedTickers, t('watches.duplicate')),
     }),
     onSubmit: async ({ ticker }) => {
-      const isSaved = await saveDrafts([
-        buildLastPriceDraft(view.portfolio.id, ticker, null, null),
-      ]);
-      if (!isSaved) return;
-      onClose();
-      showToast(t('watches.added', { ticker }));
+      const watch = buildLastPriceDraft(view.portfolio.id, ticker, null, null);
+      if (await saveDrafts([watch], t('watches.added', { ticker }))) onClose();
     },
   });
 
@@ -49,10 +43,10 @@ function AddTickerForm({ view, onClose }: AddTickerFormProps): ReactElement {
         preferredTickers={[]}
         onSubmitEditing={() => form.handleSubmit()}
       />
-      {status === 'failed' && <SaveErrorBanner />}
-      <Button
+      <SaveButton
+        status={status}
         label={t('common:actions.add')}
-        isLoading={status === 'saving'}
+
         onPress={() => form.handleSubmit()}
       />
     </FormikProvider>

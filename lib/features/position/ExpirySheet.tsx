@@ -3,14 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { SaveErrorBanner } from '@/lib/components/Banner';
 import { DatePicker } from '@/lib/components/fields/DatePicker';
-import { useToast } from '@/lib/components/OverlayProvider';
 import { Sheet } from '@/lib/components/sheet/Sheet';
 import { Text } from '@/lib/components/Text';
 import type { IsoDate } from '@/lib/domain/dates';
 import { buildExpiryDrafts, type ExpiringSeries } from '@/lib/domain/position/expiringSeries';
 import { MAX_DATE } from '@/lib/domain/recordLimits';
+import { useSaveAction } from '@/lib/features/shell/useSaveAction';
 import { useRecords } from '@/lib/records/useRecords';
-import { useSaveStatus } from '@/lib/records/useSaveStatus';
 import { useToday } from '@/lib/records/useToday';
 
 interface ExpirySheetProps {
@@ -23,13 +22,11 @@ export function ExpirySheet({ series, isOpen, onClose }: ExpirySheetProps): Reac
   const { t } = useTranslation('position');
   const { trade: trades } = useRecords();
   const today = useToday();
-  const { showToast } = useToast();
-  const { status, saveDrafts, resetStatus } = useSaveStatus();
+  const { status, saveDrafts, resetStatus } = useSaveAction();
 
   async function saveExpiry(expiryDate: IsoDate): Promise<void> {
-    if (!(await saveDrafts(buildExpiryDrafts(trades, series, expiryDate)))) return;
-    onClose();
-    showToast(t('expiry.saved'));
+    const drafts = buildExpiryDrafts(trades, series, expiryDate);
+    if (await saveDrafts(drafts, t('expiry.saved'))) onClose();
   }
 
   return (

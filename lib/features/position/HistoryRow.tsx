@@ -10,12 +10,11 @@ import { Pressable } from '@/lib/components/Pressable';
 import { Text } from '@/lib/components/Text';
 import { useTradeTerms } from '@/lib/features/trades/useTradeTerms';
 import { formatDate } from '@/lib/i18n/formatDate';
+import { joinFacts } from '@/lib/i18n/joinFacts';
 import { spacing } from '@/lib/theme/metrics';
 
 import { describeHistoryItem } from './describeHistoryItem';
 import type { HistoryItem } from './historyItems';
-
-const PART_SEPARATOR = ' · ';
 
 export const HistoryRow = memo(function HistoryRow({ item }: { item: HistoryItem }): ReactElement {
   const { t } = useTranslation(['position', 'common']);
@@ -34,9 +33,9 @@ export const HistoryRow = memo(function HistoryRow({ item }: { item: HistoryItem
       <IconTile icon={icon} size="tileLarge" />
       <View style={styles.columns}>
         <View style={styles.texts}>
-          <Text variant="labelStrong">{titleParts.join(PART_SEPARATOR)}</Text>
+          <Text variant="labelStrong">{joinFacts(...titleParts)}</Text>
           <Text variant="footnote" color="textSubtle">
-            {[formatDate(item.date), ...details].join(PART_SEPARATOR)}
+            {joinFacts(formatDate(item.date), ...details)}
           </Text>
         </View>
         <View style={styles.figures}>

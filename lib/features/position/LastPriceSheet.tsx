@@ -1,17 +1,15 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SaveErrorBanner } from '@/lib/components/Banner';
-import { Button } from '@/lib/components/Button';
 import { PriceField } from '@/lib/components/fields/PriceField';
-import { useToast } from '@/lib/components/OverlayProvider';
 import { Sheet } from '@/lib/components/sheet/Sheet';
 import { Text } from '@/lib/components/Text';
 import { TextLink } from '@/lib/components/TextLink';
 import type { Centavos } from '@/lib/domain/money';
 import { buildLastPriceDraft } from '@/lib/domain/position/positionDrafts';
 import { MAX_AMOUNT } from '@/lib/domain/recordLimits';
-import { useSaveStatus } from '@/lib/records/useSaveStatus';
+import { SaveButton } from '@/lib/features/shell/SaveButton';
+import { useSaveAction } from '@/lib/features/shell/useSaveAction';
 import { useServices } from '@/lib/services/ServicesContext';
 
 import { LastPricePreview } from './LastPricePreview';
@@ -30,10 +28,9 @@ function LastPriceForm({
   portfolioId,
   onClose,
 }: Omit<LastPriceSheetProps, 'isOpen'>): ReactElement {
-  const { t } = useTranslation(['position', 'common']);
+  const { t } = useTranslation('position');
   const { clock } = useServices();
-  const { showToast } = useToast();
-  const { status, saveDrafts } = useSaveStatus();
+  const { status, saveDrafts } = useSaveAction();
   const detail = usePositionDetail(ticker, portfolioId);
   const storedPrice = detail.pricedWatch?.lastPrice ?? null;
   const [price, setPrice] = useState(storedPrice);
@@ -43,9 +40,8 @@ function LastPriceForm({
   async function saveLastPrice(lastPrice: Centavos | null): Promise<void> {
     const now = clock.now().toISOString();
     const drafts = detail.portfolioIds.map((id) => buildLastPriceDraft(id, ticker, lastPrice, now));
-    if (!(await saveDrafts(drafts))) return;
-    onClose();
-    showToast(t(lastPrice === null ? 'lastPrice.cleared' : 'lastPrice.saved'));
+    const successMessage = t(lastPrice === null ? 'lastPrice.cleared' : 'lastPrice.saved');
+    if (await saveDrafts(drafts, successMessage)) onClose();
   }
 
   function submitPrice(): void {
@@ -72,10 +68,9 @@ function LastPriceForm({
       <Text variant="caption" color="textSubtle">
         {t('lastPrice.note')}
       </Text>
-      {status === 'failed' && <SaveErrorBanner />}
-      <Button
-        label={t('common:actions.save')}
-        isLoading={status === 'saving'}
+      <SaveButton
+        status={status}
+
         onPress={submitPrice}
       />
       {storedPrice !== null && (

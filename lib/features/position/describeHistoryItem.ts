@@ -5,6 +5,7 @@ import type { IconName } from '@/lib/components/Icon';
 import type { LedgerEntry, TradeEntry } from '@/lib/domain/ledger/types';
 import type { Centavos } from '@/lib/domain/money';
 import type { CorporateAction, Trade } from '@/lib/domain/records';
+import { getNetAmount } from '@/lib/domain/trades/tradeDrafts';
 import { ACTION_ICONS } from '@/lib/features/events/actionIcons';
 import {
   getCorporateActionHref,
@@ -84,13 +85,13 @@ function describeTrade(
   t: Translate,
   formatTerms: FormatTerms,
 ): HistoryDescription {
-  const { id, side, amount, fees } = entry.trade;
+  const { id, side } = entry.trade;
   return {
     icon: side === 'buy' ? 'arrow-down-left' : 'arrow-up-right',
     titleParts: [t(`common:sides.${side}`), formatTerms(entry.trade)],
     details:
       entry.dayTradeQuantity > 0 ? [t('common:kinds.dayTrade')] : listTradeType(entry.trade, t),
-    amount: side === 'buy' ? amount + fees : amount - fees,
+    amount: getNetAmount(entry.trade),
     href: getEditTradeHref(id),
   };
 }

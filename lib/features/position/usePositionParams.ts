@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { isValidTicker, normalizeTicker } from '@/lib/domain/instruments/ticker';
+import { parseTickerParam } from '@/lib/features/shell/parseTickerParam';
 import { useRecords } from '@/lib/records/useRecords';
 
 export interface PositionParams {
@@ -13,8 +13,8 @@ export interface PositionParams {
 export function usePositionParams(): PositionParams | null {
   const params = useLocalSearchParams();
   const { portfolio: portfolios } = useRecords();
-  const ticker = typeof params.ticker === 'string' ? normalizeTicker(params.ticker) : '';
-  if (!isValidTicker(ticker)) return null;
+  const ticker = parseTickerParam(params.ticker);
+  if (ticker === null) return null;
   if (params.portfolioId === undefined) return { ticker, portfolioId: null };
   const portfolio = portfolios.find(({ id }) => id === params.portfolioId);
   return portfolio ? { ticker, portfolioId: portfolio.id } : null;

@@ -8,6 +8,20 @@ import { SlipDrawing } from '@/lib/components/SlipDrawing';
 
 import { getNewTradeHref, IMPORT_PATH } from './routes';
 
+export function FirstTradeButtons(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Button label={t('actions.import')} onPress={() => router.push(IMPORT_PATH)} />
+      <Button
+        label={t('actions.addTrade')}
+        variant="secondary"
+        onPress={() => router.push(getNewTradeHref())}
+      />
+    </>
+  );
+}
+
 interface NoTradesStateProps {
   title?: string;
   message?: string;
@@ -23,12 +37,7 @@ export function NoTradesState({ title, message, children }: NoTradesStateProps):
       title={title ?? t('states.noTradesTitle')}
       message={message ?? t('states.noTradesMessage')}
     >
-      <Button label={t('actions.import')} onPress={() => router.push(IMPORT_PATH)} />
-      <Button
-        label={t('actions.addTrade')}
-        variant="secondary"
-        onPress={() => router.push(getNewTradeHref())}
-      />
+      <FirstTradeButtons />
       {children}
     </EmptyState>
   );

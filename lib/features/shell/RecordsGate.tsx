@@ -12,10 +12,19 @@ import { navigateBack } from './navigateBack';
 
 const SKELETON_ROW_COUNT = 5;
 
+export function RecordsSkeleton(): ReactElement {
+  return (
+    <>
+      <SkeletonHero />
+      <SkeletonRows rowCount={SKELETON_ROW_COUNT} />
+    </>
+  );
+}
+
 interface RecordsGateProps {
   title?: string;
   isTab?: boolean;
-  /** Replaces the default shapes: a hero amount and five rows. */
+  /** Replaces `RecordsSkeleton`. */
   skeleton?: ReactNode;
   /** The whole screen. It mounts once the user's records are loaded. */
   children: ReactElement;
@@ -33,12 +42,7 @@ export function RecordsGate({ title, isTab, skeleton, children }: RecordsGatePro
         <LoadErrorState onRetry={retry} />
       ) : (
         <Skeleton message={status === 'firstSync' ? t('states.firstSync') : undefined}>
-          {skeleton ?? (
-            <>
-              <SkeletonHero />
-              <SkeletonRows rowCount={SKELETON_ROW_COUNT} />
-            </>
-          )}
+          {skeleton ?? <RecordsSkeleton />}
         </Skeleton>
       )}
     </Screen>

@@ -2,7 +2,7 @@ import type { Href } from 'expo-router';
 
 import type { IsoDate, MonthId } from '@/lib/domain/dates';
 import type { Centavos } from '@/lib/domain/money';
-import type { Side, TradeType } from '@/lib/domain/records';
+import type { LossPool, Side, TradeType } from '@/lib/domain/records';
 
 export const SIGN_IN_PATH = '/sign-in';
 export const RESET_PASSWORD_PATH = '/reset-password';
@@ -57,6 +57,11 @@ export function getIncomeHref(params: { ticker: string } | { id: string }): Href
 
 export function getTaxMonthPath(monthId: MonthId): string {
   return `/tax-month/${monthId}`;
+}
+
+/** Without `pool`, the screen lists the closed trades of every pool. */
+export function getClosedTradesHref(monthId: MonthId, pool?: LossPool): Href {
+  return { pathname: '/tax-month-trades/[id]', params: { id: monthId, pool } };
 }
 
 export function getDarfPath(monthId: MonthId): string {

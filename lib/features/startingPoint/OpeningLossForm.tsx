@@ -3,16 +3,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 
-import { Banner, SaveErrorBanner } from '@/lib/components/Banner';
-import { Button } from '@/lib/components/Button';
+import { Banner } from '@/lib/components/Banner';
 import { FormMoneyField } from '@/lib/components/fields/FormFields';
-import { useToast } from '@/lib/components/OverlayProvider';
 import type { LossPool } from '@/lib/domain/records';
 import { getOpeningLosses } from '@/lib/domain/tax/taxMonths';
 import { buildTaxpayerDraft } from '@/lib/domain/taxpayer';
+import { SaveButton } from '@/lib/features/shell/SaveButton';
+import { useSaveAction } from '@/lib/features/shell/useSaveAction';
 import { createAmountSchema } from '@/lib/features/tax/amountSchema';
 import { useRecords } from '@/lib/records/useRecords';
-import { useSaveStatus } from '@/lib/records/useSaveStatus';
 
 interface OpeningLossFormProps {
   pool: LossPool;
@@ -21,10 +20,9 @@ interface OpeningLossFormProps {
 
 /** An empty field is a loss of 0. */
 export function OpeningLossForm({ pool, onSaved }: OpeningLossFormProps): ReactElement {
-  const { t } = useTranslation(['portfolio', 'common']);
+  const { t } = useTranslation('portfolio');
   const { t: translateTax } = useTranslation('tax');
-  const { showToast } = useToast();
-  const { status, saveDrafts } = useSaveStatus();
+  const { status, saveDrafts } = useSaveAction();
   const records = useRecords();
   const storedLosses = getOpeningLosses(records);
   const form = useFormik({
@@ -32,9 +30,8 @@ export function OpeningLossForm({ pool, onSaved }: OpeningLossFormProps): ReactE
     validationSchema: object({ loss: createAmountSchema(translateTax).notRequired() }),
     onSubmit: async ({ loss }) => {
       const openingLosses = { ...storedLosses, [pool]: loss ?? 0 };
-      if (!(await saveDrafts([buildTaxpayerDraft(records, { openingLosses })]))) return;
-      onSaved();
-      showToast(t('startingPoint.losses.saved'));
+      const taxpayer = buildTaxpayerDraft(records, { openingLosses });
+      if (await saveDrafts([taxpayer], t('startingPoint.losses.saved'))) onSaved();
     },
   });
 
@@ -51,10 +48,9 @@ export function OpeningLossForm({ pool, onSaved }: OpeningLossFormProps): ReactE
       {form.dirty && records.payment.length > 0 && (
         <Banner tone="due" icon="alert-triangle" title={t('startingPoint.losses.paidMonths')} />
       )}
-      {status === 'failed' && <SaveErrorBanner />}
-      <Button
-        label={t('common:actions.save')}
-        isLoading={status === 'saving'}
+      <SaveButton
+        status={status}
+
         onPress={() => form.handleSubmit()}
       />
     </FormikProvider>

@@ -1,28 +1,15 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { string, type StringSchema } from 'yup';
 
 import { Chip } from '@/lib/components/Chip';
 import { TextField, type TextFieldProps } from '@/lib/components/fields/TextField';
 import { useFormInput } from '@/lib/components/fields/useFormField';
 import { FullBleed } from '@/lib/components/Screen';
 import { normalizeTicker } from '@/lib/domain/instruments/ticker';
-import { TICKER_PATTERN } from '@/lib/domain/recordLimits';
 import { listOwnTickers, suggestTickers } from '@/lib/domain/trades/tickerSuggestions';
-import { i18n } from '@/lib/i18n/i18n';
 import { useRecords } from '@/lib/records/useRecords';
 import { spacing } from '@/lib/theme/metrics';
-
-/** The rule for the value of a `TickerField`. Its messages follow the current language. */
-export function createTickerSchema(): StringSchema<string> {
-  return string()
-    .required(() => i18n.t('tradeForm:errors.tickerRequired'))
-    .matches(TICKER_PATTERN, {
-      message: () => i18n.t('tradeForm:errors.tickerFormat'),
-      excludeEmptyString: true,
-    });
-}
 
 interface TickerFieldProps extends Partial<Omit<TextFieldProps, 'value' | 'onChange' | 'onBlur'>> {
   name: string;

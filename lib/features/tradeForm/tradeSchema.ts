@@ -16,7 +16,7 @@ import { formatMoney, formatQuantity } from '@/lib/i18n/formatNumber';
 import { parseDecimal } from '@/lib/i18n/parseInput';
 
 import { getPriceFieldName, getPricing, type TradeFormValues } from './formValues';
-import { createTickerSchema } from './TickerField';
+import { createTickerSchema } from './tickerSchema';
 
 /** Trading platforms name the current contract this way, which would be read as a stock. */
 const CONTINUOUS_FUTURE_PATTERN = /^(WIN|IND|WDO|DOL|CCM|BGI)FUT$/;

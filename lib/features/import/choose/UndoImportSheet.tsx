@@ -3,15 +3,14 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner, SaveErrorBanner } from '@/lib/components/Banner';
 import { Card } from '@/lib/components/Card';
-import { useToast } from '@/lib/components/OverlayProvider';
 import { ConfirmSheet } from '@/lib/components/sheet/ConfirmSheet';
 import { Text } from '@/lib/components/Text';
 import { useFormat } from '@/lib/components/useFormat';
+import { formatDateRange } from '@/lib/features/import/factText';
+import { useSaveAction } from '@/lib/features/shell/useSaveAction';
 import { buildUndoDrafts, hasLaterImport, type ImportEntry } from '@/lib/import/history';
 import { useRecords } from '@/lib/records/useRecords';
 
-import { formatDateRange } from '../factText';
-import { useSaveOnce } from '../useSaveOnce';
 import { describeEntry } from './describeEntry';
 
 interface UndoImportSheetProps {
@@ -23,16 +22,13 @@ interface UndoImportSheetProps {
 export function UndoImportSheet({ entry, onClose }: UndoImportSheetProps): ReactElement {
   const { t } = useTranslation('import');
   const { formatMonthYear } = useFormat();
-  const { showToast } = useToast();
   const records = useRecords();
-  const { status, saveDrafts, resetStatus } = useSaveOnce();
+  const { status, saveDrafts, resetStatus } = useSaveAction();
 
-  function undoImport(): void {
+  async function undoImport(): Promise<void> {
     if (!entry) return;
-    saveDrafts(buildUndoDrafts(records, entry.importId), () => {
-      onClose();
-      showToast(t('history.undone'));
-    });
+    const drafts = buildUndoDrafts(records, entry.importId);
+    if (await saveDrafts(drafts, t('history.undone'))) onClose();
   }
 
   return (
@@ -46,7 +42,7 @@ export function UndoImportSheet({ entry, onClose }: UndoImportSheetProps): React
       message={entry ? t('history.undoMessage', { month: formatMonthYear(entry.firstDate) }) : ''}
       confirmLabel={t('history.undo')}
       isLoading={status === 'saving'}
-      onConfirm={undoImport}
+      onConfirm={() => void undoImport()}
     >
       {entry && (
         <Card variant="filled">

@@ -6,8 +6,8 @@ import { Button } from '@/lib/components/Button';
 import { DockedBar } from '@/lib/components/DockedBar';
 import { Text } from '@/lib/components/Text';
 import type { ImportPreview } from '@/lib/import/preview/types';
+import type { SaveStatus } from '@/lib/records/useSaveStatus';
 
-import type { SaveStatus } from '../useSaveOnce';
 import type { ReviewStatus } from './reviewStatus';
 
 interface ReviewFooterProps {

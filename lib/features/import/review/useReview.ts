@@ -1,13 +1,14 @@
 import { useMemo, useState } from 'react';
 
 import type { AssetClass } from '@/lib/domain/records';
+import { useSaveAction } from '@/lib/features/shell/useSaveAction';
 import { buildPreview } from '@/lib/import/preview/buildPreview';
 import { NO_ANSWERS, type ImportAnswers, type ImportPreview } from '@/lib/import/preview/types';
 import type { ProposalEdit } from '@/lib/import/proposals/types';
 import { useCalculation } from '@/lib/records/useCalculation';
+import type { SaveStatus } from '@/lib/records/useSaveStatus';
 
 import type { ImportResult, ParsedPick } from '../types';
-import { useSaveOnce, type SaveStatus } from '../useSaveOnce';
 
 export interface AnswerActions {
   setTicker(questionId: string, ticker: string): void;
@@ -55,12 +56,12 @@ export function useReview(
   onSaved: (result: ImportResult) => void,
 ): Review {
   const [answers, setAnswers] = useState(NO_ANSWERS);
-  const { status, saveDrafts } = useSaveOnce();
+  const { status, saveDrafts } = useSaveAction();
   const calculation = useCalculation();
   // The save changes the live records, against which every trade would show as a duplicate.
   const [confirmedRecords, setConfirmedRecords] = useState(calculation.records);
-  const isSaving = status === 'saving';
-  const records = isSaving ? confirmedRecords : calculation.records;
+  const isConfirmed = status === 'saving' || status === 'saved';
+  const records = isConfirmed ? confirmedRecords : calculation.records;
 
   const preview = useMemo(
     () => buildPreview(files, { records, portfolioId, importId, tickerResolver, answers }),
@@ -68,14 +69,13 @@ export function useReview(
   );
 
   const actions = createAnswerActions((getChanges) => {
-    if (!isSaving) setAnswers((previous) => ({ ...previous, ...getChanges(previous) }));
+    if (!isConfirmed) setAnswers((previous) => ({ ...previous, ...getChanges(previous) }));
   });
 
-  function confirmImport(): void {
+  async function confirmImport(): Promise<void> {
     setConfirmedRecords(records);
-    saveDrafts(preview.drafts, () =>
-      onSaved({ preview, portfolioId, ledgerBefore: calculation.ledger }),
-    );
+    const isSaved = await saveDrafts(preview.drafts);
+    if (isSaved) onSaved({ preview, portfolioId, ledgerBefore: calculation.ledger });
   }
 
   return {
@@ -83,6 +83,6 @@ export function useReview(
     hasAnswers: answers !== NO_ANSWERS,
     actions,
     saveStatus: status,
-    confirmImport,
+    confirmImport: () => void confirmImport(),
   };
 }

@@ -1,20 +1,17 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SaveErrorBanner } from '@/lib/components/Banner';
 import { Button } from '@/lib/components/Button';
-import { CheckMark } from '@/lib/components/CheckMark';
-import { DividedList } from '@/lib/components/Divider';
-import { ListRow } from '@/lib/components/ListRow';
 import type { Option } from '@/lib/components/option';
-import { useToast } from '@/lib/components/OverlayProvider';
+import { OptionList } from '@/lib/components/OptionList';
 import { Text } from '@/lib/components/Text';
 import { buildPortfolioDeletionDrafts } from '@/lib/domain/portfolios/portfolioDrafts';
 import { summarizePortfolios } from '@/lib/domain/portfolios/portfolioSummaries';
 import { DEFAULT_PORTFOLIO_ID, type Portfolio } from '@/lib/domain/records';
+import { SaveButton } from '@/lib/features/shell/SaveButton';
 import { usePortfolioName } from '@/lib/features/shell/usePortfolioName';
+import { useSaveAction } from '@/lib/features/shell/useSaveAction';
 import { useCalculation } from '@/lib/records/useCalculation';
-import { useSaveStatus } from '@/lib/records/useSaveStatus';
 
 interface PortfolioDeletionFormProps {
   portfolio: Portfolio;
@@ -26,8 +23,7 @@ export function PortfolioDeletionForm({
   onClose,
 }: PortfolioDeletionFormProps): ReactElement {
   const { t } = useTranslation(['portfolio', 'common']);
-  const { showToast } = useToast();
-  const { status, saveDrafts } = useSaveStatus();
+  const { status, saveDrafts } = useSaveAction();
   const getPortfolioName = usePortfolioName();
   const calculation = useCalculation();
   const summaries = useMemo(() => summarizePortfolios(calculation), [calculation]);
@@ -58,36 +54,18 @@ export function PortfolioDeletionForm({
 
   async function deletePortfolio(): Promise<void> {
     const drafts = buildPortfolioDeletionDrafts(calculation.records, portfolio, targetId);
-    if (!(await saveDrafts(drafts))) return;
-    onClose();
-    showToast(t('deletion.done'));
+    if (await saveDrafts(drafts, t('deletion.done'))) onClose();
   }
 
   return (
     <>
       <Text color="textSupporting">{hasContent ? contentMessage : t('deletion.emptyMessage')}</Text>
-      {hasContent && (
-        <DividedList>
-          {options.map(({ value, label, hint, isDestructive }) => (
-            <ListRow
-              key={String(value)}
-              isFlush
-              role="radio"
-              isChecked={value === targetId}
-              isDestructive={isDestructive}
-              title={label}
-              subtitle={hint}
-              trailing={<CheckMark isRound isChecked={value === targetId} />}
-              onPress={() => setTargetId(value)}
-            />
-          ))}
-        </DividedList>
-      )}
-      {status === 'failed' && <SaveErrorBanner />}
-      <Button
+      {hasContent && <OptionList options={options} value={targetId} onSelect={setTargetId} />}
+      <SaveButton
+        status={status}
         variant="destructive"
         label={t('deletion.confirm')}
-        isLoading={status === 'saving'}
+
         onPress={() => void deletePortfolio()}
       />
       <Button variant="ghost" label={t('common:actions.cancel')} onPress={onClose} />

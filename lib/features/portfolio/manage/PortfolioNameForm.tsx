@@ -3,16 +3,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { object, string } from 'yup';
 
-import { SaveErrorBanner } from '@/lib/components/Banner';
-import { Button } from '@/lib/components/Button';
 import { FormTextField } from '@/lib/components/fields/FormFields';
-import { useToast } from '@/lib/components/OverlayProvider';
 import { buildPortfolioDraft } from '@/lib/domain/portfolios/portfolioDrafts';
 import { MAX_PORTFOLIO_NAME_LENGTH } from '@/lib/domain/recordLimits';
 import type { Portfolio } from '@/lib/domain/records';
+import { SaveButton } from '@/lib/features/shell/SaveButton';
 import { usePortfolioName } from '@/lib/features/shell/usePortfolioName';
+import { useSaveAction } from '@/lib/features/shell/useSaveAction';
 import { useRecords } from '@/lib/records/useRecords';
-import { useSaveStatus } from '@/lib/records/useSaveStatus';
 import { useServices } from '@/lib/services/ServicesContext';
 import { useUpdateFilters } from '@/lib/store/useFilters';
 
@@ -25,8 +23,7 @@ interface PortfolioNameFormProps {
 export function PortfolioNameForm({ portfolio, onClose }: PortfolioNameFormProps): ReactElement {
   const { t } = useTranslation(['portfolio', 'common']);
   const { clock } = useServices();
-  const { showToast } = useToast();
-  const { status, saveDrafts } = useSaveStatus();
+  const { status, saveDrafts } = useSaveAction();
   const updateFilters = useUpdateFilters();
   const getPortfolioName = usePortfolioName();
   const otherNames = useRecords()
@@ -37,10 +34,9 @@ export function PortfolioNameForm({ portfolio, onClose }: PortfolioNameFormProps
     const draft = portfolio
       ? { ...portfolio, name }
       : buildPortfolioDraft(name, clock.now().toISOString());
-    if (!(await saveDrafts([draft]))) return;
+    if (!(await saveDrafts([draft], t(portfolio ? 'name.renamed' : 'name.created')))) return;
     if (!portfolio) updateFilters({ selectedPortfolioId: draft.id });
     onClose();
-    showToast(t(portfolio ? 'name.renamed' : 'name.created'));
   }
 
   const form = useFormik({
@@ -69,10 +65,10 @@ export function PortfolioNameForm({ portfolio, onClose }: PortfolioNameFormProps
         autoCapitalize="sentences"
         onSubmitEditing={() => form.handleSubmit()}
       />
-      {status === 'failed' && <SaveErrorBanner />}
-      <Button
+      <SaveButton
+        status={status}
         label={t(portfolio ? 'common:actions.save' : 'name.create')}
-        isLoading={status === 'saving'}
+
         onPress={() => form.handleSubmit()}
       />
     </FormikProvider>

@@ -5,6 +5,7 @@ import type { SyncRecord } from '@/lib/domain/records';
 import { usePortfolioName } from '@/lib/features/shell/usePortfolioName';
 import { formatDate } from '@/lib/i18n/formatDate';
 import { formatQuantity } from '@/lib/i18n/formatNumber';
+import { joinFacts } from '@/lib/i18n/joinFacts';
 
 /** Returns a function that names any record in the user's words. */
 export function useRecordTitle(): (record: SyncRecord) => string {
@@ -49,7 +50,7 @@ export function useRecordTitle(): (record: SyncRecord) => string {
   }
 
   return (record) => {
-    const title = listFacts(record).join(' · ');
+    const title = joinFacts(...listFacts(record));
     return record.deleted ? t('failures.deletionOf', { title }) : title;
   };
 }

@@ -13,7 +13,7 @@ import type { LossPool } from '@/lib/domain/records';
 import { getNewLoss } from '@/lib/domain/tax/monthOverview';
 import { hasPoolActivity } from '@/lib/domain/tax/pools';
 import type { PoolMonth, TaxMonth } from '@/lib/domain/tax/types';
-import { getClosedTradesHref } from '@/lib/features/tax/closedTrades/getClosedTradesHref';
+import { getClosedTradesHref } from '@/lib/features/shell/routes';
 import { ExemptionMeter } from '@/lib/features/tax/ExemptionMeter';
 import { spacing } from '@/lib/theme/metrics';
 

@@ -10,7 +10,7 @@ import { useFormat } from '@/lib/components/useFormat';
 import { sumBy } from '@/lib/domain/money';
 import { listShownPools } from '@/lib/domain/tax/monthOverview';
 import type { TaxMonth } from '@/lib/domain/tax/types';
-import { getClosedTradesHref } from '@/lib/features/tax/closedTrades/getClosedTradesHref';
+import { getClosedTradesHref } from '@/lib/features/shell/routes';
 
 import { FigureRow } from './FigureRow';
 

@@ -8,7 +8,8 @@ import { OptionSheet } from '@/lib/components/sheet/OptionSheet';
 import { Sheet } from '@/lib/components/sheet/Sheet';
 import { Text } from '@/lib/components/Text';
 import { ASSET_CLASSES } from '@/lib/domain/records';
-import { createTickerSchema, TickerField } from '@/lib/features/tradeForm/TickerField';
+import { TickerField } from '@/lib/features/tradeForm/TickerField';
+import { createTickerSchema } from '@/lib/features/tradeForm/tickerSchema';
 import type { Question, TickerQuestion } from '@/lib/import/preview/types';
 
 import type { AnswerActions } from '../useReview';

@@ -3,7 +3,7 @@ import { number, object, string, type AnyObjectSchema, type Schema } from 'yup';
 
 import type { IsoDate } from '@/lib/domain/dates';
 import type { Centavos } from '@/lib/domain/money';
-import { createTickerSchema } from '@/lib/features/tradeForm/TickerField';
+import { createTickerSchema } from '@/lib/features/tradeForm/tickerSchema';
 import { formatDecimal } from '@/lib/i18n/formatNumber';
 import { parseDecimal } from '@/lib/i18n/parseInput';
 import { isValidField } from '@/lib/import/proposals/proposalFields';
