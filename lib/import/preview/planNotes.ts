@@ -5,6 +5,7 @@ import type { ParsedNote } from '@/lib/import/notes/types';
 import { createDeletedLineFinder, type DeletedLineFinder } from './deletedLines';
 import { type FilePlan, isBlocked, setQuestions } from './filePlan';
 import { buildNoteDrafts, type NoteDrafts } from './noteDrafts';
+import { inheritPortfolios } from './notePortfolios';
 import type { SecurityContext } from './securities';
 import { isWithinRecordLimits } from './tradeLimits';
 import { createTradePool, takeManualTrades } from './tradeMatching';
@@ -46,7 +47,18 @@ export function planNotes(plans: readonly FilePlan[], context: SecurityContext):
       isSaved ? draft : { ...draft, sequence: allocateSequence(draft.date) },
     ),
   );
-  return [...notes.map(({ note }) => note), ...trades, ...replaceManualTrades(notes, context)];
+  const manualTradeDrafts = replaceManualTrades(notes, context);
+  const replacedTrades = [
+    ...notes
+      .flatMap(({ preview }) => preview.replacements)
+      .flatMap(({ manualTrade, isEnabled }) => (isEnabled ? [manualTrade] : [])),
+    ...context.records.trade.filter(({ source }) => source === 'b3sheet'),
+  ];
+  return [
+    ...notes.map(({ note }) => note),
+    ...inheritPortfolios(trades, replacedTrades),
+    ...manualTradeDrafts,
+  ];
 }
 
 /** The id of a note with no number derives from its lines. */

@@ -21,20 +21,30 @@ export function createTradePool(trades: readonly Trade[]): TradePool {
   return pool;
 }
 
-/** Removes and returns a trade of the same date, ticker and side, preferring the same broker. */
+/** Returns a trade of the same date, ticker and side, preferring the same broker to an unknown one. */
+export function findRelatedTrade(
+  pool: TradePool,
+  draft: TradeDraft,
+  isMatch: (trade: Trade) => boolean = () => true,
+): Trade | undefined {
+  const candidates = pool.get(getPoolKey(draft));
+  const isBrokerUnknown = (trade: Trade): boolean =>
+    trade.brokerId === null || draft.brokerId === null;
+  return (
+    candidates?.find((trade) => trade.brokerId === draft.brokerId && isMatch(trade)) ??
+    candidates?.find((trade) => isBrokerUnknown(trade) && isMatch(trade))
+  );
+}
+
 function takeTrade(
   pool: TradePool,
   draft: TradeDraft,
   isMatch: (trade: Trade) => boolean,
 ): Trade | undefined {
-  const candidates = pool.get(getPoolKey(draft));
-  if (!candidates) return undefined;
-  const isBrokerUnknown = (trade: Trade): boolean =>
-    trade.brokerId === null || draft.brokerId === null;
-  const match =
-    candidates.find((trade) => trade.brokerId === draft.brokerId && isMatch(trade)) ??
-    candidates.find((trade) => isBrokerUnknown(trade) && isMatch(trade));
-  if (match) candidates.splice(candidates.indexOf(match), 1);
+  const match = findRelatedTrade(pool, draft, isMatch);
+  if (match === undefined) return undefined;
+  const candidates = pool.get(getPoolKey(match));
+  candidates?.splice(candidates.indexOf(match), 1);
   return match;
 }
 
