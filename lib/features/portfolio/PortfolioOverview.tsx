@@ -10,7 +10,7 @@ import { SyncNotice } from '@/lib/features/shell/SyncNotice';
 import { useFilters, useUpdateFilters } from '@/lib/store/useFilters';
 import { spacing } from '@/lib/theme/metrics';
 
-import { AllocationBar } from './AllocationBar';
+import { AllocationChart } from './AllocationChart';
 import { AllClosedState, EmptyPortfolioState, NoTradesCard } from './PortfolioEmptyStates';
 import { PortfolioHero } from './PortfolioHero';
 import { QuickActions } from './QuickActions';
@@ -66,7 +66,7 @@ function OverviewSections({ view, onAddTicker }: PortfolioOverviewProps): ReactE
   return (
     <View style={styles.sections}>
       <PortfolioHero total={total} />
-      {allocation.length > 0 && <AllocationBar slices={allocation} />}
+      {allocation.length > 0 && <AllocationChart slices={allocation} />}
       {quickActions}
       <TaxBanner />
       <PositionsHeading />

@@ -12,7 +12,7 @@ import { useTheme } from '@/lib/theme/ThemeProvider';
 /** Flex factors that add up to less than 1 leave part of the bar unfilled. */
 const FLEX_TOTAL = 100;
 
-export function AllocationBar({ slices }: { slices: readonly AllocationSlice[] }): ReactElement {
+export function AllocationChart({ slices }: { slices: readonly AllocationSlice[] }): ReactElement {
   const { t } = useTranslation('portfolio');
   const { colors } = useTheme();
   const segments = slices.map(({ ticker, share }, index) => ({
