@@ -74,7 +74,7 @@ test('annual report questions and empty year', async ({ page }) => {
   ]);
   await captureScreen(page, 'annual-report-narrow', { width: 320, height: 1500 });
 
-  await page.getByRole('button', { name: 'Informar o tipo de ZZZZ11' }).click();
+  await page.getByRole('button', { name: 'Informar a classe de ZZZZ11' }).click();
   await selectOption(page, /^FII/);
   await page.getByRole('button', { name: 'Informar o CNPJ de ZZZZ11' }).click();
   await page.getByLabel('CNPJ', { exact: true }).fill('11.222.333/0001-80');

@@ -48,7 +48,7 @@ describe('holdings', () => {
   it('asks for an unknown asset class and then shows its code', async () => {
     await renderReport([UNLISTED_HOLDING]);
 
-    await pressButton('Informar o tipo de ZZZZ11');
+    await pressButton('Informar a classe de ZZZZ11');
     await selectOption(/^FII/);
 
     expect(await screen.findByText('Grupo 07 · Código 03')).toBeVisible();

@@ -9,6 +9,7 @@ import { Pressable } from '@/lib/components/Pressable';
 import { TaxStatusBadge } from '@/lib/components/TaxStatusBadge';
 import { Text } from '@/lib/components/Text';
 import { useFormat } from '@/lib/components/useFormat';
+import { useIsLargeText } from '@/lib/components/useIsLargeText';
 import { LOSS_POOLS } from '@/lib/domain/records';
 import { hasPoolActivity } from '@/lib/domain/tax/pools';
 import type { TaxMonth } from '@/lib/domain/tax/types';
@@ -47,11 +48,12 @@ function MonthMarks({ month }: { month: TaxMonth }): ReactElement {
 export function MonthRow({ month }: { month: TaxMonth }): ReactElement {
   const { t } = useTranslation('tax');
   const { formatMonthName } = useFormat();
+  const isLargeText = useIsLargeText();
   return (
     <View>
       <Divider />
       <Pressable onPress={() => router.push(getTaxMonthPath(month.id))} style={styles.row}>
-        <View style={styles.results}>
+        <View style={[styles.results, isLargeText && styles.fullWidth]}>
           <View style={styles.title}>
             <Text variant="rowTitle" color={month.hasActivity ? 'textPrimary' : 'textSubtle'}>
               {capitalizeText(formatMonthName(month.id))}
@@ -93,6 +95,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.row,
   },
   results: { flexGrow: 1, flexBasis: '45%', gap: spacing.xxs },
+  fullWidth: { flexBasis: '100%' },
   title: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
   tax: { marginLeft: 'auto', maxWidth: '100%', alignItems: 'flex-end', gap: spacing.xs },
 });
