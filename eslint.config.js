@@ -8,11 +8,19 @@ const APP_FILES = ['index.tsx', 'app/**', 'lib/**'];
 const IMPORT_ZONES = [
   { target: ['./index.tsx', './app', './lib'], from: ['./dev', './test', './scripts', './e2e'] },
   { target: './lib', from: './app' },
+  { target: './app', from: './lib', except: ['./features'] },
   { target: './lib/domain', from: './lib', except: ['./domain'] },
-  { target: ['./lib/!(features)/**'], from: './lib/features' },
+  {
+    target: './lib/import',
+    from: './lib',
+    except: ['./import', './domain', './services/types.ts'],
+  },
+  { target: './lib/!(features)/**', from: './lib/features' },
+  { target: './lib/!(features|components)/**', from: './lib/components' },
   {
     target: ['./lib/components', './lib/theme', './lib/i18n'],
-    from: ['./lib/db', './lib/sync', './lib/store', './lib/records', './lib/import'],
+    from: './lib',
+    except: ['./components', './theme', './i18n', './domain'],
   },
 ];
 
@@ -93,6 +101,8 @@ module.exports = defineConfig([
   {
     files: ['lib/domain/**', 'lib/import/**'],
     ignores: TEST_FILES,
-    rules: { 'no-restricted-imports': ['error', 'react', 'react-native'] },
+    rules: {
+      'no-restricted-imports': ['error', { patterns: ['react', 'react-*', 'expo', 'expo-*'] }],
+    },
   },
 ]);

@@ -14,7 +14,13 @@ const ES_MODULE_PACKAGES = [
 ];
 
 const sharedConfig = {
-  roots: ['<rootDir>/lib', '<rootDir>/dev', '<rootDir>/scripts', '<rootDir>/test'],
+  roots: [
+    '<rootDir>/lib',
+    '<rootDir>/babel',
+    '<rootDir>/dev',
+    '<rootDir>/scripts',
+    '<rootDir>/test',
+  ],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   transform: {
     '\\.m?[jt]sx?$': [

@@ -1,4 +1,4 @@
-import { calculate, getTaxMonth } from '@/lib/domain/calculation';
+import { calculateFigures, getTaxMonth } from '@/lib/domain/calculation';
 import type { SyncRecord } from '@/lib/domain/records';
 
 import { buildRecordSet } from './builders';
@@ -6,7 +6,7 @@ import { buildRecordSet } from './builders';
 const DEFAULT_TODAY = '2026-12-15';
 
 export function calculateRecords(records: readonly SyncRecord[], today = DEFAULT_TODAY) {
-  return calculate(buildRecordSet(records), today);
+  return calculateFigures(buildRecordSet(records), today);
 }
 
 export function calculateLedger(records: readonly SyncRecord[], today = DEFAULT_TODAY) {

@@ -12,7 +12,7 @@ export interface FakeApiSwitches {
   /** The server handles each request, but the response is lost. */
   dropsResponses: boolean;
   /** The server answers 422 for each pushed record that matches. */
-  refuse(record: SyncRecord): boolean;
+  isRefused(record: SyncRecord): boolean;
 }
 
 export interface FakeApi extends Api {
@@ -36,7 +36,7 @@ export function createFakeApi(server = new FakeServer()): FakeApi {
   }
 
   const api: FakeApi = {
-    switches: { delayMs: 0, isOffline: false, dropsResponses: false, refuse: () => false },
+    switches: { delayMs: 0, isOffline: false, dropsResponses: false, isRefused: () => false },
     getResetCode: (email) => server.getResetCode(email),
     register: (credentials) => sendRequest(() => server.register(credentials)),
     login: (credentials) => sendRequest(() => server.login(credentials)),
@@ -44,7 +44,10 @@ export function createFakeApi(server = new FakeServer()): FakeApi {
     confirmReset: (confirmation) => sendRequest(() => server.confirmReset(confirmation)),
     logout: ({ token, signal }) => sendRequest(() => server.logout(token), signal),
     push: ({ token, signal }, records, dataGeneration) =>
-      sendRequest(() => server.push(token, records, dataGeneration, api.switches.refuse), signal),
+      sendRequest(
+        () => server.push(token, records, dataGeneration, api.switches.isRefused),
+        signal,
+      ),
     pull: ({ token, signal }, since) => sendRequest(() => server.pull(token, since), signal),
     deleteData: ({ token, signal }) => sendRequest(() => server.deleteData(token), signal),
     deleteAccount: ({ token, signal }) => sendRequest(() => server.deleteAccount(token), signal),

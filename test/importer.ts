@@ -1,5 +1,5 @@
 import { openRecordStore } from '@/lib/db/recordStore';
-import { calculate } from '@/lib/domain/calculation';
+import { calculateFigures } from '@/lib/domain/calculation';
 import { loadTickerResolver } from '@/lib/domain/instruments/tickerResolver';
 import { DEFAULT_PORTFOLIO_ID, type SyncRecord } from '@/lib/domain/records';
 import { buildUndoDrafts, listImports } from '@/lib/import/history';
@@ -28,7 +28,7 @@ export async function createImporter(savedRecords: readonly SyncRecord[] = []) {
   await store.saveRecords(savedRecords);
 
   const getRecords = () => store.getSnapshot().records;
-  const getCalculation = () => calculate(getRecords(), '2026-06-01');
+  const getCalculation = () => calculateFigures(getRecords(), '2026-06-01');
 
   async function previewFiles(
     contents: (Uint8Array | string)[],

@@ -47,7 +47,7 @@ export const LEDGER_PROFILES = {
   dayTrader: { ...MIXED, tickers: STOCKS, yearCount: 5, minDailyTrades: 20, dayTradeShare: 0.9 },
   singleTicker: { ...MIXED, tickers: ['PETR4'], yearCount: 10 },
   manyTickers: { ...MIXED, tickers: createStockTickers(2_000), yearCount: 10 },
-  typed: { ...MIXED, tickers: createStockTickers(60), yearCount: 8, noteShare: 0 },
+  manual: { ...MIXED, tickers: createStockTickers(60), yearCount: 8, noteShare: 0 },
 } satisfies Record<string, LedgerProfile>;
 
 export type LedgerProfileName = keyof typeof LEDGER_PROFILES;

@@ -1,8 +1,8 @@
-import { calculate, type Calculation } from '@/lib/domain/calculation';
+import { calculateFigures, type Calculation } from '@/lib/domain/calculation';
+import { createPaymentOnDueDate } from '@/lib/domain/darf/payments';
 import { addMonths, getMonthId, type IsoDate, type Timestamp } from '@/lib/domain/dates';
 import { getHoldingAt } from '@/lib/domain/ledger/queries';
 import type { Centavos } from '@/lib/domain/money';
-import { createPaymentOnDueDate } from '@/lib/domain/payments';
 import { buildLastPriceDraft } from '@/lib/domain/position/positionDrafts';
 import { getRowId } from '@/lib/domain/recordIds';
 import { DEFAULT_PORTFOLIO_ID, type RecordDraft, type SyncRecord } from '@/lib/domain/records';
@@ -113,7 +113,7 @@ export function buildDemoRecords(today: IsoDate): SyncRecord[] {
     ...buildNotesAndTrades(listOrders(today), updatedAt),
   ].map(toRecord);
 
-  const calculation = calculate(createRecordSet(ledgerRecords), today);
+  const calculation = calculateFigures(createRecordSet(ledgerRecords), today);
   const derivedRecords = [
     ...[...LONG_TERM_STOCKS, ...LONG_TERM_FUNDS].flatMap((holding) =>
       buildIncome(holding, calculation),

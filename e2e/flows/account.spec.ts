@@ -1,4 +1,4 @@
-import { parseExport } from '@/lib/domain/exportFile';
+import { parseExport } from '@/lib/domain/export/exportFile';
 import { buildTrade } from '@/test/builders';
 
 import {

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { serializeExport } from '@/lib/domain/exportFile';
+import { serializeExport } from '@/lib/domain/export/exportFile';
 import { buildPurchase, buildRecordSet } from '@/test/builders';
 import { generateLedger } from '@/test/generateLedger';
 import {

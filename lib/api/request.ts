@@ -25,7 +25,7 @@ const ERROR_CODES: Record<ErrorBody['code'], ApiErrorCode> = {
   service_unavailable: 'server',
 };
 
-/** Goes by the body's code, not the status, so a proxy's own 401 cannot end the session. */
+/** Uses the body's `code`, not the status, so a proxy's own 401 cannot end the session. */
 function createResponseError(body: ErrorBody | string | undefined): ApiError {
   if (!body || typeof body === 'string') return new ApiError('server');
   const code = ERROR_CODES[body.code] ?? 'server';
@@ -42,17 +42,17 @@ async function fetchWithTimeout<Result>(
   callerSignal: AbortSignal | undefined,
 ): Promise<Result> {
   const controller = new AbortController();
-  const abort = (): void => controller.abort();
-  const timeoutId = setTimeout(abort, REQUEST_TIMEOUT_MS);
-  callerSignal?.addEventListener('abort', abort);
-  if (callerSignal?.aborted) abort();
+  const abortRequest = (): void => controller.abort();
+  const timeoutId = setTimeout(abortRequest, REQUEST_TIMEOUT_MS);
+  callerSignal?.addEventListener('abort', abortRequest);
+  if (callerSignal?.aborted) abortRequest();
   try {
     return await fetchResult(controller.signal);
   } catch (error) {
     throw new ApiError('network', { cause: error });
   } finally {
     clearTimeout(timeoutId);
-    callerSignal?.removeEventListener('abort', abort);
+    callerSignal?.removeEventListener('abort', abortRequest);
   }
 }
 

@@ -3,7 +3,7 @@ import type { Api, ResetConfirmation, Session } from '@/lib/api/types';
 
 /**
  * Sets the new password and logs in with it. Safe to repeat after a lost response: the code is then
- * used up, but the password already works.
+ * invalid, but the password already works.
  */
 export async function resetPassword(
   api: Api,

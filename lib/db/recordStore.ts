@@ -68,7 +68,7 @@ export class RecordStore {
       const records = drafts.map((draft) =>
         parseRecord({ ...draft, updatedAt: getNextUpdatedAt(now, this.cache.findRecord(draft)) }),
       );
-      return this.commit(records, 'pending');
+      return this.commitChanges(records, 'pending');
     });
   }
 
@@ -78,7 +78,7 @@ export class RecordStore {
       const winningRecords = records
         .map((record) => resolvePulledRecord(record, this.cache.findRecord(record)))
         .filter((record) => record !== null);
-      return this.commit(winningRecords, 'synced', changes);
+      return this.commitChanges(winningRecords, 'synced', changes);
     });
   }
 
@@ -86,7 +86,7 @@ export class RecordStore {
   setStatus(versions: readonly SyncRecord[], status: WriteStatus): Promise<void> {
     return this.enqueue(() => {
       const currentRecords = versions.flatMap((version) => this.findUnedited(version) ?? []);
-      return this.commit(currentRecords, status);
+      return this.commitChanges(currentRecords, status);
     });
   }
 
@@ -96,21 +96,21 @@ export class RecordStore {
       const currentRefusals = refusals.filter(({ record }) => this.findUnedited(record));
       await this.repository.writeRefusals(currentRefusals);
       this.cache.setRefusals(currentRefusals);
-      this.publish(this.syncState);
+      this.publishState(this.syncState);
     });
   }
 
   updateSyncState(changes: Partial<SyncState>): Promise<void> {
-    return this.enqueue(() => this.commit([], 'synced', changes));
+    return this.enqueue(() => this.commitChanges([], 'synced', changes));
   }
 
-  /** An empty store has nothing to export or to bring back, so it adopts `dataGeneration`. */
+  /** An empty store has nothing to export or to restore, so it adopts `dataGeneration`. */
   handleGenerationChange(dataGeneration: number): Promise<void> {
     return this.enqueue(() => {
       const changes = this.cache.isEmpty()
         ? { ...INITIAL_SYNC_STATE, dataGeneration }
         : { conflictingGeneration: dataGeneration };
-      return this.commit([], 'synced', changes);
+      return this.commitChanges([], 'synced', changes);
     });
   }
 
@@ -121,7 +121,7 @@ export class RecordStore {
       const syncState = { ...this.syncState, nextSince: null };
       await this.repository.removeRecord(version, syncState);
       this.cache.removeRecord(version);
-      this.publish(syncState);
+      this.publishState(syncState);
     });
   }
 
@@ -131,7 +131,7 @@ export class RecordStore {
       const syncState = { ...INITIAL_SYNC_STATE, ...initialState };
       await this.repository.removeAllRecords(syncState);
       this.cache = new RecordCache();
-      this.publish(syncState);
+      this.publishState(syncState);
     });
   }
 
@@ -145,7 +145,7 @@ export class RecordStore {
     return current?.updatedAt === version.updatedAt ? current : undefined;
   }
 
-  private async commit(
+  private async commitChanges(
     records: readonly SyncRecord[],
     status: WriteStatus,
     changes: Partial<SyncState> = {},
@@ -153,10 +153,10 @@ export class RecordStore {
     const syncState = { ...this.syncState, ...changes };
     await this.repository.writeRecords(records, status, syncState);
     this.cache.setRecords(records, status);
-    this.publish(syncState);
+    this.publishState(syncState);
   }
 
-  private publish(syncState: SyncState): void {
+  private publishState(syncState: SyncState): void {
     this.syncState = syncState;
     for (const listener of this.listeners) listener();
   }

@@ -23,7 +23,7 @@ export interface Calculation {
 
 const portfolioLedgers = new WeakMap<Calculation, Map<string, Ledger>>();
 
-export function calculate(records: RecordSet, today: IsoDate): Calculation {
+export function calculateFigures(records: RecordSet, today: IsoDate): Calculation {
   const trades = selectCountedTrades(records.trade, records.note);
   const ledger = buildLedgerOfTrades(trades, records, today);
   const taxMonths = calculateTaxMonths(ledger, records, today);

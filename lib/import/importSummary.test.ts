@@ -1,4 +1,4 @@
-import { calculate } from '@/lib/domain/calculation';
+import { calculateFigures } from '@/lib/domain/calculation';
 import { buildPurchase, buildRecordSet, buildSale } from '@/test/builders';
 
 import { summarizeImport } from './importSummary';
@@ -14,7 +14,7 @@ const importedTrades = [
 ];
 
 function summarizeImportedTrades() {
-  const getLedger = (trades) => calculate(buildRecordSet(trades), '2026-06-01').ledger;
+  const getLedger = (trades) => calculateFigures(buildRecordSet(trades), '2026-06-01').ledger;
   return summarizeImport(getLedger(savedTrades), getLedger([...savedTrades, ...importedTrades]));
 }
 

@@ -7,7 +7,7 @@ import initSqlJs from 'sql.js';
 import { saveSession } from '@/lib/auth/sessionStorage';
 import { useConfirmReset, useSignIn, useSignOut } from '@/lib/auth/useAccountMutations';
 import { useSession } from '@/lib/auth/useSession';
-import { parseExport } from '@/lib/domain/exportFile';
+import { parseExport } from '@/lib/domain/export/exportFile';
 import { DEFAULT_PORTFOLIO_ID } from '@/lib/domain/records';
 import { ServicesProvider } from '@/lib/services/ServicesContext';
 import type { Services } from '@/lib/services/types';
@@ -75,7 +75,7 @@ function returnToForeground() {
   return act(async () => calls.forEach(([, listener]) => listener('active')));
 }
 
-// WebAssembly compiles in real time, which `waitFor` does not grant under fake timers.
+// WebAssembly compiles in real time, which does not elapse in `waitFor` under fake timers.
 beforeAll(() => initSqlJs());
 
 beforeEach(async () => {

@@ -1,4 +1,4 @@
-import { calculate, type Calculation } from '@/lib/domain/calculation';
+import { calculateFigures, type Calculation } from '@/lib/domain/calculation';
 import type { IsoDate } from '@/lib/domain/dates';
 import type { RecordSet } from '@/lib/domain/records';
 import { useAppSelector } from '@/lib/store/useAppSelector';
@@ -13,7 +13,7 @@ function getSharedCalculation(records: RecordSet, today: IsoDate): Calculation {
   const cachedCalculation = calculationsByRecordSet.get(records);
   if (cachedCalculation?.today === today) return cachedCalculation;
 
-  const calculation = calculate(records, today);
+  const calculation = calculateFigures(records, today);
   calculationsByRecordSet.set(records, calculation);
   return calculation;
 }

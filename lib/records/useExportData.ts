@@ -2,7 +2,7 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import { useSessionManager } from '@/lib/auth/SessionManagerContext';
 import { getToday } from '@/lib/domain/dates';
-import { serializeExport } from '@/lib/domain/exportFile';
+import { serializeExport } from '@/lib/domain/export/exportFile';
 import { useServices } from '@/lib/services/ServicesContext';
 
 /** Shares the local records, pending ones included, as JSON. It makes no request. */

@@ -143,7 +143,7 @@ test('one note imported on two offline devices is stored once', async () => {
 test('one refused record among 500 fails alone', async () => {
   const device = await createRegisteredDevice();
   const trades = buildTrades(500);
-  device.api.switches.refuse = ({ id }) => id === trades[250].id;
+  device.api.switches.isRefused = ({ id }) => id === trades[250].id;
 
   await device.saveAndSync(trades);
 

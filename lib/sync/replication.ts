@@ -70,7 +70,7 @@ export async function replicateRecords(context: ReplicationContext): Promise<voi
   try {
     await pushPendingRecords(context);
   } catch (error) {
-    // The pull learns the server's new generation and records the conflict.
+    // The pull returns the server's new generation and records the conflict.
     const isStaleGeneration = error instanceof ApiError && error.code === 'staleGeneration';
     if (!isStaleGeneration) throw error;
   }

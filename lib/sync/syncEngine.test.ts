@@ -103,9 +103,9 @@ describe('refused records', () => {
     const device = await createRegisteredDevice();
     const trade = buildTrade({ quantity: 100 });
     await device.saveAndSync([trade]);
-    device.api.switches.refuse = () => true;
+    device.api.switches.isRefused = () => true;
     await device.saveAndSync([{ ...trade, quantity: 200 }]);
-    device.api.switches.refuse = () => false;
+    device.api.switches.isRefused = () => false;
     return device;
   }
 
@@ -174,7 +174,7 @@ describe('refused records', () => {
 
   test('discarding a record that the server never had removes it', async () => {
     const device = await createRegisteredDevice();
-    device.api.switches.refuse = () => true;
+    device.api.switches.isRefused = () => true;
     await device.saveAndSync([buildTrade()]);
 
     await device.syncEngine.discardRecord(device.syncStatus.failures[0].record);

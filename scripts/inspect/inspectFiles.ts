@@ -1,6 +1,6 @@
 import { openRecordStore, type RecordStore } from '@/lib/db/recordStore';
 import { loadAnnualReport } from '@/lib/domain/annualReport/annualReport';
-import { calculate } from '@/lib/domain/calculation';
+import { calculateFigures } from '@/lib/domain/calculation';
 import type { IsoDate } from '@/lib/domain/dates';
 import { loadTickerResolver } from '@/lib/domain/instruments/tickerResolver';
 import { DEFAULT_PORTFOLIO_ID, type RecordSet } from '@/lib/domain/records';
@@ -9,6 +9,7 @@ import { buildPreview } from '@/lib/import/preview/buildPreview';
 import { type FilePreview, NO_ANSWERS } from '@/lib/import/preview/types';
 import { readFiles } from '@/lib/import/reading/readFiles';
 import type { Clock, PickedFile } from '@/lib/services/types';
+import { measureDuration, sampleMedian } from '@/scripts/benchmark/timing';
 import { createSqlJsDatabaseService } from '@/test/sqlJsDatabase';
 
 import { type InspectOptions, UsageError } from './arguments';
@@ -31,9 +32,9 @@ export async function inspectFiles(
 
   if (options.isTiming) {
     assertImported(previews);
-    return { calculationMs: measureCalculation(records, options.today) };
+    return { calculationMs: await measureCalculation(records, options.today) };
   }
-  const calculation = calculate(records, options.today);
+  const calculation = calculateFigures(records, options.today);
   const output = { files: previews.map(formatFile), ...formatCalculation(calculation) };
   if (options.year === null) return output;
   return { ...output, annualReport: await loadAnnualReport(calculation, options.year) };
@@ -73,11 +74,8 @@ function assertImported(previews: readonly FilePreview[]): void {
   }
 }
 
-function measureCalculation(records: RecordSet, today: IsoDate): number {
-  const durations = Array.from({ length: TIMING_RUN_COUNT }, () => {
-    const startTime = performance.now();
-    calculate(records, today);
-    return performance.now() - startTime;
-  });
-  return durations.sort((first, second) => first - second)[Math.floor(TIMING_RUN_COUNT / 2)] ?? 0;
+function measureCalculation(records: RecordSet, today: IsoDate): Promise<number> {
+  return sampleMedian(TIMING_RUN_COUNT, () =>
+    measureDuration(() => calculateFigures(records, today)),
+  );
 }

@@ -1,7 +1,7 @@
 import { buildPayment, buildRecordSet } from '@/test/builders';
 import { GENERATED_LEDGER_TODAY, generateLedger } from '@/test/generateLedger';
 
-import { calculate } from '../calculation';
+import { calculateFigures } from '../calculation';
 import { getYear } from '../dates';
 import { sumBy } from '../money';
 import { listReportYears, loadAnnualReport } from './annualReport';
@@ -10,11 +10,14 @@ import type { AnnualReport, HoldingLine } from './types';
 /** Pays every month that owes tax, so that the reports have payments to add up. */
 function calculatePaidLedger(seed: number) {
   const records = generateLedger({ profile: 'mixed', tradeCount: 1_500, seed });
-  const { owedMonths } = calculate(buildRecordSet(records), GENERATED_LEDGER_TODAY).taxSummary;
+  const { owedMonths } = calculateFigures(
+    buildRecordSet(records),
+    GENERATED_LEDGER_TODAY,
+  ).taxSummary;
   const payments = owedMonths.map(({ id, dueDate, outstandingAmount }) =>
     buildPayment({ taxMonthId: id, paidAt: dueDate, principal: outstandingAmount }),
   );
-  return calculate(buildRecordSet([...records, ...payments]), GENERATED_LEDGER_TODAY);
+  return calculateFigures(buildRecordSet([...records, ...payments]), GENERATED_LEDGER_TODAY);
 }
 
 function getSignedCosts({ assets, debts }: AnnualReport, field: 'previousCost' | 'cost') {

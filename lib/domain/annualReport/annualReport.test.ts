@@ -8,7 +8,7 @@ import {
   buildTaxMonthRecord,
 } from '@/test/builders';
 
-import { calculate } from '../calculation';
+import { calculateFigures } from '../calculation';
 import type { SyncRecord } from '../records';
 import { listReportYears, loadAnnualReport } from './annualReport';
 
@@ -16,7 +16,7 @@ const TODAY = '2027-01-10';
 const FUND = { ticker: 'KNRI11' };
 
 function loadReport(...records: SyncRecord[]) {
-  return loadAnnualReport(calculate(buildRecordSet(records), TODAY), 2026);
+  return loadAnnualReport(calculateFigures(buildRecordSet(records), TODAY), 2026);
 }
 
 describe('holdings', () => {
@@ -196,5 +196,7 @@ it('is empty for an account without records', async () => {
 it('offers the years from the first trade or income, newest first', () => {
   const records = [buildPurchase('2026-01-05', 1, 10_00), buildIncome({ date: '2025-05-02' })];
 
-  expect(listReportYears(calculate(buildRecordSet(records), TODAY))).toEqual([2027, 2026, 2025]);
+  expect(listReportYears(calculateFigures(buildRecordSet(records), TODAY))).toEqual([
+    2027, 2026, 2025,
+  ]);
 });

@@ -1,6 +1,6 @@
 import { buildPurchase, buildRecordSet, buildSale } from '@/test/builders';
 
-import { calculate } from '../calculation';
+import { calculateFigures } from '../calculation';
 import { getExerciseSide } from '../instruments/exercise';
 import type { Trade } from '../records';
 import {
@@ -14,7 +14,7 @@ import { getPositionDetail } from './positionDetail';
 const TODAY = '2027-01-10';
 
 function findSeries(ticker: string, trades: Trade[]) {
-  const calculation = calculate(buildRecordSet(trades), TODAY);
+  const calculation = calculateFigures(buildRecordSet(trades), TODAY);
   const { position, history } = getPositionDetail(calculation, ticker, null);
   return findExpiringSeries(position, history);
 }
@@ -27,7 +27,7 @@ function getSeries(ticker: string, trades: Trade[]) {
 
 function listPositions(tickers: string[]) {
   const trades = tickers.map((ticker) => buildPurchase('2027-01-04', 100, 1_00, { ticker }));
-  return calculate(buildRecordSet(trades), TODAY).ledger.positions;
+  return calculateFigures(buildRecordSet(trades), TODAY).ledger.positions;
 }
 
 it('finds the quantity that an expiry closed', () => {

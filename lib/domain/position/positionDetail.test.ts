@@ -7,7 +7,7 @@ import {
   buildWatch,
 } from '@/test/builders';
 
-import { calculate } from '../calculation';
+import { calculateFigures } from '../calculation';
 import { DEFAULT_PORTFOLIO_ID, type SyncRecord } from '../records';
 import { DEFAULT_PORTFOLIO } from '../recordSet';
 import { buildAverageSeries } from './averageSeries';
@@ -19,7 +19,7 @@ const OTHER_PORTFOLIO = buildPortfolio();
 const IN_OTHER_PORTFOLIO = { portfolioId: OTHER_PORTFOLIO.id };
 
 function calculateWithPortfolios(records: SyncRecord[]) {
-  return calculate(buildRecordSet([DEFAULT_PORTFOLIO, OTHER_PORTFOLIO, ...records]), TODAY);
+  return calculateFigures(buildRecordSet([DEFAULT_PORTFOLIO, OTHER_PORTFOLIO, ...records]), TODAY);
 }
 
 function getDetail(records: SyncRecord[], portfolioId: string | null = null) {

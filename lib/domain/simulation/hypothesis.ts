@@ -1,6 +1,6 @@
 import {
   buildLedgerOfTrades,
-  calculate,
+  calculateFigures,
   getTradePortfolioId,
   type Calculation,
 } from '../calculation';
@@ -68,7 +68,7 @@ export function findPaidMonthChanges(
   if (paidMonths.length === 0) {
     return [];
   }
-  const { taxMonths } = calculate(changedRecords, calculation.today);
+  const { taxMonths } = calculateFigures(changedRecords, calculation.today);
   const totalTaxes = new Map(taxMonths.map((month) => [month.id, month.totalTax]));
   return paidMonths
     .map(({ id, totalTax }) => ({

@@ -1,4 +1,4 @@
-import { calculate, getTaxMonth, type Calculation } from '../calculation';
+import { calculateFigures, getTaxMonth, type Calculation } from '../calculation';
 import { getMonthId } from '../dates';
 import { getGrossAmount } from '../instruments/derivatives';
 import { getHoldingAt, getTradeEntry } from '../ledger/queries';
@@ -50,7 +50,10 @@ const SIMULATED_TRADE_ID = 'simulated-sale';
 export function simulateSale(calculation: Calculation, input: SaleInput): SaleSimulation {
   const { records, today, taxSummary } = calculation;
   const trade = buildSaleDraft(calculation, input);
-  const after = calculate(applyDrafts(records, [{ ...trade, id: SIMULATED_TRADE_ID }]), today);
+  const after = calculateFigures(
+    applyDrafts(records, [{ ...trade, id: SIMULATED_TRADE_ID }]),
+    today,
+  );
   const entry = getTradeEntry(after.ledger, SIMULATED_TRADE_ID);
   const monthAfter = getTaxMonth(after, getMonthId(today));
   if (entry === null || monthAfter === null) {

@@ -1,6 +1,6 @@
 import { buildNote, buildNoteTrade, buildRecordSet, buildTrade } from '@/test/builders';
 
-import { calculate } from '../calculation';
+import { calculateFigures } from '../calculation';
 import { buildCoveredRowDrafts } from './coveredRows';
 import { previewEdit } from './previewEdit';
 
@@ -47,7 +47,7 @@ describe('buildCoveredRowDrafts', () => {
 
 describe('previewEdit', () => {
   it('does not count a covered row instead of the edited trade', () => {
-    const calculation = calculate(buildRecordsWithRow(300), '2027-01-10');
+    const calculation = calculateFigures(buildRecordsWithRow(300), '2027-01-10');
 
     const { before, after } = previewEdit(calculation, {
       ...NOTE_TRADE,

@@ -39,9 +39,9 @@ function groupAffectedTrades(
     if (noteId !== null) groups.set(noteId, { deletedTrades: [], keptTrades: [] });
   }
   for (const trade of records.trade) {
-    groups
-      .get(trade.noteId)
-      ?.[deletedIds.has(trade.id) ? 'deletedTrades' : 'keptTrades'].push(trade);
+    const group = groups.get(trade.noteId);
+    if (deletedIds.has(trade.id)) group?.deletedTrades.push(trade);
+    else group?.keptTrades.push(trade);
   }
   return groups;
 }

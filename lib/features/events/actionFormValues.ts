@@ -1,6 +1,6 @@
-import { parseActionRatio } from '@/lib/domain/actionRatio';
 import type { IsoDate } from '@/lib/domain/dates';
 import type { Centavos } from '@/lib/domain/money';
+import { parseActionRatio } from '@/lib/domain/position/actionRatio';
 import type { ActionType, CorporateAction, RecordDraft } from '@/lib/domain/records';
 import { formatDecimal } from '@/lib/i18n/formatNumber';
 import { parseDecimal } from '@/lib/i18n/parseInput';

@@ -1,6 +1,6 @@
 import { number, object, string, type NumberSchema, type Schema, type StringSchema } from 'yup';
 
-import { parseActionRatio } from '@/lib/domain/actionRatio';
+import { parseActionRatio } from '@/lib/domain/position/actionRatio';
 import { DECIMAL_PATTERN, MAX_AMOUNT } from '@/lib/domain/recordLimits';
 import { createTickerSchema } from '@/lib/features/tradeForm/tickerSchema';
 import { formatMoney } from '@/lib/i18n/formatNumber';

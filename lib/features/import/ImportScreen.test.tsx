@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { serializeExport } from '@/lib/domain/exportFile';
+import { serializeExport } from '@/lib/domain/export/exportFile';
 import type { SyncRecord } from '@/lib/domain/records';
 import { createImportId } from '@/lib/import/importId';
 import { buildPortfolio, buildPurchase, buildRecordSet } from '@/test/builders';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useSession } from '@/lib/auth/useSession';
 import { useFormat } from '@/lib/components/useFormat';
-import { listReminders, type Reminder } from '@/lib/domain/reminders';
+import { listReminders, type Reminder } from '@/lib/domain/darf/reminders';
 import { getDarfPath } from '@/lib/features/shell/routes';
 import { formatDayMonth } from '@/lib/i18n/formatDate';
 import { useCalculation } from '@/lib/records/useCalculation';

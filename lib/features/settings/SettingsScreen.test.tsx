@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { ApiError } from '@/lib/api/apiError';
-import { parseExport } from '@/lib/domain/exportFile';
+import { parseExport } from '@/lib/domain/export/exportFile';
 import { addTrade, openSettingsTab, setOnline } from '@/test/accountActions';
 import { buildTrade } from '@/test/builders';
 import { renderApp, TEST_CREDENTIALS } from '@/test/renderApp';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import { Banner } from '@/lib/components/Banner';
-import { findMissingPurchase } from '@/lib/domain/startingPoint';
+import { findMissingPurchase } from '@/lib/domain/position/startingPoint';
 import { getRemedyHref } from '@/lib/features/position/getRemedyHref';
 import { useCalculation } from '@/lib/records/useCalculation';
 

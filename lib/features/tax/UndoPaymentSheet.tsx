@@ -6,7 +6,7 @@ import { Button } from '@/lib/components/Button';
 import { Sheet } from '@/lib/components/sheet/Sheet';
 import { Text } from '@/lib/components/Text';
 import { useFormat } from '@/lib/components/useFormat';
-import { getPaymentTotal } from '@/lib/domain/payments';
+import { getPaymentTotal } from '@/lib/domain/darf/payments';
 import type { Payment } from '@/lib/domain/records';
 import { toTombstone } from '@/lib/domain/recordSet';
 import { formatDate } from '@/lib/i18n/formatDate';

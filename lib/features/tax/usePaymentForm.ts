@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 
 import { calculateLateCharges, type LateCharges } from '@/lib/domain/darf/lateCharges';
+import { createPayment } from '@/lib/domain/darf/payments';
 import type { IsoDate } from '@/lib/domain/dates';
 import type { Centavos } from '@/lib/domain/money';
-import { createPayment } from '@/lib/domain/payments';
 import type { TaxMonth } from '@/lib/domain/tax/types';
 import { useToday } from '@/lib/records/useToday';
 

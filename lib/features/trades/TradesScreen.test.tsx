@@ -98,7 +98,7 @@ describe('trades tab', () => {
 
   it('marks a trade that the server refuses', async () => {
     const services = await openTrades();
-    services.api.switches.refuse = () => true;
+    services.api.switches.isRefused = () => true;
 
     await editQuantity();
 

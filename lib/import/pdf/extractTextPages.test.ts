@@ -107,7 +107,7 @@ describe('an encrypted PDF', () => {
 });
 
 describe('damaged bytes', () => {
-  const RUNS = { seed: 20250310, numRuns: 40 };
+  const PROPERTY_OPTIONS = { seed: 20250310, numRuns: 40 };
 
   it('are refused when truncated at any length', async () => {
     const bytes = await renderPdf([PAGE, PAGE]);
@@ -119,7 +119,7 @@ describe('damaged bytes', () => {
           code: 'corruptFile',
         });
       }),
-      RUNS,
+      PROPERTY_OPTIONS,
     );
   });
 
@@ -130,7 +130,7 @@ describe('damaged bytes', () => {
 
         await expect(extractTextPages(bytes)).rejects.toMatchObject({ code: 'corruptFile' });
       }),
-      RUNS,
+      PROPERTY_OPTIONS,
     );
   });
 });

@@ -1,5 +1,5 @@
-import { calculate } from '@/lib/domain/calculation';
-import { serializeExport } from '@/lib/domain/exportFile';
+import { calculateFigures } from '@/lib/domain/calculation';
+import { serializeExport } from '@/lib/domain/export/exportFile';
 import { DEFAULT_PORTFOLIO, toTombstone } from '@/lib/domain/recordSet';
 import { buildRecordSet, buildTrade } from '@/test/builders';
 import { GENERATED_LEDGER_TODAY, generateLedger } from '@/test/generateLedger';
@@ -13,7 +13,7 @@ function buildExport(records) {
 }
 
 function getFigures(records) {
-  const { ledger, taxMonths } = calculate(records, GENERATED_LEDGER_TODAY);
+  const { ledger, taxMonths } = calculateFigures(records, GENERATED_LEDGER_TODAY);
   const taxes = taxMonths.map(({ id, status, taxDue }) => ({ id, status, taxDue }));
   return { positions: ledger.positions, taxes };
 }

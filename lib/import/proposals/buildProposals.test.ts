@@ -1,4 +1,4 @@
-import { calculate } from '@/lib/domain/calculation';
+import { calculateFigures } from '@/lib/domain/calculation';
 import { parseRecord } from '@/lib/domain/recordSchema';
 import {
   buildCorporateAction,
@@ -39,7 +39,10 @@ describe('a history of events', () => {
   it('ends at the position that B3 holds', async () => {
     const savedRecords = saveProposals(await proposeRows(HISTORY, HOLDING));
 
-    const { ledger } = calculate(buildRecordSet([...HOLDING, ...savedRecords]), '2025-07-01');
+    const { ledger } = calculateFigures(
+      buildRecordSet([...HOLDING, ...savedRecords]),
+      '2025-07-01',
+    );
 
     expect(ledger.positions).toContainEqual(
       expect.objectContaining({ ticker: 'PETR4', quantity: 240, fractionCost: null }),

@@ -1,4 +1,4 @@
-import { reduceRatio } from '@/lib/domain/actionRatio';
+import { reduceRatio } from '@/lib/domain/position/actionRatio';
 import type { CorporateAction } from '@/lib/domain/records';
 
 /** Fractional quantities are read to four decimals. */

@@ -1,4 +1,4 @@
-import { ExportFileError, parseExport } from '@/lib/domain/exportFile';
+import { ExportFileError, parseExport } from '@/lib/domain/export/exportFile';
 import type { SyncRecord } from '@/lib/domain/records';
 import { ImportError, type ImportErrorCode } from '@/lib/import/errors';
 

@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { parseExport } from '@/lib/domain/exportFile';
+import { parseExport } from '@/lib/domain/export/exportFile';
 import { addTrade, openSettingsTab, setOnline } from '@/test/accountActions';
 import { buildTrade } from '@/test/builders';
 import { renderApp, TEST_CREDENTIALS } from '@/test/renderApp';
@@ -12,7 +12,7 @@ const TRADE_TITLE = /^Compra · 100 PETR4/;
 describe('a refused trade', () => {
   async function renderWithRefusedTrade() {
     const services = await renderApp();
-    services.api.switches.refuse = (record) => record.recordType === 'trade';
+    services.api.switches.isRefused = (record) => record.recordType === 'trade';
     await addTrade();
     await openSettingsTab();
     return services;
@@ -43,7 +43,7 @@ describe('a refused trade', () => {
 
   it('reaches the server on a retry', async () => {
     const services = await renderList();
-    services.api.switches.refuse = () => false;
+    services.api.switches.isRefused = () => false;
 
     await pressButton(TRADE_TITLE);
     await pressButton('Enviar de novo');

@@ -6,7 +6,7 @@ import { Card } from '@/lib/components/Card';
 import { IconButton } from '@/lib/components/IconButton';
 import { ListRow } from '@/lib/components/ListRow';
 import { useFormat } from '@/lib/components/useFormat';
-import { getPaymentTotal } from '@/lib/domain/payments';
+import { getPaymentTotal } from '@/lib/domain/darf/payments';
 import type { Payment } from '@/lib/domain/records';
 import { formatDate } from '@/lib/i18n/formatDate';
 import { spacing } from '@/lib/theme/metrics';

@@ -12,7 +12,10 @@ import { Text } from '@/lib/components/Text';
 import type { Centavos } from '@/lib/domain/money';
 import { SALES_WITHHOLDING_WAIVER_LIMIT } from '@/lib/domain/tax/rules';
 import type { TaxMonth } from '@/lib/domain/tax/types';
-import { buildWithheldTaxDraft, type WithheldTaxKind } from '@/lib/domain/withheldTaxConfirmation';
+import {
+  buildWithheldTaxDraft,
+  type WithheldTaxKind,
+} from '@/lib/domain/tax/withheldTaxConfirmation';
 import { createAmountSchema } from '@/lib/features/tax/amountSchema';
 import { useTaxSave } from '@/lib/features/tax/useTaxSave';
 import { formatMoney } from '@/lib/i18n/formatNumber';

@@ -8,7 +8,7 @@ import { Sheet } from '@/lib/components/sheet/Sheet';
 import { useFormat } from '@/lib/components/useFormat';
 import { DAY_TRADE_WITHHOLDING_RATE, SALES_WITHHOLDING_RATE } from '@/lib/domain/tax/rules';
 import type { TaxMonth } from '@/lib/domain/tax/types';
-import { WITHHELD_TAX_KINDS, type WithheldTaxKind } from '@/lib/domain/withheldTaxConfirmation';
+import { WITHHELD_TAX_KINDS, type WithheldTaxKind } from '@/lib/domain/tax/withheldTaxConfirmation';
 import { formatPercent } from '@/lib/i18n/formatNumber';
 
 import { WithheldTaxForm } from './WithheldTaxForm';

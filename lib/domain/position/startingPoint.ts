@@ -1,8 +1,8 @@
-import { addDays, type IsoDate } from './dates';
-import { getPosition } from './ledger/queries';
-import type { Ledger, LedgerWarning } from './ledger/types';
-import { listPositionWarnings } from './position/positionWarnings';
-import type { Trade } from './records';
+import { addDays, type IsoDate } from '../dates';
+import { getPosition } from '../ledger/queries';
+import type { Ledger, LedgerWarning } from '../ledger/types';
+import { listPositionWarnings } from './positionWarnings';
+import type { Trade } from '../records';
 
 /** Returns the date to propose for a new opening balance. `trades` must be sorted by date. */
 export function suggestOpeningDate(trades: readonly Trade[]): IsoDate | undefined {

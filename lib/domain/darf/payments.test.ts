@@ -3,7 +3,7 @@ import { calculateMonth } from '@/test/calculateRecords';
 import { buildSwingTrade } from '@/test/roundTrips';
 
 import { createPayment, createPaymentOnDueDate } from './payments';
-import { getPaymentId } from './recordIds';
+import { getPaymentId } from '../recordIds';
 
 const TAXED_JANUARY = buildSwingTrade('2026-01', { sales: 30_000_00, result: 2_000_00 });
 const DETAILS = { paidAt: '2026-03-02', fine: 98, interest: 2_98 };

@@ -2,7 +2,7 @@ import { buildRecordOfEachType } from '@/test/boundaryRecords';
 import { buildTrade } from '@/test/builders';
 
 import { parseExport, serializeExport } from './exportFile';
-import { createRecordSet } from './recordSet';
+import { createRecordSet } from '../recordSet';
 
 const EXPORTED_AT = '2026-03-10T15:00:00.000Z';
 

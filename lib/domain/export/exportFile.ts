@@ -1,10 +1,10 @@
 import * as v from 'valibot';
 
-import type { Timestamp } from './dates';
+import type { Timestamp } from '../dates';
+import { InvalidRecordError, parseRecord } from '../recordSchema';
+import { getRecordKey, listRecords } from '../recordSet';
+import type { RecordSet, SyncRecord } from '../records';
 import { normalizeTimestamps } from './exportTimestamps';
-import { InvalidRecordError, parseRecord } from './recordSchema';
-import { getRecordKey, listRecords } from './recordSet';
-import type { RecordSet, SyncRecord } from './records';
 
 export const EXPORT_FORMAT_VERSION = 1;
 

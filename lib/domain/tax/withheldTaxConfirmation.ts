@@ -1,6 +1,6 @@
-import type { MonthId } from './dates';
-import type { Centavos } from './money';
-import type { RecordDraft, RecordSet } from './records';
+import type { MonthId } from '../dates';
+import type { Centavos } from '../money';
+import type { RecordDraft, RecordSet } from '../records';
 
 export const WITHHELD_TAX_KINDS = ['withheldTax', 'dayTradeWithheldTax'] as const;
 

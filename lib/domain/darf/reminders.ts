@@ -1,5 +1,5 @@
-import { addDays, getSaoPauloInstant, type IsoDate, type MonthId } from './dates';
-import type { TaxMonth } from './tax/types';
+import { addDays, getSaoPauloInstant, type IsoDate, type MonthId } from '../dates';
+import type { TaxMonth } from '../tax/types';
 
 /** Has no amount, because a notification shows on the lock screen. */
 export interface Reminder {

@@ -1,5 +1,5 @@
-import { getDueDate } from './calendar';
-import { listMonthIds } from './dates';
+import { getDueDate } from '../calendar';
+import { listMonthIds } from '../dates';
 import { listReminders } from './reminders';
 
 const UNPAID_MONTH = { id: '2026-12', dueDate: '2027-01-29', outstandingAmount: 298_50 };

@@ -1,6 +1,6 @@
-import { getPaymentId } from './recordIds';
-import type { Payment, RecordDraft } from './records';
-import type { TaxMonth } from './tax/types';
+import { getPaymentId } from '../recordIds';
+import type { Payment, RecordDraft } from '../records';
+import type { TaxMonth } from '../tax/types';
 
 export type PaymentDetails = Pick<Payment, 'paidAt' | 'fine' | 'interest'>;
 

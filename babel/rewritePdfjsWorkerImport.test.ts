@@ -1,6 +1,6 @@
 import { transformSync } from '@babel/core';
 
-import rewritePdfjsWorkerImport from '@/babel/rewritePdfjsWorkerImport';
+import rewritePdfjsWorkerImport from './rewritePdfjsWorkerImport';
 
 function transformImport(filename) {
   const options = { filename, configFile: false, plugins: [rewritePdfjsWorkerImport] };

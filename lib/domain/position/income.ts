@@ -1,6 +1,6 @@
-import { sumBy, type Centavos } from './money';
-import { compareStrings } from './ordering';
-import type { Income, IncomeType } from './records';
+import { sumBy, type Centavos } from '../money';
+import { compareStrings } from '../ordering';
+import type { Income, IncomeType } from '../records';
 
 export type IncomeTotals = Record<IncomeType | 'total', Centavos>;
 

@@ -1,6 +1,6 @@
-import { parseDecimal } from './money';
-import { MAX_RATIO_TERM } from './recordLimits';
-import type { DecimalString } from './records';
+import { parseDecimal } from '../money';
+import { MAX_RATIO_TERM } from '../recordLimits';
+import type { DecimalString } from '../records';
 
 export interface ActionRatio {
   ratioFrom: number;
