@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { ApiError } from '@/lib/api/apiError';
 import { parseExport } from '@/lib/domain/export/exportFile';
 import { addTrade, openSettingsTab, setOnline } from '@/test/accountActions';
 import { buildTrade } from '@/test/builders';
@@ -30,6 +31,18 @@ describe('a refused trade', () => {
     expect(await screen.findByRole('button', { name: TRADE_TITLE })).toHaveTextContent(
       /O servidor não aceitou os dados/,
     );
+  });
+
+  it('is listed with the field that the server names', async () => {
+    const { api } = await renderApp();
+    const invalidRecords = [{ index: 0, field: 'unitPrice' }];
+    jest.spyOn(api, 'push').mockRejectedValue(new ApiError('invalidRecords', { invalidRecords }));
+    await addTrade();
+    await openSettingsTab();
+
+    await pressButton(/^1 registro recusado/);
+
+    expect(await screen.findByText('O servidor não aceitou o campo “Preço”')).toBeVisible();
   });
 
   it('counts in the sign-out warning', async () => {
