@@ -260,6 +260,17 @@ describe('stored trade', () => {
   const note = buildNote({ noteNumber: '4821' });
   const importedTrade = buildNoteTrade(note, { unitPrice: 10_12, amount: 1_012_35, sequence: 3 });
 
+  it('says how much of a spreadsheet row counts when a note covers the rest', async () => {
+    const row = buildPurchase(note.tradeDate, 300, 10_12, {
+      source: 'b3sheet',
+      brokerId: note.brokerId,
+    });
+
+    await openForm(`id=${row.id}`, [note, importedTrade, row]);
+
+    expect(screen.getByText('Só 200 de 300 contam por aqui')).toBeVisible();
+  });
+
   it("keeps an imported trade's note and exact amount when its fees change", async () => {
     const services = await openForm(`id=${importedTrade.id}`, [note, importedTrade]);
     expect(screen.getByText('Importada da nota 4821')).toBeVisible();

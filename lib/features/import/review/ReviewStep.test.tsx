@@ -70,6 +70,18 @@ describe('notes and spreadsheets', () => {
     expect(screen.getByText(/fica fora do imposto/)).toBeOnTheScreen();
   });
 
+  it("shows a future's price in points", async () => {
+    const { pickFiles } = await openImport();
+
+    await pickFiles(
+      buildTradesSheet([
+        { market: 'Futuro', ticker: 'WING27', quantity: 1, unitPrice: 125_000, amount: 25_000 },
+      ]),
+    );
+
+    expect(await screen.findByText(/^Compra · 1 × 125\.000\s[a-z]/)).toBeOnTheScreen();
+  });
+
   it('says that a spreadsheet has no fees', async () => {
     const { pickFiles } = await openImport();
 

@@ -8,22 +8,22 @@ import { Badge } from '@/lib/components/Badge';
 import { Divider } from '@/lib/components/Divider';
 import { Pressable } from '@/lib/components/Pressable';
 import { Text } from '@/lib/components/Text';
-import { useFormat } from '@/lib/components/useFormat';
 import type { ClosedTrade } from '@/lib/domain/ledger/types';
 import { getEditTradeHref, getPositionHref } from '@/lib/features/shell/routes';
 import { DateTile } from '@/lib/features/trades/DateTile';
+import { useTradeTerms } from '@/lib/features/trades/useTradeTerms';
 import { formatQuantity } from '@/lib/i18n/formatNumber';
 import { spacing } from '@/lib/theme/metrics';
 
 export function ClosedTradeRow({ closedTrade }: { closedTrade: ClosedTrade }): ReactElement {
   const { t } = useTranslation(['tax', 'common']);
-  const { formatMoney } = useFormat();
+  const { formatPrice } = useTradeTerms();
   const { ticker, date, kind, trade, result } = closedTrade;
   const quantity = formatQuantity(closedTrade.quantity);
 
   function formatEvent(): string {
     if (trade)
-      return `${t(`closedTrades.${trade.side}`)} · ${quantity} × ${formatMoney(trade.unitPrice)}`;
+      return `${t(`closedTrades.${trade.side}`)} · ${quantity} × ${formatPrice(ticker, trade.unitPrice)}`;
     if (closedTrade.quantity === 0) return t('common:actionTypes.fractionSale');
     return t('closedTrades.expiry', { quantity });
   }

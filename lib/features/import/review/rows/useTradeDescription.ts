@@ -1,17 +1,20 @@
 import { useTranslation } from 'react-i18next';
 
-import { useFormat } from '@/lib/components/useFormat';
 import type { Trade } from '@/lib/domain/records';
+import { useTradeTerms } from '@/lib/features/trades/useTradeTerms';
 import { formatQuantity } from '@/lib/i18n/formatNumber';
 
 import { joinFacts } from '../../factText';
 
-type TradeTerms = Pick<Trade, 'side' | 'quantity' | 'unitPrice'>;
+type TradeTerms = Pick<Trade, 'side' | 'quantity' | 'unitPrice'> & { ticker: string | null };
 
 /** Returns a function that gives `Compra · 100 × R$ 31,42`. */
 export function useTradeDescription(): (trade: TradeTerms) => string {
   const { t } = useTranslation();
-  const { formatMoney } = useFormat();
-  return ({ side, quantity, unitPrice }) =>
-    joinFacts(t(`sides.${side}`), `${formatQuantity(quantity)} × ${formatMoney(unitPrice)}`);
+  const { formatPrice } = useTradeTerms();
+  return ({ ticker, side, quantity, unitPrice }) =>
+    joinFacts(
+      t(`sides.${side}`),
+      `${formatQuantity(quantity)} × ${formatPrice(ticker ?? '', unitPrice)}`,
+    );
 }
