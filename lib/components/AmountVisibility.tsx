@@ -7,7 +7,7 @@ interface AmountVisibilityProviderProps {
   children: ReactNode;
 }
 
-/** The nearest provider wins, so a form or the DARF shows amounts under `isHidden={false}`. */
+/** The nearest provider takes precedence, so a form or the DARF shows amounts under `isHidden={false}`. */
 export function AmountVisibilityProvider({
   isHidden,
   children,

@@ -8,21 +8,14 @@ interface CheckboxProps {
   hint?: string;
   value: boolean;
   onChange: (value: boolean) => void;
-  isDisabled?: boolean;
 }
 
-export function Checkbox({
-  label,
-  hint,
-  value,
-  onChange,
-  isDisabled,
-}: CheckboxProps): ReactElement {
+export function Checkbox({ label, hint, value, onChange }: CheckboxProps): ReactElement {
   return (
     <ListRow
       role="checkbox"
       isChecked={value}
-      isDisabled={isDisabled}
+
       isFlush
       title={label}
       subtitle={hint}

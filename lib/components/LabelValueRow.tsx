@@ -22,7 +22,7 @@ interface LabelValueRowProps {
   isEmphasized?: boolean;
   isCompact?: boolean;
   onPress?: () => void;
-  /** What pressing does. `info` follows the label; any other icon follows the value. */
+  /** Indicates the effect of `onPress`. `info` follows the label; any other icon follows the value. */
   actionIcon?: IconName;
 }
 

@@ -11,16 +11,15 @@ import { LOGO_CHECK_PATH, LOGO_CHECK_WIDTH, LOGO_SIZE, LOGO_SLIP_PATH } from './
 import { Text } from './Text';
 
 interface LogoProps {
-  size?: number;
   hasName?: boolean;
 }
 
-export function Logo({ size = iconSizes.xxl, hasName = false }: LogoProps): ReactElement {
+export function Logo({ hasName = false }: LogoProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   return (
     <View accessible role="img" aria-label={t('appName')} style={styles.logo}>
-      <Svg width={size} height={size} viewBox={`0 0 ${LOGO_SIZE} ${LOGO_SIZE}`}>
+      <Svg width={iconSizes.xxl} height={iconSizes.xxl} viewBox={`0 0 ${LOGO_SIZE} ${LOGO_SIZE}`}>
         <Path d={LOGO_SLIP_PATH} fill={colors.accentFill} />
         <Path
           d={LOGO_CHECK_PATH}

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { ColorName } from '@/lib/theme/colors';
 import { radii, sizes } from '@/lib/theme/metrics';
 import { useTheme } from '@/lib/theme/ThemeProvider';
 
@@ -11,18 +10,10 @@ interface MeterProps {
   /** From 0 to 1; other values are clamped. */
   fraction: number;
   label: string;
-  color?: ColorName;
-  trackColor?: ColorName;
   height?: number;
 }
 
-export function Meter({
-  fraction,
-  label,
-  color = 'chartGain',
-  trackColor = 'divider',
-  height = sizes.meter,
-}: MeterProps): ReactElement {
+export function Meter({ fraction, label, height = sizes.meter }: MeterProps): ReactElement {
   const { colors } = useTheme();
   const percent = Math.min(Math.max(fraction || 0, 0), 1) * FULL_PERCENT;
   return (
@@ -33,10 +24,10 @@ export function Meter({
       aria-valuemin={0}
       aria-valuemax={FULL_PERCENT}
       aria-valuenow={Math.round(percent)}
-      style={[styles.track, { backgroundColor: colors[trackColor] }]}
+      style={[styles.track, { backgroundColor: colors.divider }]}
     >
       <View
-        style={[styles.fill, { width: `${percent}%`, height, backgroundColor: colors[color] }]}
+        style={[styles.fill, { width: `${percent}%`, height, backgroundColor: colors.chartGain }]}
       />
     </View>
   );

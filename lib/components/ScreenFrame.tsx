@@ -32,7 +32,7 @@ function ScrollToTopListener({ scrollRef }: { scrollRef: ScrollRef }): null {
   return null;
 }
 
-/** The part that `Screen` and `ListScreen` share. */
+/** The layout that `Screen` and `ListScreen` share. */
 export function ScreenFrame({
   header,
   footer,

@@ -23,7 +23,7 @@ interface SkeletonProps {
   children: ReactNode;
 }
 
-/** Stays invisible for a moment, so that a fast load shows no flash. */
+/** Stays invisible for `durations.skeletonDelay`, so that a fast load does not flicker. */
 export function Skeleton({ message, children }: SkeletonProps): ReactElement {
   const { t } = useTranslation();
   const [isVisible, setIsVisible] = useState(false);

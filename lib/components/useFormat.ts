@@ -6,7 +6,6 @@ import {
   capitalizeText,
   formatMonthName,
   formatMonthYear,
-  formatShortMonthName,
   formatWeekday,
 } from '@/lib/i18n/formatDate';
 import { formatAveragePrice, formatMoney, HIDDEN_MONEY } from '@/lib/i18n/formatNumber';
@@ -20,7 +19,6 @@ export interface Formatters {
   formatMoney: typeof formatMoney;
   formatAveragePrice: typeof formatAveragePrice;
   formatMonthName: (month: MonthId | IsoDate) => string;
-  formatShortMonthName: (month: MonthId | IsoDate) => string;
   formatMonthYear: (month: MonthId | IsoDate) => string;
   formatMonthTitle: (month: MonthId | IsoDate) => string;
   formatWeekday: (date: IsoDate) => string;
@@ -37,7 +35,6 @@ export function useFormat(): Formatters {
       formatMoney: isHidden ? () => HIDDEN_MONEY : formatMoney,
       formatAveragePrice: isHidden ? () => HIDDEN_MONEY : formatAveragePrice,
       formatMonthName: (month) => formatMonthName(month, language),
-      formatShortMonthName: (month) => formatShortMonthName(month, language),
       formatMonthYear: (month) => formatMonthYear(month, language),
       formatMonthTitle: (month) => capitalizeText(formatMonthYear(month, language)),
       formatWeekday: (date) => formatWeekday(date, language),

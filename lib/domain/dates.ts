@@ -41,6 +41,11 @@ export function getToday(now: Date): IsoDate {
   return shiftedNow.toISOString().slice(0, 'YYYY-MM-DD'.length);
 }
 
+/** Returns the date in São Paulo of the ISO 8601 `timestamp`. */
+export function getTimestampDate(timestamp: string): IsoDate {
+  return getToday(new Date(timestamp));
+}
+
 /** Returns the instant at which clocks in São Paulo show `hour`:00 on `date`. */
 export function getSaoPauloInstant(date: IsoDate, hour: number): Date {
   const utcHour = hour - SAO_PAULO_UTC_OFFSET_HOURS;

@@ -81,3 +81,8 @@ export function parseDecimal(text: string): Ratio | null {
     denominator: 10 ** fractionDigits.length,
   };
 }
+
+/** For display only: the quotient is not exact. */
+export function getRatioValue({ numerator, denominator }: Ratio): number {
+  return numerator / denominator;
+}

@@ -25,8 +25,6 @@ export const WEEKDAY_NAMES: Record<Language, string[]> = {
   en: ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'],
 };
 
-const SHORT_MONTH_LENGTH = 3;
-
 function padTwoDigits(value: number): string {
   return String(value).padStart(2, '0');
 }
@@ -58,11 +56,6 @@ export function formatTimestamp(timestamp: Timestamp): string {
 /** `dezembro` or `December`. */
 export function formatMonthName(month: MonthId | IsoDate, language: Language): string {
   return MONTH_NAMES[language][getMonthNumber(month) - 1] ?? month;
-}
-
-/** `dez` or `Dec`. */
-export function formatShortMonthName(month: MonthId | IsoDate, language: Language): string {
-  return formatMonthName(month, language).slice(0, SHORT_MONTH_LENGTH);
 }
 
 /** `dezembro de 2026` or `December 2026`. */

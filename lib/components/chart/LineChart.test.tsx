@@ -5,7 +5,7 @@ import { renderComponent } from '@/test/renderComponent';
 
 import { LineChart } from './LineChart';
 
-it('reports the point under the finger, then null on release', () => {
+it('reports the touched point, then null on release', () => {
   const onScrub = jest.fn();
   const points = [0, 30, 20].map((y, x) => ({ x, y }));
   renderComponent(<LineChart points={points} accessibilityLabel="Resultado" onScrub={onScrub} />);

@@ -21,9 +21,9 @@ interface LineChartProps extends ChartSeriesProps {
   height?: number;
   startLabel?: string;
   endLabel?: string;
-  /** Goes between `startLabel` and `endLabel`. */
+  /** Rendered between `startLabel` and `endLabel`. */
   legend?: ReactNode;
-  /** Receives the index in `points` under the finger, and null on release. */
+  /** Receives the index in `points` nearest to the touch, and null on release. */
   onScrub?: (index: number | null) => void;
 }
 

@@ -12,7 +12,7 @@ interface ScrubGesture {
   activeIndex: number | null;
 }
 
-/** Follows a touch horizontally, and gives way to a vertical scroll. */
+/** Tracks a horizontal drag. A vertical drag fails the gesture, so that the screen scrolls. */
 export function useScrubGesture(
   findIndex: (pixelX: number) => number,
   onScrub?: (index: number | null) => void,

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { getFuturePointValue } from '@/lib/domain/instruments/derivatives';
+import { isSupportedFuture } from '@/lib/domain/instruments/derivatives';
 import { CENTAVOS_PER_REAL } from '@/lib/domain/money';
 
 import { MoneyField, QuantityField, type IntegerFieldProps } from './NumberFields';
@@ -14,7 +14,7 @@ export function PriceField({
   ...fieldProps
 }: IntegerFieldProps & { ticker: string }): ReactElement {
   const { value, onChange } = fieldProps;
-  if (getFuturePointValue(ticker) === null) return <MoneyField {...fieldProps} />;
+  if (!isSupportedFuture(ticker)) return <MoneyField {...fieldProps} />;
   if (!WHOLE_POINT_FUTURE_PATTERN.test(ticker)) {
     return <MoneyField {...fieldProps} prefix={undefined} />;
   }

@@ -11,7 +11,7 @@ jest.useFakeTimers();
 
 afterEach(() => jest.restoreAllMocks());
 
-it('hides a password until the eye is pressed', () => {
+it('hides a password until the reveal button is pressed', () => {
   renderComponent(<TextField label="Senha" isPassword value="secret" onChange={jest.fn()} />);
   expect(screen.getByLabelText('Senha')).toHaveProp('secureTextEntry', true);
 

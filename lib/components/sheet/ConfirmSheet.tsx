@@ -12,7 +12,6 @@ interface ConfirmSheetProps extends Omit<SheetProps, 'footer'> {
   cancelLabel?: string;
   /** Does not close the sheet, so that it can show progress or an error. */
   onConfirm: () => void;
-  isDestructive?: boolean;
   isLoading?: boolean;
   isConfirmDisabled?: boolean;
   /** Stays above the buttons while `children` scroll. */
@@ -24,7 +23,6 @@ export function ConfirmSheet({
   confirmLabel,
   cancelLabel,
   onConfirm,
-  isDestructive = true,
   isLoading,
   isConfirmDisabled,
   pinnedContent,
@@ -37,7 +35,7 @@ export function ConfirmSheet({
       {pinnedContent}
       <Button
         label={confirmLabel}
-        variant={isDestructive ? 'destructive' : 'primary'}
+        variant="destructive"
         isLoading={isLoading}
         isDisabled={isConfirmDisabled}
         onPress={onConfirm}

@@ -58,3 +58,7 @@ function inferAssetClass(ticker: string): AssetClass | null {
   if (BDR_SUFFIX.test(suffix)) return 'bdr';
   return null;
 }
+
+export function isDerivativeClass(assetClass: AssetClass | null): boolean {
+  return assetClass === 'option' || assetClass === 'future';
+}

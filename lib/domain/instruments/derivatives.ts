@@ -84,6 +84,11 @@ export function isFutureTicker(ticker: string): boolean {
   return parseFuture(ticker) !== null || isUnsupportedFuture(ticker);
 }
 
+/** Returns true for a future whose point value is known. Its price is quoted in points. */
+export function isSupportedFuture(ticker: string): boolean {
+  return parseFuture(ticker) !== null;
+}
+
 /** Returns true for a future whose amount cannot be computed, so it must not be recorded. */
 export function isUnsupportedFuture(ticker: string): boolean {
   return UNSUPPORTED_FUTURE_ROOT.test(FUTURE_PATTERN.exec(ticker)?.[1] ?? '');

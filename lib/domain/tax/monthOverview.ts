@@ -1,8 +1,9 @@
 import type { ClosedTrade } from '../ledger/types';
-import { sumBy, type Centavos } from '../money';
+import { type Centavos, multiplyDivide, sumBy } from '../money';
 import { compareStrings } from '../ordering';
 import { LOSS_POOLS, type LossPool } from '../records';
 import { hasPoolActivity } from './pools';
+import { POOL_RATES } from './rules';
 import type { PoolMonth, TaxMonth } from './types';
 
 export type MonthOutcome =
@@ -51,6 +52,16 @@ function getOutcome(month: TaxMonth, grossTax: Centavos): MonthOutcome {
 /** The loss that the month adds to the pool, as a positive number. */
 export function getNewLoss(pool: PoolMonth): Centavos {
   return Math.max(0, -pool.taxableResult);
+}
+
+/** The tax that offsetting `loss` against future gains of `pool` would save. */
+export function getTaxSaving(pool: LossPool, loss: Centavos): Centavos {
+  const { numerator, denominator } = POOL_RATES[pool];
+  return multiplyDivide(loss, numerator, denominator);
+}
+
+export function hasEstimatedWithheldTax(month: TaxMonth): boolean {
+  return month.withheldTax.estimatedAmount + month.dayTradeWithheldTax.estimatedAmount > 0;
 }
 
 /** Whether the withheld tax deducted from `pool` can include an estimate. */

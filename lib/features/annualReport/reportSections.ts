@@ -16,7 +16,7 @@ import {
 } from './taxEntries';
 import type { ReportContext, ReportEntry, ReportSection } from './types';
 
-/** An optional section is left out when it is empty; any other says that it is empty. */
+/** An empty section is omitted when `isOptional`, and otherwise shows an empty state. */
 const SECTION_LAYOUT = [
   { name: 'assets', tab: 'holdings', isOptional: false },
   { name: 'debts', tab: 'holdings', isOptional: true },

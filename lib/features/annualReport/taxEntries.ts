@@ -10,7 +10,7 @@ const MARKETS = ['spot', 'options', 'futures'] as const;
 
 type LabelledAmount = [label: string, amount: Centavos];
 
-/** The program's fields start at zero, so zero amounts are left out, and so is an entry of them. */
+/** The program's fields default to 0, so zero `amounts` are omitted, as is an all-zero entry. */
 function createEntries(
   heading: Omit<ReportEntry, 'fields'>,
   amounts: readonly LabelledAmount[],

@@ -16,7 +16,7 @@ export type ReportField = { label: string } & (
   | { kind: 'missing' }
 );
 
-/** What the user can still tell the app about `ticker`. */
+/** A value of `ticker` that the user can supply or correct. */
 export interface ReportQuestion {
   kind: 'assetClass' | 'cnpj' | 'editCnpj';
   ticker: string;

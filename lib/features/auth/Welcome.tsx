@@ -10,7 +10,7 @@ import { useTheme } from '@/lib/theme/ThemeProvider';
 /** Below this window height, the full headline and lead would push the form off the screen. */
 const MIN_FULL_HEIGHT = 680;
 
-/** Gives its space to the form while the keyboard is open. */
+/** Renders nothing while the keyboard is open, so that the form fits. */
 export function Welcome(): ReactElement | null {
   const { t } = useTranslation('auth');
   const { colors } = useTheme();

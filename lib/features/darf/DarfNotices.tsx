@@ -4,14 +4,14 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/lib/components/Banner';
 import { findIssuedDarf } from '@/lib/domain/darf/issuedDarf';
-import { getToday } from '@/lib/domain/dates';
+import { getTimestampDate } from '@/lib/domain/dates';
 import type { TaxMonth } from '@/lib/domain/tax/types';
 import { getTaxMonthPath } from '@/lib/features/shell/routes';
 import { formatDate } from '@/lib/i18n/formatDate';
 import { formatMoney } from '@/lib/i18n/formatNumber';
 import { useRecords } from '@/lib/records/useRecords';
 
-/** What to know before paying the month's outstanding amount. */
+/** The banners for conditions that can change `month.outstandingAmount`. */
 export function DarfNotices({ month }: { month: TaxMonth }): ReactElement {
   const { t } = useTranslation('darf');
   const issuedDarf = findIssuedDarf(useRecords().darf, month);
@@ -49,7 +49,7 @@ export function DarfNotices({ month }: { month: TaxMonth }): ReactElement {
           title={t('notices.outdatedTitle')}
           message={t('notices.outdatedMessage', {
             principal: formatMoney(issuedDarf.principal),
-            date: formatDate(getToday(new Date(issuedDarf.createdAt))),
+            date: formatDate(getTimestampDate(issuedDarf.createdAt)),
           })}
         />
       )}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useToast } from '@/lib/components/OverlayProvider';
 import { buildDarfDraft } from '@/lib/domain/darf/issuedDarf';
 import { createDisplayedSlip, isIssuable, type DarfSlip } from '@/lib/domain/darf/slip';
+import { hasEstimatedWithheldTax } from '@/lib/domain/tax/monthOverview';
 import type { TaxMonth } from '@/lib/domain/tax/types';
 import { ReminderOffer } from '@/lib/features/reminders/ReminderOffer';
 import { MarkPaidSheet } from '@/lib/features/tax/MarkPaidSheet';
@@ -43,15 +44,13 @@ export function OwedDarf({ month }: { month: TaxMonth }): ReactElement {
   const validity: SlipValidity = isLate
     ? { kind: 'payOn', date: paymentDate }
     : { kind: 'payBy', date: month.dueDate };
-  const estimatedAmount =
-    month.withheldTax.estimatedAmount + month.dayTradeWithheldTax.estimatedAmount;
 
   return (
     <>
       <DarfLayout
         slip={slip}
         validity={validity}
-        isEstimated={estimatedAmount > 0}
+        isEstimated={hasEstimatedWithheldTax(month)}
         aboveSlip={
           <>
             <DarfNotices month={month} />

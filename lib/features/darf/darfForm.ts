@@ -10,7 +10,7 @@ import type { TaxpayerIdentity } from './useTaxpayerIdentity';
 /** Banks and Receita read the form, so it is Portuguese whatever the app's language. */
 export const FORM_LANGUAGE = 'pt-BR';
 
-/** `payBy` holds up to `date`. `payOn` has late charges, which hold on `date` only. */
+/** `payBy` is valid until `date`. `payOn` has late charges, which are valid on `date` only. */
 export interface SlipValidity {
   kind: 'payBy' | 'payOn' | 'paidOn';
   date: IsoDate;

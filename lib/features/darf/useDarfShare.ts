@@ -23,7 +23,7 @@ export interface DarfShare {
   imageForm: DarfForm | null;
   imageRef: RefObject<View | null>;
   selectFormat(format: ShareFormat): void;
-  /** Call it once the format sheet is gone. It does nothing when no format was selected. */
+  /** Call it after the format sheet is dismissed. It does nothing when no format was selected. */
   shareSelectedFormat(): Promise<void>;
 }
 

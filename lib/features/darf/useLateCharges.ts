@@ -27,13 +27,13 @@ interface ChargeEdits {
   amounts: Partial<ChargeAmounts>;
 }
 
-/** Edits are dropped when the payment date or the principal changes, since they no longer hold. */
+/** Edits are discarded when the payment date or the principal changes, which invalidates them. */
 export function useLateCharges({ outstandingAmount, dueDate }: TaxMonth): EditableLateCharges {
   const today = useToday();
-  const [pickedDate, chooseDate] = useState(today);
+  const [requestedDate, chooseDate] = useState(today);
   const [edits, setEdits] = useState<ChargeEdits | null>(null);
 
-  const chosenDate = pickedDate < today ? today : pickedDate;
+  const chosenDate = requestedDate < today ? today : requestedDate;
   const calculated = calculateLateCharges(outstandingAmount, dueDate, chosenDate);
   const basis = `${outstandingAmount} ${calculated.paymentDate}`;
   const editedAmounts = edits?.basis === basis ? edits.amounts : {};

@@ -12,6 +12,7 @@ import type {
   AppliedActionPreview,
   HoldingChange,
 } from '@/lib/domain/simulation/previewCorporateAction';
+import { PaidMonthBanner } from '@/lib/features/trades/PaidMonthBanner';
 import { formatDate } from '@/lib/i18n/formatDate';
 import { formatQuantity, UNDEFINED_VALUE } from '@/lib/i18n/formatNumber';
 import { useToday } from '@/lib/records/useToday';
@@ -92,9 +93,7 @@ interface ActionPreviewProps {
 
 export function ActionPreview({ preview, date }: ActionPreviewProps): ReactElement {
   const { t } = useTranslation('events');
-  const { formatMoney, formatMonthTitle } = useFormat();
   const today = useToday();
-  const [paidMonthChange] = preview?.paidMonthChanges ?? [];
   return (
     <>
       <Card variant="filled" style={styles.card}>
@@ -120,17 +119,7 @@ export function ActionPreview({ preview, date }: ActionPreviewProps): ReactEleme
           message={t('preview.scheduledMessage', { date: formatDate(date) })}
         />
       )}
-      {paidMonthChange && (
-        <Banner
-          tone="due"
-          icon="alert-triangle"
-          title={t('preview.paidTitle', { month: formatMonthTitle(paidMonthChange.monthId) })}
-          message={t('preview.paidMessage', {
-            before: formatMoney(paidMonthChange.totalTaxBefore),
-            after: formatMoney(paidMonthChange.totalTaxAfter),
-          })}
-        />
-      )}
+      {preview && <PaidMonthBanner changes={preview.paidMonthChanges} />}
     </>
   );
 }

@@ -38,7 +38,7 @@ interface EventFormScreenProps {
 }
 
 function DeleteButton({ label, title, message, onConfirm }: Deletion): ReactElement {
-  const [step, setStep] = useState<'idle' | 'asking' | 'confirmed'>('idle');
+  const [step, setStep] = useState<'idle' | 'confirming' | 'confirmed'>('idle');
 
   // Deleting leaves the screen, which must wait until the native modal is dismissed.
   function finishClosing(): void {
@@ -53,10 +53,10 @@ function DeleteButton({ label, title, message, onConfirm }: Deletion): ReactElem
         variant="destructive"
         icon="trash-2"
         label={label}
-        onPress={() => setStep('asking')}
+        onPress={() => setStep('confirming')}
       />
       <ConfirmSheet
-        isOpen={step === 'asking'}
+        isOpen={step === 'confirming'}
         onClose={() => setStep('idle')}
         onClosed={finishClosing}
         title={title}

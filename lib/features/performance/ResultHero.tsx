@@ -23,7 +23,7 @@ function PointDetail({ trade }: { trade: ClosedTrade | undefined }): ReactElemen
 interface ResultHeroProps {
   performance: Performance<ClosedTrade>;
   periodName: string;
-  /** The point of the equity curve under the finger. */
+  /** The index in `equityCurve` of the touched point. */
   pointIndex?: number | null;
 }
 

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Amount } from '@/lib/components/Amount';
 import { Divider } from '@/lib/components/Divider';
 import { Text } from '@/lib/components/Text';
-import { getToday } from '@/lib/domain/dates';
+import { getTimestampDate } from '@/lib/domain/dates';
 import type { Watch } from '@/lib/domain/records';
 import { formatDate } from '@/lib/i18n/formatDate';
 
@@ -21,7 +21,7 @@ export function WatchRow({ watch, ...actions }: WatchRowProps): ReactElement {
   const caption =
     lastPriceAt === null
       ? t('watches.unpriced')
-      : t('watches.pricedOn', { date: formatDate(getToday(new Date(lastPriceAt))) });
+      : t('watches.pricedOn', { date: formatDate(getTimestampDate(lastPriceAt)) });
   return (
     <View>
       <TickerRow

@@ -7,10 +7,11 @@ import { ChangeLine } from '@/lib/components/ChangeLine';
 import { Chip } from '@/lib/components/Chip';
 import { HeroAmount } from '@/lib/components/HeroAmount';
 import { LargeTitle } from '@/lib/components/LargeTitle';
-import { getToday } from '@/lib/domain/dates';
+import { getTimestampDate } from '@/lib/domain/dates';
 import type { PositionDetail } from '@/lib/domain/position/positionDetail';
 import { useTradeTerms } from '@/lib/features/trades/useTradeTerms';
 import { formatDayMonth } from '@/lib/i18n/formatDate';
+import { joinFacts } from '@/lib/i18n/joinFacts';
 import { spacing } from '@/lib/theme/metrics';
 
 import { getInvestedLabelKey } from './getInvestedLabelKey';
@@ -73,12 +74,12 @@ function LastPriceChip({ detail }: DetailProps): ReactElement {
       ? t('lastPrice.add')
       : t('lastPrice.chip', { price: formatPrice(detail.position.ticker, lastPrice) }),
   ];
-  if (lastPriceAt !== null) labelParts.push(formatDayMonth(getToday(new Date(lastPriceAt))));
+  if (lastPriceAt !== null) labelParts.push(formatDayMonth(getTimestampDate(lastPriceAt)));
 
   return (
     <View>
       <Chip
-        label={labelParts.join(' · ')}
+        label={joinFacts(...labelParts)}
         trailingIcon="edit-2"
         onPress={() => setIsSheetOpen(true)}
       />

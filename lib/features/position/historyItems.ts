@@ -5,7 +5,7 @@ import type { CorporateAction, Income } from '@/lib/domain/records';
 export type HistoryTab = 'trades' | 'income';
 export type HistoryItem = LedgerEntry | CorporateAction | Income;
 
-/** Newest first, so the scheduled actions lead. */
+/** Newest first, so the scheduled actions come first. */
 export function listLedgerItems({ history, scheduledActions }: PositionDetail): HistoryItem[] {
   return [...history, ...scheduledActions].reverse();
 }

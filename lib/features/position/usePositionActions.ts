@@ -1,6 +1,7 @@
 import type { Href } from 'expo-router';
 
 import type { IconName } from '@/lib/components/Icon';
+import { isDerivativeClass } from '@/lib/domain/instruments/assetClass';
 import { getExerciseSide } from '@/lib/domain/instruments/exercise';
 import { findUnderlyingTicker, type ExpiringSeries } from '@/lib/domain/position/expiringSeries';
 import type { PositionDetail } from '@/lib/domain/position/positionDetail';
@@ -19,7 +20,7 @@ export interface PositionAction {
   href: Href;
 }
 
-/** Returns the screens that make sense to open from this position. */
+/** Returns the actions that apply to the position's asset class, quantity and expiry. */
 export function usePositionActions(
   detail: PositionDetail,
   series: ExpiringSeries | null,
@@ -27,7 +28,7 @@ export function usePositionActions(
   const { ledger, today } = useCalculation();
   const { ticker, assetClass, quantity, expiryDate } = detail.position;
   const portfolioId = detail.portfolioId ?? undefined;
-  const isDerivative = assetClass === 'option' || assetClass === 'future';
+  const isDerivative = isDerivativeClass(assetClass);
   const isRight = assetClass === 'subscriptionRight';
   const isPastExpiry = expiryDate !== null && expiryDate < today;
   const actions: PositionAction[] = [];

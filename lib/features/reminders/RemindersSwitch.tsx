@@ -7,7 +7,7 @@ import { useSettings, useUpdateSettings } from '@/lib/store/useSettings';
 
 import { useNotificationPermission } from './NotificationPermission';
 
-/** The Settings row. It is on only when a reminder would really be delivered. */
+/** The Settings row. It is on only when reminders are enabled and the permission is granted. */
 export function RemindersSwitch(): ReactElement {
   const { t } = useTranslation('reminders');
   const { remindersEnabled } = useSettings();

@@ -6,7 +6,7 @@ import type { User } from '@/lib/api/types';
 import { Card } from '@/lib/components/Card';
 import { Text } from '@/lib/components/Text';
 import { useFormat } from '@/lib/components/useFormat';
-import { getToday } from '@/lib/domain/dates';
+import { getTimestampDate } from '@/lib/domain/dates';
 import { radii, sizes, spacing } from '@/lib/theme/metrics';
 import { useTheme } from '@/lib/theme/ThemeProvider';
 
@@ -14,7 +14,7 @@ export function IdentityCard({ user }: { user: User }): ReactElement {
   const { t } = useTranslation('settings');
   const { colors } = useTheme();
   const { formatMonthYear } = useFormat();
-  const creationDate = getToday(new Date(user.createdAt));
+  const creationDate = getTimestampDate(user.createdAt);
   return (
     <Card style={styles.card}>
       <View aria-hidden style={[styles.avatar, { backgroundColor: colors.accentFill }]}>

@@ -10,7 +10,7 @@ interface DiscardGuardProps {
   hasUnsavedChanges: boolean;
 }
 
-/** Asks before the close button, the back gesture or Android's back button drops typed input. */
+/** Requires a confirmation before any navigation discards the screen's unsaved changes. */
 export function DiscardGuard({ hasUnsavedChanges }: DiscardGuardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -11,7 +11,7 @@ import { useTheme } from '@/lib/theme/ThemeProvider';
 
 import { useStackOptions } from './useStackOptions';
 
-/** Keeps the splash screen up until the fonts and the session are known, then guards the routes. */
+/** Shows the splash screen until the fonts and the session are loaded, then guards the routes. */
 export function RootNavigator(): ReactElement | null {
   const { status } = useSession();
   const { colors, scheme } = useTheme();

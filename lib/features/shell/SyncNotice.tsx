@@ -39,7 +39,7 @@ function useNotice(): ReactElement | null {
   return <Chip isFilled icon="cloud-off" label={label} onPress={openSettings} />;
 }
 
-/** Goes under a screen's title. Renders nothing while the device is online and complete. */
+/** Placed under a screen's title. Renders nothing while online with every record downloaded. */
 export function SyncNotice(): ReactElement | null {
   const notice = useNotice();
   return notice && <View style={styles.notice}>{notice}</View>;

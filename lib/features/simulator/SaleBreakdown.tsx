@@ -6,6 +6,7 @@ import { LabelValueRow } from '@/lib/components/LabelValueRow';
 import { SectionHeading } from '@/lib/components/SectionHeading';
 import { useFormat } from '@/lib/components/useFormat';
 import type { SaleSimulation } from '@/lib/domain/simulation/simulateSale';
+import { getMonthOverview } from '@/lib/domain/tax/monthOverview';
 import { getResultColor } from '@/lib/theme/colors';
 
 export function SaleBreakdown({ simulation }: { simulation: SaleSimulation }): ReactElement {
@@ -16,7 +17,7 @@ export function SaleBreakdown({ simulation }: { simulation: SaleSimulation }): R
   function getTaxHint(): string | undefined {
     if (taxAfter === 0) return undefined;
     if (monthAfter.taxDue === 0) return t('belowMinimum');
-    const withheldTax = monthAfter.withheldTax.used + monthAfter.dayTradeWithheldTax.used;
+    const withheldTax = getMonthOverview(monthAfter).withheld;
     return withheldTax > 0 ? t('taxHint', { amount: formatMoney(withheldTax) }) : undefined;
   }
 

@@ -59,7 +59,7 @@ function SaleForm({ detail }: { detail: PositionDetail }): ReactElement {
       unitPrice: pricedWatch?.lastPrice ?? null,
       fees: null,
     },
-    // The quantity starts valid, so an error in it explains at once why the figures are gone.
+    // The quantity starts valid, so an error in it explains at once why the figures are hidden.
     initialTouched: { quantity: true },
     validationSchema: createSaleSchema(position),
     onSubmit: openTradeForm,

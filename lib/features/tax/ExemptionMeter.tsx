@@ -17,7 +17,7 @@ import { StatusLine } from './StatusLine';
 
 type MeterState = 'remaining' | 'reached' | 'within' | 'exceeded';
 
-const LOOKS = {
+const METER_STYLES = {
   safe: { icon: 'shield', text: 'gain', fill: 'accentFill' },
   near: { icon: 'alert-triangle', text: 'due', fill: 'dueFill' },
   exceeded: { icon: 'alert-triangle', text: 'loss', fill: 'lossFill' },
@@ -42,8 +42,12 @@ function getState({ isWithinLimit, remainingSales }: Exemption, isClosed: boolea
   return remainingSales === 0 ? 'reached' : 'remaining';
 }
 
-/** A month that has ended leaves nothing to decide, so it gets no warning colour. */
-function getLook(exemption: Exemption, fraction: number, isClosed: boolean): keyof typeof LOOKS {
+/** A closed month can have no further sales, so it gets no warning colour. */
+function getStyleName(
+  exemption: Exemption,
+  fraction: number,
+  isClosed: boolean,
+): keyof typeof METER_STYLES {
   if (!exemption.isWithinLimit) return isClosed ? 'taxable' : 'exceeded';
   return !isClosed && fraction >= WARNING_FRACTION ? 'near' : 'safe';
 }
@@ -59,7 +63,7 @@ export function ExemptionMeter({
   const { stockSales, remainingSales } = exemption;
   const fraction = Math.min(stockSales / exemption.limit, 1);
   const state = getState(exemption, isClosed);
-  const look = LOOKS[getLook(exemption, fraction, isClosed)];
+  const meterStyle = METER_STYLES[getStyleName(exemption, fraction, isClosed)];
   const sales = formatPrivateMoney(stockSales, getShortFormat(stockSales));
   const remaining = formatPrivateMoney(remainingSales, getShortFormat(remainingSales));
   const limit = formatMoney(exemption.limit, getShortFormat(exemption.limit));
@@ -77,12 +81,12 @@ export function ExemptionMeter({
       <ExemptionBars
         fraction={isHidden ? 0 : fraction}
         label={t('exemption.meterLabel', { sales, limit })}
-        color={look.fill}
+        color={meterStyle.fill}
         isCompact={isCompact}
       />
       <StatusLine
-        icon={look.icon}
-        color={look.text}
+        icon={meterStyle.icon}
+        color={meterStyle.text}
         text={t(`exemption.${state}`, { amount: remaining })}
         isCompact={isCompact}
       />

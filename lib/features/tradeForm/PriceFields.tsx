@@ -13,7 +13,7 @@ import { PriceField } from '@/lib/components/fields/PriceField';
 import { useFormField, useFormInput } from '@/lib/components/fields/useFormField';
 import { Segments } from '@/lib/components/Segments';
 import { Text } from '@/lib/components/Text';
-import { getFuturePointValue } from '@/lib/domain/instruments/derivatives';
+import { isSupportedFuture } from '@/lib/domain/instruments/derivatives';
 import type { Centavos } from '@/lib/domain/money';
 import { CURRENCY_SYMBOL, formatMoneyDigits } from '@/lib/i18n/formatNumber';
 import { spacing } from '@/lib/theme/metrics';
@@ -25,7 +25,7 @@ function UnitPriceInput(): ReactElement {
   const { ticker, tradeType } = useFormikContext<TradeFormValues>().values;
   const binding = useFormInput<Centavos | null>('unitPrice');
   const moneyLabel = tradeType === 'exercise' ? t('fields.strike') : t('common:terms.price');
-  const label = getFuturePointValue(ticker) === null ? moneyLabel : t('fields.points');
+  const label = isSupportedFuture(ticker) ? t('fields.points') : moneyLabel;
   return <PriceField {...binding} ticker={ticker} label={label} />;
 }
 
@@ -74,7 +74,7 @@ function CostFieldSelector(): ReactElement {
 export function PriceFields(): ReactElement {
   const { t } = useTranslation(['tradeForm', 'common']);
   const { values } = useFormikContext<TradeFormValues>();
-  const isFuture = getFuturePointValue(values.ticker) !== null;
+  const isFuture = isSupportedFuture(values.ticker);
   return (
     <>
       <FieldRow>

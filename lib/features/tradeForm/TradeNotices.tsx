@@ -5,6 +5,7 @@ import { Banner } from '@/lib/components/Banner';
 import { useFormField } from '@/lib/components/fields/useFormField';
 import { getBrokerName } from '@/lib/domain/brokers';
 import type { IsoDate } from '@/lib/domain/dates';
+import { isDerivativeClass } from '@/lib/domain/instruments/assetClass';
 import type { RecordDraft, Side } from '@/lib/domain/records';
 import type { TradePreview } from '@/lib/domain/simulation/previewTrade';
 import {
@@ -60,7 +61,7 @@ export function ShortPositionNotice({ trade, preview }: NoticeProps): ReactEleme
     after.assetClass === 'stock'
       ? t('notices.shortStock', { count: quantity })
       : t('notices.short', { quantity, ticker: trade.ticker });
-  const isDerivative = after.assetClass === 'option' || after.assetClass === 'future';
+  const isDerivative = isDerivativeClass(after.assetClass);
   const isDeliberate = isDerivative || trade.tradeType === 'openingBalance';
   return (
     <Banner

@@ -1,5 +1,5 @@
 import type { IsoDate } from '@/lib/domain/dates';
-import { getFuturePointValue } from '@/lib/domain/instruments/derivatives';
+import { isSupportedFuture } from '@/lib/domain/instruments/derivatives';
 import { CENTAVOS_PER_REAL, type Centavos } from '@/lib/domain/money';
 import type { AssetClass, Side, Trade, TradeType } from '@/lib/domain/records';
 import {
@@ -88,7 +88,7 @@ export function getPriceFieldName({
   ticker,
   costField,
 }: TradeFormValues): PriceFieldName {
-  const isFuture = getFuturePointValue(ticker) !== null;
+  const isFuture = isSupportedFuture(ticker);
   return tradeType === 'openingBalance' && !isFuture ? costField : 'unitPrice';
 }
 

@@ -31,7 +31,7 @@ export interface TradeDrafts {
 interface TradeFormState {
   formik: FormikContextType<TradeFormValues>;
   status: SaveStatus;
-  /** What a save would write; null while a field is invalid. Debounced. */
+  /** The drafts that a save would write; null while a field is invalid. Debounced. */
   drafts: TradeDrafts | null;
 }
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '@/lib/components/useFormat';
-import { getFuturePointValue } from '@/lib/domain/instruments/derivatives';
+import { isSupportedFuture } from '@/lib/domain/instruments/derivatives';
 import { CENTAVOS_PER_REAL } from '@/lib/domain/money';
 import type { Trade } from '@/lib/domain/records';
 import { formatNumber, formatQuantity } from '@/lib/i18n/formatNumber';
@@ -20,12 +20,12 @@ export function useTradeTerms(): TradeTermsFormatters {
   const { formatAveragePrice } = useFormat();
 
   function formatPrice(ticker: string, price: number): string {
-    if (getFuturePointValue(ticker) === null) return formatAveragePrice(price);
+    if (!isSupportedFuture(ticker)) return formatAveragePrice(price);
     return t('points', { points: formatNumber(price / CENTAVOS_PER_REAL, { maxDecimals: 2 }) });
   }
 
   function formatTerms({ ticker, tradeType, quantity, unitPrice, amount }: TradeTerms): string {
-    const isAverage = tradeType === 'openingBalance' && getFuturePointValue(ticker) === null;
+    const isAverage = tradeType === 'openingBalance' && !isSupportedFuture(ticker);
     const price = isAverage ? amount / quantity : unitPrice;
     return `${formatQuantity(quantity)} × ${formatPrice(ticker, price)}`;
   }

@@ -19,7 +19,7 @@ import type { PickableFileType } from '@/lib/services/types';
 import { spacing } from '@/lib/theme/metrics';
 
 import { CardSegment } from '../CardSegment';
-import { HistoryRow } from './HistoryRow';
+import { ImportHistoryRow } from './ImportHistoryRow';
 import { SourceList } from './SourceList';
 import { UndoImportSheet } from './UndoImportSheet';
 
@@ -74,7 +74,7 @@ export function ChooseStep({
         }
         renderItem={({ item, index }) => (
           <CardSegment isFirst={index === 0} isLast={index === entries.length - 1}>
-            <HistoryRow entry={item} onUndo={() => setEntryToUndo(item)} />
+            <ImportHistoryRow entry={item} onUndo={() => setEntryToUndo(item)} />
           </CardSegment>
         )}
       />

@@ -41,7 +41,7 @@ interface FollowUpBannersProps {
   onRestart: () => void;
 }
 
-/** What the user still has to do before the figures are complete. */
+/** One banner for each condition that leaves the imported figures incomplete. */
 export function FollowUpBanners({
   preview,
   changedPositions,

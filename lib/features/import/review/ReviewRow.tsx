@@ -14,7 +14,7 @@ import { QuestionRow } from './rows/QuestionRow';
 import { ReplacementRow } from './rows/ReplacementRow';
 import { RestoreCard } from './rows/RestoreCard';
 import { SheetHeader, SkippedSheetRow, SkipReasonRow } from './rows/SheetRows';
-import { TradeRow } from './rows/TradeRow';
+import { TradePreviewRow } from './rows/TradePreviewRow';
 import type { AnswerActions } from './useReview';
 
 interface ReviewRowProps {
@@ -61,7 +61,7 @@ export function ReviewRow({
     case 'restore':
       return <RestoreCard {...content} />;
     case 'trade':
-      return <TradeRow {...content} />;
+      return <TradePreviewRow {...content} />;
     case 'skippedLine':
       return <SkippedLineRow {...content} />;
     case 'skipReason':

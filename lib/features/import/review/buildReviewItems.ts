@@ -16,7 +16,7 @@ function toProposalRows(proposals: readonly Proposal[]): ItemContent[] {
   return proposals.map((proposal) => ({ type: 'proposal', proposal }));
 }
 
-/** Flattens `preview` for one virtualized list. What needs a decision comes before the files. */
+/** Flattens `preview` for one virtualized list. Items that need an answer come first. */
 export function buildReviewItems(preview: ImportPreview, expandedKeys: ExpandedKeys): ReviewItem[] {
   const { files } = preview;
   const failures = files.flatMap((file) =>

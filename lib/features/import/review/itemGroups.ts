@@ -17,7 +17,7 @@ export function createCard(groupKey: string, contents: readonly ItemContent[]): 
   }));
 }
 
-/** Replaces the tail of a long group with a `showMore` row, so that what follows stays in reach. */
+/** Replaces the rows after `visibleCount` with a `showMore` row, unless the group is expanded. */
 export function collapseRows(
   groupKey: string,
   rows: ItemContent[],

@@ -16,7 +16,7 @@ interface ProposalText {
   tickers: string;
   /** The date and figures. */
   terms: string;
-  /** What the user has to supply or correct, if anything. */
+  /** Names the missing or invalid value; null when there is none. */
   problem: string | null;
 }
 

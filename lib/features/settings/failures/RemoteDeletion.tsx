@@ -11,7 +11,7 @@ import { useSyncActions } from '@/lib/sync/useSyncActions';
 import { FailureList } from './FailureList';
 import { useRecoveryAction } from './useRecoveryAction';
 
-/** The way out after another device deleted all data: export, then clear this one. */
+/** Offers to export and then clear the local records after another device deleted all data. */
 export function RemoteDeletion(): ReactElement {
   const { t } = useTranslation(['settings', 'shell']);
   const { clearDevice } = useSyncActions();

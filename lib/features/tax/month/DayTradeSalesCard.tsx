@@ -12,13 +12,15 @@ import { DayTradeSalesSwitch } from '@/lib/features/tax/DayTradeSalesSwitch';
 import { useRecords } from '@/lib/records/useRecords';
 import { spacing } from '@/lib/theme/metrics';
 
-const READINGS = ['excluded', 'included'] as const;
+const INTERPRETATIONS = ['excluded', 'included'] as const;
 
-/** Shows the month's tax under both readings of the law, when they differ. */
+/** Shows the month's tax under both interpretations of the law, when they differ. */
 export function DayTradeSalesCard({ month }: { month: TaxMonth }): ReactElement | null {
   const { t } = useTranslation('tax');
   const { formatMoney } = useFormat();
-  const readingInUse = useRecords().taxpayer[0]?.countsDayTradeSales ? 'included' : 'excluded';
+  const activeInterpretation = useRecords().taxpayer[0]?.countsDayTradeSales
+    ? 'included'
+    : 'excluded';
   const { taxDue, alternativeTaxDue } = month;
   if (alternativeTaxDue === null) return null;
 
@@ -29,16 +31,16 @@ export function DayTradeSalesCard({ month }: { month: TaxMonth }): ReactElement 
         {t('dayTradeSales.message')}
       </Text>
       <StatGrid>
-        {READINGS.map((reading) => {
-          const isInUse = reading === readingInUse;
+        {INTERPRETATIONS.map((interpretation) => {
+          const isActive = interpretation === activeInterpretation;
           return (
             <StatCell
-              key={reading}
+              key={interpretation}
               isCompact
-              label={t(`dayTradeSales.${reading}`)}
-              value={formatMoney(isInUse ? taxDue : alternativeTaxDue)}
-              valueColor={isInUse ? 'textPrimary' : 'textSubtle'}
-              caption={isInUse ? t('dayTradeSales.inUse') : undefined}
+              label={t(`dayTradeSales.${interpretation}`)}
+              value={formatMoney(isActive ? taxDue : alternativeTaxDue)}
+              valueColor={isActive ? 'textPrimary' : 'textSubtle'}
+              caption={isActive ? t('dayTradeSales.inUse') : undefined}
             />
           );
         })}

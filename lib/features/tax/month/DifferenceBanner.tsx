@@ -7,7 +7,7 @@ import { useFormat } from '@/lib/components/useFormat';
 import type { TaxMonth } from '@/lib/domain/tax/types';
 import { spacing } from '@/lib/theme/metrics';
 
-function getRemedy(month: TaxMonth): 'excess' | 'further' | 'carried' {
+function getResolution(month: TaxMonth): 'excess' | 'further' | 'carried' {
   if (month.excessPaid > 0) return 'excess';
   return month.outstandingAmount > 0 ? 'further' : 'carried';
 }
@@ -21,7 +21,7 @@ export function DifferenceBanner({ month }: { month: TaxMonth }): ReactElement |
     paid: formatMoney(month.paidPrincipal),
     calculated: formatMoney(month.totalTax),
   });
-  const remedy = t(`difference.${getRemedy(month)}`, {
+  const resolution = t(`difference.${getResolution(month)}`, {
     amount: formatMoney(Math.abs(month.difference)),
   });
   return (
@@ -29,7 +29,7 @@ export function DifferenceBanner({ month }: { month: TaxMonth }): ReactElement |
       tone="due"
       icon="alert-circle"
       title={t(month.difference > 0 ? 'difference.roseTitle' : 'difference.fellTitle')}
-      message={`${amounts} ${remedy}`}
+      message={`${amounts} ${resolution}`}
       style={styles.banner}
     />
   );

@@ -3,13 +3,14 @@ import { useTranslation } from 'react-i18next';
 
 import { LabelValueRow } from '@/lib/components/LabelValueRow';
 import { ExplanationSheet } from '@/lib/components/sheet/ExplanationSheet';
+import { getRatioValue } from '@/lib/domain/money';
 import { mapPools } from '@/lib/domain/tax/pools';
 import { MINIMUM_DARF_AMOUNT, POOL_RATES } from '@/lib/domain/tax/rules';
 import { formatMoney, formatPercent } from '@/lib/i18n/formatNumber';
 import type { ptBrResources } from '@/lib/i18n/locales/pt-BR/resources';
 
 const RULE_VALUES = {
-  ...mapPools((pool) => formatPercent(POOL_RATES[pool].numerator / POOL_RATES[pool].denominator)),
+  ...mapPools((pool) => formatPercent(getRatioValue(POOL_RATES[pool]))),
   minimum: formatMoney(MINIMUM_DARF_AMOUNT),
 };
 

@@ -25,13 +25,13 @@ interface PoolSectionProps {
   pool: LossPool;
 }
 
-function LossStrip({ figures }: { figures: PoolMonth }): ReactElement {
+function LossBalanceCard({ figures }: { figures: PoolMonth }): ReactElement {
   const { formatMoney } = useFormat();
   const { lossIn, compensated, lossOut } = figures;
   const newLoss = getNewLoss(figures);
   const isSum = lossOut !== lossIn;
   return (
-    <Card variant="filled" style={styles.strip}>
+    <Card variant="filled" style={styles.balanceCard}>
       {hasPoolActivity(figures) && (
         <FigureRow operator={isSum ? '' : undefined} figure="lossIn" value={formatMoney(lossIn)} />
       )}
@@ -54,7 +54,7 @@ function InactivePool({ month, pool }: PoolSectionProps): ReactElement {
   return (
     <>
       <SectionHeading title={t(`common:pools.${pool}`)} trailing={note} />
-      {month[pool].lossOut > 0 && <LossStrip figures={month[pool]} />}
+      {month[pool].lossOut > 0 && <LossBalanceCard figures={month[pool]} />}
     </>
   );
 }
@@ -79,7 +79,7 @@ export function PoolSection({ month, pool }: PoolSectionProps): ReactElement {
       <FigureRow operator="" figure="salesVolume" value={formatMoney(figures.salesVolume)} />
       <Divider />
       <PoolSum month={month} pool={pool} />
-      <LossStrip figures={figures} />
+      <LossBalanceCard figures={figures} />
       {figures.closedTrades.length > 0 && (
         <TextLink
           label={t('pool.seeResults', { count: figures.closedTrades.length })}
@@ -93,5 +93,5 @@ export function PoolSection({ month, pool }: PoolSectionProps): ReactElement {
 
 const styles = StyleSheet.create({
   meter: { gap: spacing.xxs, marginTop: spacing.xs, marginBottom: spacing.md },
-  strip: { marginVertical: spacing.xs, paddingVertical: spacing.xxs },
+  balanceCard: { marginVertical: spacing.xs, paddingVertical: spacing.xxs },
 });

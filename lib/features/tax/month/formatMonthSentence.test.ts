@@ -37,8 +37,8 @@ function buildOtherDayTrade(result) {
 }
 
 function formatSentence(records, language = 'pt-BR') {
-  const wording = { t: i18n.getFixedT(language, 'tax'), formatMoney };
-  return formatMonthSentence(calculateMonth(records, MONTH_ID), wording).replaceAll('\u00A0', ' ');
+  const context = { t: i18n.getFixedT(language, 'tax'), formatMoney };
+  return formatMonthSentence(calculateMonth(records, MONTH_ID), context).replaceAll('\u00A0', ' ');
 }
 
 describe('formatMonthSentence', () => {

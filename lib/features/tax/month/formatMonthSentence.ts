@@ -7,27 +7,31 @@ import { MINIMUM_DARF_AMOUNT } from '@/lib/domain/tax/rules';
 import type { TaxMonth } from '@/lib/domain/tax/types';
 import { formatPercent, formatMoney as formatPublicMoney } from '@/lib/i18n/formatNumber';
 
-interface Wording {
+interface SentenceContext {
   t: TFunction<'tax'>;
   formatMoney: (amount: Centavos) => string;
 }
 
-function joinPoolNames(pools: readonly LossPool[], { t }: Wording): string {
+function joinPoolNames(pools: readonly LossPool[], { t }: SentenceContext): string {
   const names = pools.map((pool) => t(`sentence.pools.${pool}`));
   if (names.length === 1) return names.join();
   return t('sentence.and', { first: names.slice(0, -1).join(', '), last: names.slice(-1).join() });
 }
 
-/** The gain comes last but for the offset, so that the outcome's "that gain" refers to it. */
-function listResultClauses(month: TaxMonth, overview: MonthOverview, wording: Wording): string[] {
-  const { t, formatMoney } = wording;
+/** The gain clause follows the loss clause, so that "that gain" in the outcome refers to it. */
+function listResultClauses(
+  month: TaxMonth,
+  overview: MonthOverview,
+  context: SentenceContext,
+): string[] {
+  const { t, formatMoney } = context;
   const { gain, gainPools, loss, lossPools, compensated } = overview;
   const hasExemptGain = month.exemptGain > 0;
   const isSwingOnly = LOSS_POOLS.every(
     (pool) => pool === 'swing' || month[pool].taxableResult === 0,
   );
   const addPools = (clause: string, pools: readonly LossPool[]): string =>
-    isSwingOnly ? clause : t('sentence.inPools', { clause, pools: joinPoolNames(pools, wording) });
+    isSwingOnly ? clause : t('sentence.inPools', { clause, pools: joinPoolNames(pools, context) });
 
   const clauses: string[] = [];
   if (hasExemptGain) {
@@ -47,8 +51,8 @@ function listResultClauses(month: TaxMonth, overview: MonthOverview, wording: Wo
   return [t(month.hasActivity ? 'sentence.noResult' : 'sentence.noSales')];
 }
 
-function formatPayment(month: TaxMonth, overview: MonthOverview, wording: Wording): string {
-  const { t, formatMoney } = wording;
+function formatPayment(month: TaxMonth, overview: MonthOverview, context: SentenceContext): string {
+  const { t, formatMoney } = context;
   const [lowest = '', highest] = overview.rates.map((rate) => formatPercent(rate));
   const rates = highest ? t('sentence.rateRange', { lowest, highest }) : lowest;
   const parts: string[] = [
@@ -64,11 +68,11 @@ function formatPayment(month: TaxMonth, overview: MonthOverview, wording: Wordin
   return parts.join(', ');
 }
 
-function formatOutcome(month: TaxMonth, overview: MonthOverview, wording: Wording): string {
-  const { t, formatMoney } = wording;
+function formatOutcome(month: TaxMonth, overview: MonthOverview, context: SentenceContext): string {
+  const { t, formatMoney } = context;
   switch (overview.outcome) {
     case 'payable':
-      return formatPayment(month, overview, wording);
+      return formatPayment(month, overview, context);
     case 'belowMinimum':
     case 'carriedOnly':
       return t(`sentence.${overview.outcome}`, {
@@ -83,10 +87,10 @@ function formatOutcome(month: TaxMonth, overview: MonthOverview, wording: Wordin
 }
 
 /** Explains the month's tax in one sentence. Payments do not change it. */
-export function formatMonthSentence(month: TaxMonth, wording: Wording): string {
+export function formatMonthSentence(month: TaxMonth, context: SentenceContext): string {
   const overview = getMonthOverview(month);
-  return wording.t('sentence.frame', {
-    clauses: listResultClauses(month, overview, wording).join(', '),
-    outcome: formatOutcome(month, overview, wording),
+  return context.t('sentence.frame', {
+    clauses: listResultClauses(month, overview, context).join(', '),
+    outcome: formatOutcome(month, overview, context),
   });
 }

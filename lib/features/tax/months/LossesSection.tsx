@@ -8,18 +8,16 @@ import { StatCell, StatGrid } from '@/lib/components/StatGrid';
 import { TextLink } from '@/lib/components/TextLink';
 import { useFormat } from '@/lib/components/useFormat';
 import type { Calculation } from '@/lib/domain/calculation';
-import { multiplyDivide, type Centavos } from '@/lib/domain/money';
+import type { Centavos } from '@/lib/domain/money';
 import { LOSS_POOLS, type LossPool } from '@/lib/domain/records';
-import { listShownPools } from '@/lib/domain/tax/monthOverview';
-import { POOL_RATES } from '@/lib/domain/tax/rules';
+import { getTaxSaving, listShownPools } from '@/lib/domain/tax/monthOverview';
 import { STARTING_POINT_PATH } from '@/lib/features/shell/routes';
 
 function LossCell({ pool, loss }: { pool: LossPool; loss: Centavos }): ReactElement {
   const { t } = useTranslation(['tax', 'common']);
   const { formatMoney } = useFormat();
   const [isExplained, setIsExplained] = useState(false);
-  const { numerator, denominator } = POOL_RATES[pool];
-  const taxSaving = formatMoney(multiplyDivide(loss, numerator, denominator));
+  const taxSaving = formatMoney(getTaxSaving(pool, loss));
 
   function openStartingPoint(): void {
     setIsExplained(false);

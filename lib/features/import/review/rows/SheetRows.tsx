@@ -12,7 +12,7 @@ import { spacing } from '@/lib/theme/metrics';
 
 import { CardHeader } from './CardHeader';
 
-/** Rows skipped for these reasons can affect the tax, so the user has to look at them. */
+/** Rows skipped for these reasons can affect the tax, so they are shown as warnings. */
 const WARNING_REASONS: readonly SkipReason[] = [
   'unknownMovement',
   'unsupportedFuture',

@@ -10,12 +10,12 @@ import type { ImportEntry } from '@/lib/import/history';
 import { formatDateRange, joinFacts } from '../factText';
 import { describeEntry } from './describeEntry';
 
-interface HistoryRowProps {
+interface ImportHistoryRowProps {
   entry: ImportEntry;
   onUndo: () => void;
 }
 
-export function HistoryRow({ entry, onUndo }: HistoryRowProps): ReactElement {
+export function ImportHistoryRow({ entry, onUndo }: ImportHistoryRowProps): ReactElement {
   const { t } = useTranslation('import');
   const time = formatTimestamp(entry.importedAt);
   const source = joinFacts(

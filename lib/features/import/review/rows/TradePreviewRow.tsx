@@ -28,12 +28,12 @@ function StatusBadge({ trade }: { trade: TradePreview }): ReactElement | null {
   }
 }
 
-interface TradeRowProps {
+interface TradePreviewRowProps {
   trade: TradePreview;
   hasDate: boolean;
 }
 
-export function TradeRow({ trade, hasDate }: TradeRowProps): ReactElement {
+export function TradePreviewRow({ trade, hasDate }: TradePreviewRowProps): ReactElement {
   const describeTrade = useTradeDescription();
   const isCounted = trade.status === 'new' || trade.status === 'partlyCovered';
   const color = isCounted ? 'textPrimary' : 'textSubtle';
