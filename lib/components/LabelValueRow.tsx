@@ -43,9 +43,10 @@ export function LabelValueRow({
   const rowStyle = [styles.row, { paddingVertical: isCompact ? spacing.xs : spacing.md }];
   const labelColor = isEmphasized ? 'textPrimary' : 'textSubtle';
   const isLargeText = useIsLargeText();
+  const columnBasis = operator === undefined ? styles.labelBasis : styles.operatorBasis;
   const content = (
     <>
-      <View style={[styles.leading, isLargeText ? styles.contentBasis : styles.columnBasis]}>
+      <View style={[styles.leading, isLargeText ? styles.contentBasis : columnBasis]}>
         {operator !== undefined && (
           <Text variant="value" color={labelColor} align="center" style={styles.operator}>
             {operator}
@@ -118,7 +119,8 @@ const styles = StyleSheet.create({
   },
   leading: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   // The value moves to its own line when less than this basis remains for the label.
-  columnBasis: { flexBasis: '42%' },
+  labelBasis: { flexBasis: '33%' },
+  operatorBasis: { flexBasis: '42%' },
   contentBasis: { maxWidth: '100%' },
   operator: { minWidth: spacing.md },
   inline: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },

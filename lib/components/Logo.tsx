@@ -18,7 +18,12 @@ export function Logo({ hasName = false }: LogoProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   return (
-    <View accessible role="img" aria-label={t('appName')} style={styles.logo}>
+    <View
+      accessible
+      role="img"
+      aria-label={t('appName')}
+      style={[styles.logo, hasName && styles.flush]}
+    >
       <Svg width={iconSizes.xxl} height={iconSizes.xxl} viewBox={`0 0 ${LOGO_SIZE} ${LOGO_SIZE}`}>
         <Path d={LOGO_SLIP_PATH} fill={colors.accentFill} />
         <Path
@@ -41,4 +46,6 @@ export function Logo({ hasName = false }: LogoProps): ReactElement {
 
 const styles = StyleSheet.create({
   logo: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  // Cancels the blank margin inside the mark's view box.
+  flush: { marginLeft: -spacing.xs },
 });

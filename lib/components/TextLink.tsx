@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import type { ColorName } from '@/lib/theme/colors';
 import { spacing } from '@/lib/theme/metrics';
+import { maxFontScales } from '@/lib/theme/typography';
 
 import { Icon, type IconName } from './Icon';
 import { Pressable } from './Pressable';
@@ -15,6 +16,7 @@ interface TextLinkProps {
   trailingIcon?: IconName;
   isCentered?: boolean;
   isDisabled?: boolean;
+  maxFontScale?: number;
 }
 
 export function TextLink({
@@ -24,6 +26,7 @@ export function TextLink({
   trailingIcon,
   isCentered = false,
   isDisabled = false,
+  maxFontScale = maxFontScales.regular,
 }: TextLinkProps): ReactElement {
   const textColor = isDisabled ? 'textSubtle' : color;
   return (
@@ -34,7 +37,12 @@ export function TextLink({
       onPress={() => onPress()}
       style={[styles.link, { alignSelf: isCentered ? 'center' : 'flex-start' }]}
     >
-      <Text variant="labelStrong" color={textColor} style={styles.label}>
+      <Text
+        variant="labelStrong"
+        color={textColor}
+        maxFontSizeMultiplier={maxFontScale}
+        style={styles.label}
+      >
         {label}
       </Text>
       {trailingIcon && <Icon name={trailingIcon} size="sm" color={textColor} />}

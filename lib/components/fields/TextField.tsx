@@ -58,6 +58,7 @@ export function TextField({
   const { fontFamily, fontSize } = typography[variant];
   // The input spans the whole box, under the label, so that a tap anywhere focuses it.
   const labelHeight = typography.overline.lineHeight * Math.min(fontScale, maxFontScales.compact);
+  const prefixGap = variant === 'title' ? spacing.sm : spacing.xs;
   const valuePadding = { paddingTop: LABEL_TOP + labelHeight, paddingBottom: spacing.sm };
 
   return (
@@ -110,7 +111,7 @@ export function TextField({
             fontFamily,
             fontSize,
             color: colors.textPrimary,
-            paddingLeft: prefix ? spacing.xs : spacing.lg,
+            paddingLeft: prefix ? prefixGap : spacing.lg,
           },
         ]}
         {...autoFocusProps}

@@ -8,6 +8,7 @@ import { OptionSheet } from '@/lib/components/sheet/OptionSheet';
 import { TextLink } from '@/lib/components/TextLink';
 import { TRADE_TYPES, type TradeType } from '@/lib/domain/records';
 import { spacing } from '@/lib/theme/metrics';
+import { maxFontScales } from '@/lib/theme/typography';
 
 const TRADE_TYPE_ICONS: Record<TradeType, IconName> = {
   regular: 'repeat',
@@ -23,6 +24,7 @@ export function TradeTypeButton(): ReactElement {
     <View style={styles.container}>
       <TextLink
         label={t('tradeType.button')}
+        maxFontScale={maxFontScales.compact}
         trailingIcon="chevron-down"
         onPress={() => setIsOpen(true)}
       />
