@@ -1,14 +1,7 @@
 import { parseExport } from '@/lib/domain/export/exportFile';
 import { buildTrade } from '@/test/builders';
 
-import {
-  addTrade,
-  fillField,
-  openTab,
-  pressButton,
-  readResetCode,
-  submitCredentials,
-} from '../support/accountActions';
+import { addTrade, readResetCode, submitCredentials } from '../support/accountActions';
 import { downloadFile, readDownload } from '../support/downloads';
 import {
   api,
@@ -19,6 +12,7 @@ import {
   preparePage,
   test,
 } from '../support/fixtures';
+import { fillField, openTab, pressButton, selectOption } from '../support/pageActions';
 
 test('creates an account, signs out and signs in again', async ({ page }) => {
   const credentials = createCredentials();
@@ -74,7 +68,7 @@ test('shows Pending 1 for a trade saved offline and Pending 0 after reconnecting
   await addTrade(page);
   await openTab(page, 'Ajustes');
   await pressButton(page, /Idioma/);
-  await page.getByRole('radio', { name: 'English' }).click();
+  await selectOption(page, 'English');
   await expect(page.getByText('Pending 1', { exact: true })).toBeVisible();
   await context.setOffline(false);
 

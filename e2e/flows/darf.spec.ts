@@ -2,6 +2,7 @@ import { buildSwingTrade } from '@/test/roundTrips';
 
 import { downloadFile, readDownload } from '../support/downloads';
 import { expect, openApp, test } from '../support/fixtures';
+import { pressButton, selectOption } from '../support/pageActions';
 
 test.use({ permissions: ['clipboard-read', 'clipboard-write'] });
 
@@ -9,23 +10,23 @@ test('issues and pays a DARF, and the annual report has the payment', async ({ p
   const trades = buildSwingTrade('2026-12', { sales: 30_000_00, result: 2_000_00 });
   await openApp(page, '/darf/2026-12', trades);
 
-  await page.getByRole('button', { name: /^Total/ }).click();
+  await pressButton(page, /^Total/);
   await expect(page.getByText('Total copiado')).toBeVisible();
   expect(await page.evaluate(() => navigator.clipboard.readText())).toBe('298,50');
 
-  await page.getByRole('button', { name: 'Compartilhar', exact: true }).click();
+  await pressButton(page, 'Compartilhar');
   await page.getByLabel('Nome completo').fill('Marina Albuquerque');
   await page.getByLabel('CPF', { exact: true }).fill('52998224725');
-  await page.getByRole('button', { name: 'Salvar' }).click();
+  await pressButton(page, 'Salvar');
   const html = await readDownload(await downloadFile(page, /^PDF/));
   expect(html).toContain('529.982.247-25');
   expect(html).toContain('298,50');
 
-  await page.getByRole('button', { name: 'Marcar como pago' }).click();
-  await page.getByRole('button', { name: 'Confirmar pagamento' }).click();
+  await pressButton(page, 'Marcar como pago');
+  await pressButton(page, 'Confirmar pagamento');
   await expect(page.getByText('Pago em 10/01/2027')).toBeVisible();
 
   await page.goto('/annual-report/2026');
-  await page.getByRole('radio', { name: 'Meses' }).click();
+  await selectOption(page, 'Meses');
   await expect(page.getByRole('button', { name: /Imposto pago.*298,50/ })).toBeVisible();
 });

@@ -2,9 +2,10 @@ import { PURCHASE_NOTE, SALE_NOTE, THREE_TRADE_ROWS } from '@/test/importFixture
 import { buildNotePdf } from '@/test/notePdf/buildNotePdf';
 import { buildTradesSheet } from '@/test/sheets/buildSheets';
 
-import { openTab, pressButton, submitCredentials } from '../support/accountActions';
+import { submitCredentials } from '../support/accountActions';
 import { chooseFiles } from '../support/chooseFiles';
 import { createCredentials, expect, test } from '../support/fixtures';
+import { openTab, pressButton } from '../support/pageActions';
 
 test('a new investor imports a note and a spreadsheet and gets the DARF', async ({ page }) => {
   const findButton = (name: RegExp) => page.getByRole('button', { name });

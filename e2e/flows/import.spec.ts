@@ -1,15 +1,10 @@
-import type { Page } from '@playwright/test';
-
 import { MOVEMENT_ROWS, PURCHASE_NOTE, SALE_NOTE, THREE_TRADE_ROWS } from '@/test/importFixtures';
 import { buildNotePdf } from '@/test/notePdf/buildNotePdf';
 import { buildMovementsSheet, buildTradesSheet } from '@/test/sheets/buildSheets';
 
 import { chooseFiles } from '../support/chooseFiles';
 import { expect, expectNoSeriousAxeViolation, openApp, test } from '../support/fixtures';
-
-function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name }).click();
-}
+import { pressButton } from '../support/pageActions';
 
 test.beforeEach(({ page }) => openApp(page, '/import'));
 
@@ -57,7 +52,7 @@ test('undoes a CSV import after a reload', async ({ page }) => {
   await expect(page.getByRole('heading', { name: '3 operações importadas' })).toBeVisible();
   await page.reload();
 
-  await pressButton(page, 'Desfazer a importação de');
+  await pressButton(page, /^Desfazer a importação de/);
   await pressButton(page, 'Desfazer importação');
 
   await expect(page.getByText('Cada importação aparece aqui e pode ser desfeita.')).toBeVisible();

@@ -1,6 +1,7 @@
 import { buildClosedTrades } from '@/test/closedTrades';
 
 import { expect, expectNoSeriousAxeViolation, openApp, test } from '../support/fixtures';
+import { pressButton } from '../support/pageActions';
 import { applyCustomRange } from '../support/performanceRange';
 
 test('an investor scrubs the curve, reads a metric and narrows the dates', async ({ page }) => {
@@ -14,9 +15,9 @@ test('an investor scrubs the curve, reads a metric and narrows the dates', async
   await expect(page.getByRole('group', { name: /^\+R\$\s50,00$/ })).toBeVisible();
   await page.mouse.up();
 
-  await page.getByRole('button', { name: /^Fator de lucro.*2,00/ }).click();
+  await pressButton(page, /^Fator de lucro.*2,00/);
   await expect(page.getByText('soma dos ganhos ÷ soma das perdas')).toBeVisible();
-  await page.getByRole('button', { name: 'Entendi' }).click();
+  await pressButton(page, 'Entendi');
 
   await applyCustomRange(page, '16/12/2026', '17/12/2026');
   await expect(page.getByText('2 operações encerradas · no período')).toBeVisible();

@@ -1,6 +1,7 @@
 import { buildPortfolio, buildPurchase } from '@/test/builders';
 
 import { expect, openApp, test } from '../support/fixtures';
+import { fillField, pressButton, selectOption } from '../support/pageActions';
 
 test('a last price and its position survive the deletion of their portfolio', async ({ page }) => {
   const portfolio = buildPortfolio({ name: 'Dividendos' });
@@ -8,15 +9,15 @@ test('a last price and its position survive the deletion of their portfolio', as
   await openApp(page, '/', [portfolio, purchase]);
   await expect(page.getByText('Nenhuma operação ainda')).toBeVisible();
 
-  await page.getByRole('button', { name: 'Trocar de carteira, Principal' }).click();
-  await page.getByRole('radio', { name: /Dividendos/ }).click();
-  await page.getByRole('button', { name: 'Informar cotação de PETR4' }).click();
-  await page.getByRole('textbox', { name: 'Cotação' }).fill('35,10');
-  await page.getByRole('button', { name: 'Salvar' }).click();
+  await pressButton(page, 'Trocar de carteira, Principal');
+  await selectOption(page, /Dividendos/);
+  await pressButton(page, 'Informar cotação de PETR4');
+  await fillField(page, 'Cotação', '35,10');
+  await pressButton(page, 'Salvar');
 
-  await page.getByRole('button', { name: 'Trocar de carteira, Dividendos' }).click();
-  await page.getByRole('button', { name: 'Excluir Dividendos' }).click();
-  await page.getByRole('button', { name: 'Excluir carteira' }).click();
+  await pressButton(page, 'Trocar de carteira, Dividendos');
+  await pressButton(page, 'Excluir Dividendos');
+  await pressButton(page, 'Excluir carteira');
   await expect(page.getByText('Carteira excluída')).toBeVisible();
   await page.reload();
 

@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { buildPurchase } from '@/test/builders';
 
 import { expect, expectNoSeriousAxeViolation, openApp, test } from '../support/fixtures';
+import { pressButton, selectDate, selectOption, waitForSheetToClose } from '../support/pageActions';
 
 async function openPosition(page: Page) {
   await openApp(page, '/position/PETR4', [
@@ -14,26 +15,24 @@ async function openPosition(page: Page) {
 test('values a position at a typed last price', async ({ page }) => {
   await openPosition(page);
 
-  await page.getByRole('button', { name: 'Informar cotação' }).click();
+  await pressButton(page, 'Informar cotação');
   await page.getByRole('textbox', { name: 'Cotação' }).pressSequentially('1300');
-  await page.getByRole('button', { name: 'Salvar' }).click();
+  await pressButton(page, 'Salvar');
 
   await expect(page.getByRole('group', { name: 'R$ 2.600,00' })).toBeVisible();
-  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await waitForSheetToClose(page);
   await expectNoSeriousAxeViolation(page);
 });
 
 test('records a split and shows it in the history', async ({ page }) => {
   await openPosition(page);
 
-  await page.getByRole('button', { name: 'Adicionar evento' }).click();
-  await page.getByRole('button', { name: /^Desdobramento/ }).click();
-  await page.getByRole('button', { name: /^Data ex/ }).click();
-  await page.getByLabel('Digite a data').fill('02/02/2026');
-  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await pressButton(page, 'Adicionar evento');
+  await pressButton(page, /^Desdobramento/);
+  await selectDate(page, /^Data ex/, '02/02/2026');
   await page.getByLabel('Passa a ter').fill('2');
   await expect(page.getByText('200 → 400')).toBeVisible();
-  await page.getByRole('button', { name: 'Salvar' }).click();
+  await pressButton(page, 'Salvar');
 
   await expect(
     page.getByRole('button', { name: /Desdobramento · 1 para 2.*5,5025/ }),
@@ -43,10 +42,10 @@ test('records a split and shows it in the history', async ({ page }) => {
 test('records a dividend and shows it on the position', async ({ page }) => {
   await openPosition(page);
 
-  await page.getByRole('button', { name: 'Adicionar provento' }).click();
+  await pressButton(page, 'Adicionar provento');
   await page.getByLabel('Valor líquido recebido').pressSequentially('4550');
-  await page.getByRole('button', { name: 'Salvar' }).click();
-  await page.getByRole('radio', { name: 'Proventos' }).click();
+  await pressButton(page, 'Salvar');
+  await selectOption(page, 'Proventos');
 
   await expect(page.getByRole('button', { name: /Dividendo.*45,50/ })).toBeVisible();
 });
@@ -54,12 +53,12 @@ test('records a dividend and shows it on the position', async ({ page }) => {
 test('turns a simulated sale into a trade', async ({ page }) => {
   await openPosition(page);
 
-  await page.getByRole('button', { name: 'Simular venda' }).click();
-  await page.getByRole('radio', { name: '25%' }).click();
+  await pressButton(page, 'Simular venda');
+  await selectOption(page, '25%');
   await page.getByLabel('Preço de venda').pressSequentially('1300');
   await expect(page.getByRole('group', { name: '+R$ 99,75' })).toBeVisible();
-  await page.getByRole('button', { name: 'Registrar esta venda' }).click();
-  await page.getByRole('button', { name: 'Salvar' }).click();
+  await pressButton(page, 'Registrar esta venda');
+  await pressButton(page, 'Salvar');
 
   await expect(page.getByRole('button', { name: /Venda · 50.*99,75/ })).toBeVisible();
 });

@@ -1,5 +1,8 @@
 import { expect, openApp, test } from '../support/fixtures';
+
 import { buildSwingTrade } from '@/test/roundTrips';
+
+import { pressButton } from '../support/pageActions';
 
 test('a month is reviewed and paid, and stays paid after a reload', async ({ page }) => {
   await openApp(page, '/tax', [
@@ -8,13 +11,13 @@ test('a month is reviewed and paid, and stays paid after a reload', async ({ pag
   ]);
   await expect(page.getByText('Vence em 29/01 · faltam 19 dias')).toBeVisible();
 
-  await page.getByRole('button', { name: /^Dezembro/ }).click();
+  await pressButton(page, /^Dezembro/);
   await expect(page.getByText(/compensou R\$\s1\.000,00 de prejuízo e paga 15%/)).toBeVisible();
-  await page.getByRole('button', { name: 'Marcar como pago' }).click();
-  await page.getByRole('button', { name: 'Confirmar pagamento' }).click();
+  await pressButton(page, 'Marcar como pago');
+  await pressButton(page, 'Confirmar pagamento');
   await expect(page.getByText('Pago em 10/01/2027')).toBeVisible();
 
-  await page.getByRole('button', { name: 'Voltar' }).click();
+  await pressButton(page, 'Voltar');
   await page.reload();
   await expect(page.getByText('Nenhum DARF a pagar agora.')).toBeVisible();
   await expect(page.getByRole('button', { name: /^Dezembro/ })).toContainText('Pago');

@@ -1,5 +1,3 @@
-import type { Page } from '@playwright/test';
-
 import {
   buildCorporateAction,
   buildIncome,
@@ -13,6 +11,7 @@ import { buildDayTrade, buildSwingTrade } from '@/test/roundTrips';
 
 import { downloadFile, printDownload } from '../support/downloads';
 import { expect, openApp, test } from '../support/fixtures';
+import { selectOption } from '../support/pageActions';
 import { captureScreen } from '../support/screenshot';
 
 const RECORDS = [
@@ -41,10 +40,6 @@ const RECORDS = [
   buildIncome({ ticker: 'ITSA4', incomeType: 'interestOnEquity', amount: 212_50 }),
   buildIncome({ date: '2026-08-14', ticker: 'HGLG11', incomeType: 'fundIncome', amount: 1_056_00 }),
 ];
-
-async function selectOption(page: Page, name: string | RegExp) {
-  await page.getByRole('radio', { name }).click();
-}
 
 test('annual report', async ({ page }) => {
   await openApp(page, '/annual-report/2026', RECORDS);

@@ -1,6 +1,7 @@
-import { fillField, pressButton, submitCredentials } from '../support/accountActions';
+import { submitCredentials } from '../support/accountActions';
 import { API_URL } from '../support/environment';
 import { api, createAccount, createCredentials, expect, openApp, test } from '../support/fixtures';
+import { fillField, pressButton } from '../support/pageActions';
 import { captureScreen } from '../support/screenshot';
 
 const RATE_LIMIT_RESPONSE = {

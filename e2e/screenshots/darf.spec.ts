@@ -6,6 +6,7 @@ import { buildSwingTrade } from '@/test/roundTrips';
 
 import { downloadFile, printDownload, readDownload } from '../support/downloads';
 import { expect, openApp, test } from '../support/fixtures';
+import { pressButton } from '../support/pageActions';
 import { captureScreen } from '../support/screenshot';
 
 const TAXPAYER = buildTaxpayer({
@@ -16,10 +17,6 @@ const TAXPAYER = buildTaxpayer({
 
 function buildTaxableMonth(monthId: string) {
   return buildSwingTrade(monthId, { sales: 30_000_00, result: 2_000_00 });
-}
-
-async function pressButton(page: Page, name: string) {
-  await page.getByRole('button', { name, exact: true }).click();
 }
 
 async function openDarf(page: Page, monthId: string, expectedText: string) {

@@ -3,20 +3,15 @@ import type { Page } from '@playwright/test';
 import { buildCorporateAction, buildIncome, buildPurchase } from '@/test/builders';
 
 import { expect, openApp, test } from '../support/fixtures';
+import { selectDate, waitForSheetToClose } from '../support/pageActions';
 import { captureScreen } from '../support/screenshot';
 
 const PURCHASE = buildPurchase('2026-02-10', 305, 28_40, { fees: 1_85 });
 
-async function selectExDate(page: Page, date: string) {
-  await page.getByRole('button', { name: /^Data ex/ }).click();
-  await page.getByLabel('Digite a data').fill(date);
-  await expect(page.getByRole('dialog')).toHaveCount(0);
-}
-
 async function selectEventType(page: Page, name: RegExp) {
   await page.getByRole('button', { name: /^Tipo de evento/ }).click();
   await page.getByRole('radio', { name }).click();
-  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await waitForSheetToClose(page);
 }
 
 test('new corporate action', async ({ page }) => {
@@ -28,9 +23,9 @@ test('new corporate action', async ({ page }) => {
 
   await page.getByLabel('Você ganha').fill('10');
   await page.getByLabel('Custo atribuído por ação').fill('18,3412');
-  await selectExDate(page, '05/01/2026');
+  await selectDate(page, /^Data ex/, '05/01/2026');
   await captureScreen(page, 'action-refused');
-  await selectExDate(page, '03/08/2026');
+  await selectDate(page, /^Data ex/, '03/08/2026');
   await captureScreen(page, 'action-bonus', { height: 1000 });
 
   await selectEventType(page, /^Cisão/);

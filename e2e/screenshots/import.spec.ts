@@ -17,13 +17,10 @@ import { buildMovementsSheet, buildTradesSheet } from '@/test/sheets/buildSheets
 
 import { chooseFiles } from '../support/chooseFiles';
 import { expect, openApp, test } from '../support/fixtures';
+import { pressButton } from '../support/pageActions';
 import { captureScreen } from '../support/screenshot';
 
 const LONG_FILE_NAME = 'NotaNegociacao-1234567-01-11-2026-31-12-2026-segunda-via (1).pdf';
-
-function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name }).first().click();
-}
 
 async function captureAfter(page: Page, text: string, name: string, size = {}) {
   await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
@@ -49,7 +46,7 @@ test('notes, from choosing to undoing', async ({ page }) => {
   await captureAfter(page, 'Nada novo para importar', 'nothing-new');
   await pressButton(page, 'Cancelar');
   await captureAfter(page, 'Importada em', 'history');
-  await pressButton(page, 'Desfazer a importação de');
+  await pressButton(page, /^Desfazer a importação de/);
   await captureAfter(page, 'Desfazer esta importação?', 'undo');
 });
 
@@ -109,10 +106,10 @@ test('spreadsheets and proposals', async ({ page }) => {
     'movimentacao-2026.xlsx': buildMovementsSheet(Object.values(MOVEMENT_ROWS)),
   });
   await captureAfter(page, 'Eventos', 'proposals', { height: 1800 });
-  await pressButton(page, 'Informe o custo atribuído');
+  await pressButton(page, /^Informe o custo atribuído/);
   await captureAfter(page, 'Ajustar evento', 'proposal-bonus');
   await pressButton(page, 'Aplicar');
-  await pressButton(page, 'Informe o ativo que você tinha');
+  await pressButton(page, /^Informe o ativo que você tinha/);
   await pressButton(page, 'Aplicar');
   await captureAfter(page, 'Ativo que você tinha', 'proposal-merger');
 });

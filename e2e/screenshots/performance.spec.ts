@@ -1,23 +1,13 @@
-import type { Page } from '@playwright/test';
-
 import { buildDemoRecords } from '@/dev/demo/demoRecords';
 import { buildClosedTrades } from '@/test/closedTrades';
 
 import { E2E_TODAY, expect, openApp, test } from '../support/fixtures';
+import { openTab, pressButton, selectOption, waitForSheetToClose } from '../support/pageActions';
 import { applyCustomRange } from '../support/performanceRange';
 import { captureScreen } from '../support/screenshot';
 
 const FULL_HEIGHT = 1700;
 const NARROW_WIDTH = 320;
-
-async function selectRange(page: Page, name: string) {
-  await page.getByRole('radio', { name, exact: true }).click();
-}
-
-async function closeSheet(page: Page, buttonName: string) {
-  await page.getByRole('button', { name: buttonName }).click();
-  await expect(page.getByRole('dialog')).toHaveCount(0);
-}
 
 test('report, scrubbing, ranges and explanations', async ({ page }) => {
   await openApp(page, '/performance', buildDemoRecords(E2E_TODAY));
@@ -29,9 +19,10 @@ test('report, scrubbing, ranges and explanations', async ({ page }) => {
   await captureScreen(page, 'performance-scrubbing');
   await page.mouse.up();
 
-  await selectRange(page, 'Escolher período');
+  await selectOption(page, 'Escolher período');
   await captureScreen(page, 'performance-range-sheet');
-  await closeSheet(page, 'Aplicar');
+  await pressButton(page, 'Aplicar');
+  await waitForSheetToClose(page);
   await captureScreen(page, 'performance-custom-range');
 
   await page.getByRole('button', { name: /^Drawdown máximo/ }).click();
@@ -44,11 +35,11 @@ test('no losses, no wins, a flat curve and an empty range', async ({ page }) => 
     ...buildClosedTrades([0, 0], '2026-11-10'),
     ...buildClosedTrades([100_00, 40_00, 260_00], '2026-12-14'),
   ]);
-  await selectRange(page, '1M');
+  await selectOption(page, '1M');
   await captureScreen(page, 'performance-no-losses', { height: FULL_HEIGHT });
-  await selectRange(page, 'Ano');
+  await selectOption(page, 'Ano');
   await captureScreen(page, 'performance-empty-range');
-  await selectRange(page, '6M');
+  await selectOption(page, '6M');
   await captureScreen(page, 'performance-net-loss', { height: FULL_HEIGHT });
 
   for (const [name, startDate, endDate] of [
@@ -78,8 +69,8 @@ test('fewer than two closed trades', async ({ page }) => {
 test('hidden amounts', async ({ page }) => {
   await openApp(page, '/', buildDemoRecords(E2E_TODAY));
   await page.getByRole('button', { name: 'Ocultar valores' }).click();
-  await page.getByRole('tab', { name: 'Desempenho' }).click();
-  await selectRange(page, '12M');
+  await openTab(page, 'Desempenho');
+  await selectOption(page, '12M');
   await captureScreen(page, 'performance-hidden', { height: FULL_HEIGHT });
 });
 
@@ -87,7 +78,7 @@ test('first sync', async ({ page }) => {
   // An unanswered request keeps the first sync running until the client's timeout.
   await page.route('**/sync/pull*', () => undefined);
   await openApp(page, '/settings');
-  await page.getByRole('tab', { name: 'Desempenho' }).click();
+  await openTab(page, 'Desempenho');
   await expect(page.getByRole('progressbar', { name: 'Buscando suas operações' })).toBeVisible();
   await captureScreen(page, 'performance-loading');
 });

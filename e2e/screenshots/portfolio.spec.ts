@@ -1,5 +1,3 @@
-import type { Page } from '@playwright/test';
-
 import {
   buildPortfolio,
   buildPurchase,
@@ -9,6 +7,7 @@ import {
 } from '@/test/builders';
 
 import { expect, openApp, test } from '../support/fixtures';
+import { pressButton } from '../support/pageActions';
 import { captureScreen } from '../support/screenshot';
 
 const PRICED_AT = '2027-01-08T20:00:00.000Z';
@@ -39,10 +38,6 @@ const INVESTOR_RECORDS = [
   buildLastPrice('EGIE3', 42_18),
   buildWatch({ ticker: 'RADL3' }),
 ];
-
-async function pressButton(page: Page, name: string | RegExp) {
-  await page.getByRole('button', { name, exact: true }).click();
-}
 
 test('portfolio with positions', async ({ page }) => {
   await openApp(page, '/', INVESTOR_RECORDS);

@@ -1,5 +1,3 @@
-import type { Page } from '@playwright/test';
-
 import { DEFAULT_PORTFOLIO_ID } from '@/lib/domain/records';
 import { getWatchId } from '@/lib/domain/recordIds';
 import {
@@ -12,20 +10,12 @@ import {
 } from '@/test/builders';
 
 import { expect, openApp, test } from '../support/fixtures';
+import { closeSheet, pressButton } from '../support/pageActions';
 import { captureScreen } from '../support/screenshot';
 
 function buildPricedWatch(ticker: string, lastPrice: number) {
   const id = getWatchId(DEFAULT_PORTFOLIO_ID, ticker);
   return buildWatch({ id, ticker, lastPrice, lastPriceAt: '2027-01-08T15:00:00.000Z' });
-}
-
-async function pressButton(page: Page, name: string | RegExp) {
-  await page.getByRole('button', { name }).first().click();
-}
-
-async function closeSheet(page: Page) {
-  await page.keyboard.press('Escape');
-  await expect(page.getByRole('dialog')).toHaveCount(0);
 }
 
 test('open position and its sheets', async ({ page }) => {

@@ -1,17 +1,10 @@
-import type { Page } from '@playwright/test';
-
 import { buildTaxpayer, buildTrade } from '@/test/builders';
 
-import {
-  addTrade,
-  fillField,
-  openTab,
-  pressButton,
-  submitCredentials,
-} from '../support/accountActions';
+import { addTrade, submitCredentials } from '../support/accountActions';
 import { API_URL } from '../support/environment';
 import { api, createAccount, createCredentials, expect, openApp, test } from '../support/fixtures';
-import { captureScreen } from '../support/screenshot';
+import { fillField, openTab, pressButton } from '../support/pageActions';
+import { captureScreen, captureSheet } from '../support/screenshot';
 
 const FULL_HEIGHT = 1640;
 const PUSH_URL = `${API_URL}/sync/push*`;
@@ -24,14 +17,6 @@ const REFUSAL_RESPONSE = {
     errors: [{ index: 0, field: 'quantity', reason: 'less_than_equal' }],
   },
 };
-
-async function captureSheet(page: Page, rowName: string | RegExp, name: string) {
-  await pressButton(page, rowName);
-  await expect(page.getByRole('dialog')).toBeVisible();
-  await captureScreen(page, name);
-  await page.keyboard.press('Escape');
-  await expect(page.getByRole('dialog')).toHaveCount(0);
-}
 
 test('settings and its sheets', async ({ page }) => {
   await openApp(page, '/settings', [buildTrade(), buildTaxpayer({ name: 'Nome de Exemplo' })]);

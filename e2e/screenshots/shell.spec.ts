@@ -1,5 +1,5 @@
-import { openTab } from '../support/accountActions';
 import { expect, openApp, test } from '../support/fixtures';
+import { openTab } from '../support/pageActions';
 import { captureScreen } from '../support/screenshot';
 
 test('a database that does not open', async ({ page }) => {

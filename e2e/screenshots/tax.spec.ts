@@ -1,7 +1,9 @@
 import type { Page } from '@playwright/test';
 
 import { expect, openApp, test } from '../support/fixtures';
-import { captureScreen } from '../support/screenshot';
+import { pressButton } from '../support/pageActions';
+import { captureScreen, captureSheet } from '../support/screenshot';
+
 import { buildPayment, buildPurchase, buildSale, buildTaxpayer } from '@/test/builders';
 
 type Prices = [purchasePrice: number, salePrice: number];
@@ -14,7 +16,7 @@ function buildRoundTrip(monthId: string, ticker: string, quantity: number, price
   ];
 }
 
-function buildSameDayTrip(monthId: string, ticker: string, quantity: number, prices: Prices) {
+function buildSameDayRoundTrip(monthId: string, ticker: string, quantity: number, prices: Prices) {
   const date = `${monthId}-07`;
   return buildRoundTrip(monthId, ticker, quantity, prices).map((trade) => ({ ...trade, date }));
 }
@@ -29,10 +31,10 @@ const HISTORY = [
   ...buildRoundTrip('2026-06', 'WEGE3', 400, [40_00, 45_00]),
   ...buildRoundTrip('2026-08', 'VALE3', 500, [60_00, 63_00]),
   buildPayment({ taxMonthId: '2026-08', paidAt: '2026-09-21', principal: 223_43 }),
-  ...buildSameDayTrip('2026-09', 'BBAS3', 100, [20_00, 20_32]),
+  ...buildSameDayRoundTrip('2026-09', 'BBAS3', 100, [20_00, 20_32]),
   ...buildRoundTrip('2026-11', 'MGLU3', 3000, [10_50, 10_00]),
   ...buildRoundTrip('2026-12', 'PETR4', 1000, [27_00, 31_42]),
-  ...buildSameDayTrip('2026-12', 'BBDC4', 600, [15_20, 15_00]),
+  ...buildSameDayRoundTrip('2026-12', 'BBDC4', 600, [15_20, 15_00]),
   ...buildRoundTrip('2026-12', 'HGLG11', 50, [150_00, 158_00]),
   ...buildRoundTrip('2027-01', 'ABEV3', 1000, [11_80, 12_40]),
 ];
@@ -46,7 +48,7 @@ const HISTORY_WITH_PROBLEMS = [
   ...buildRoundTrip('2026-09', 'BOVA11', 100, [120_00, 126_00]),
   buildSale('2026-10-06', 100, 22_00, { ticker: 'BBAS3' }),
   ...buildRoundTrip('2026-12', 'WEGE3', 400, [40_00, 45_00]),
-  ...buildSameDayTrip('2026-12', 'BBDC4', 600, [15_00, 15_40]),
+  ...buildSameDayRoundTrip('2026-12', 'BBDC4', 600, [15_00, 15_40]),
   ...buildRoundTrip('2027-01', 'ABEV3', 1400, [11_80, 12_40]),
 ];
 
@@ -55,19 +57,7 @@ const LARGE_AMOUNTS = [
   ...buildRoundTrip('2027-01', 'PETR4', 10_000_000, [10_00, 76_67]),
 ];
 
-async function pressButton(page: Page, name: string | RegExp) {
-  await page.getByRole('button', { name }).first().click();
-}
-
-async function captureSheet(page: Page, buttonName: string | RegExp, screenshotName: string) {
-  await pressButton(page, buttonName);
-  await expect(page.getByRole('dialog')).toBeVisible();
-  await captureScreen(page, screenshotName);
-  await pressButton(page, 'Fechar');
-  await expect(page.getByRole('dialog')).toHaveCount(0);
-}
-
-async function goBackMonths(page: Page, monthCount: number) {
+async function openEarlierMonth(page: Page, monthCount: number) {
   for (let step = 0; step < monthCount; step += 1) await pressButton(page, 'Mês anterior');
 }
 
@@ -94,16 +84,16 @@ test('tax month that is due', async ({ page }) => {
 test('tax months with nothing to pay', async ({ page }) => {
   await openApp(page, '/tax-month/2027-01', HISTORY);
   await captureScreen(page, 'tax-month-open');
-  await goBackMonths(page, 2);
+  await openEarlierMonth(page, 2);
   await captureScreen(page, 'tax-month-loss', { height: 1300 });
-  await goBackMonths(page, 2);
+  await openEarlierMonth(page, 2);
   await captureScreen(page, 'tax-month-below-minimum', { height: 1300 });
-  await goBackMonths(page, 1);
+  await openEarlierMonth(page, 1);
   await captureScreen(page, 'tax-month-paid');
   await captureSheet(page, 'Desfazer pagamento', 'tax-undo-payment');
-  await goBackMonths(page, 1);
+  await openEarlierMonth(page, 1);
   await captureScreen(page, 'tax-month-no-sales');
-  await goBackMonths(page, 1);
+  await openEarlierMonth(page, 1);
   await captureScreen(page, 'tax-month-exempt', { height: 1300 });
 });
 
@@ -116,14 +106,14 @@ test('overdue tax months', async ({ page }) => {
 test('tax months that need attention', async ({ page }) => {
   await openApp(page, '/tax-month/2026-12', HISTORY_WITH_PROBLEMS);
   await captureScreen(page, 'tax-month-day-trade-sales');
-  await goBackMonths(page, 2);
+  await openEarlierMonth(page, 2);
   await captureScreen(page, 'tax-month-warning');
-  await goBackMonths(page, 2);
+  await openEarlierMonth(page, 2);
   await captureScreen(page, 'tax-month-overdue');
   await captureSheet(page, 'Marcar como pago', 'tax-mark-paid-late');
-  await goBackMonths(page, 1);
+  await openEarlierMonth(page, 1);
   await captureScreen(page, 'tax-month-difference');
-  await goBackMonths(page, 1);
+  await openEarlierMonth(page, 1);
   await captureScreen(page, 'tax-month-overpaid');
 });
 

@@ -10,6 +10,7 @@ import {
 } from '@/test/builders';
 
 import { openApp, test } from '../support/fixtures';
+import { pressButton } from '../support/pageActions';
 import { captureScreen } from '../support/screenshot';
 
 const NOTE = buildNote({ tradeDate: '2026-12-04', noteNumber: '48213377' });
@@ -39,7 +40,7 @@ async function fillFields(page: Page, textByLabel: Record<string, string>) {
 }
 
 async function selectTradeType(page: Page, name: RegExp) {
-  await page.getByRole('button', { name: 'Tipo', exact: true }).click();
+  await pressButton(page, 'Tipo');
   await page.getByRole('radio', { name }).click();
 }
 
@@ -81,7 +82,7 @@ test('other assets and trade types', async ({ page }) => {
     'Strike ou preço': '30,00',
   });
   await captureScreen(page, 'trade-form-exercise', { height: 900 });
-  await page.getByRole('button', { name: 'Tipo', exact: true }).click();
+  await pressButton(page, 'Tipo');
   await captureScreen(page, 'trade-form-type');
 });
 

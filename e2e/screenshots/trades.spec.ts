@@ -8,6 +8,7 @@ import {
 } from '@/test/builders';
 
 import { expect, openApp, test } from '../support/fixtures';
+import { openTab, pressButton } from '../support/pageActions';
 import { captureScreen } from '../support/screenshot';
 import { swipeLeft } from '../support/swipe';
 
@@ -44,7 +45,7 @@ test('trade list, filters and deletion', async ({ page }) => {
 
   await swipeLeft(page, page.getByRole('button', { name: /^PETR4, Venda/ }));
   await captureScreen(page, 'trades-swiped');
-  await page.getByRole('button', { name: 'Excluir', exact: true }).click();
+  await pressButton(page, 'Excluir');
   await captureScreen(page, 'trades-delete');
   await page.getByRole('button', { name: 'Cancelar' }).click();
 
@@ -76,7 +77,7 @@ test('empty, offline and narrow trade list', async ({ page, context }) => {
 test('trade list during the first sync', async ({ page }) => {
   await page.route('**/sync/pull*', () => undefined);
   await openApp(page, '/settings');
-  await page.getByRole('tab', { name: 'Operações' }).click();
+  await openTab(page, 'Operações');
   await expect(page.getByRole('progressbar', { name: 'Buscando suas operações' })).toBeVisible();
   await captureScreen(page, 'trades-loading');
 });

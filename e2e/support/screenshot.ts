@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { expectNoSeriousAxeViolation } from './fixtures';
+import { expect, expectNoSeriousAxeViolation } from './fixtures';
+import { closeSheet, pressButton } from './pageActions';
 
 const OUTPUT_DIRECTORY = 'screenshots';
 const ANIMATION_DURATION_MS = 500;
@@ -25,4 +26,12 @@ export async function captureScreen(page: Page, name: string, size: CaptureOptio
   }
   await expectNoSeriousAxeViolation(page);
   await page.setViewportSize(viewport);
+}
+
+/** Opens a sheet with the button `buttonName`, captures it as `name` and closes it. */
+export async function captureSheet(page: Page, buttonName: string | RegExp, name: string) {
+  await pressButton(page, buttonName);
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await captureScreen(page, name);
+  await closeSheet(page);
 }
