@@ -4,8 +4,8 @@ import { useDispatch } from 'react-redux';
 import { filtersChanged, type Filters } from './filtersSlice';
 import { useAppSelector } from './useAppSelector';
 
-export function useFilters(): Filters {
-  return useAppSelector((state) => state.filters);
+export function useFilter<Name extends keyof Filters>(name: Name): Filters[Name] {
+  return useAppSelector((state) => state.filters[name]);
 }
 
 export function useUpdateFilters(): (changes: Partial<Filters>) => void {

@@ -7,7 +7,7 @@ import { SectionHeading } from '@/lib/components/SectionHeading';
 import { Segments } from '@/lib/components/Segments';
 import { POSITION_SORT_KEYS } from '@/lib/domain/valuation';
 import { SyncNotice } from '@/lib/features/shell/SyncNotice';
-import { useFilters, useUpdateFilters } from '@/lib/store/useFilters';
+import { useFilter, useUpdateFilters } from '@/lib/store/useFilters';
 import { spacing } from '@/lib/theme/metrics';
 
 import { AllocationChart } from './AllocationChart';
@@ -24,7 +24,7 @@ interface PortfolioOverviewProps {
 
 function PositionsHeading(): ReactElement {
   const { t } = useTranslation('portfolio');
-  const { positionSort } = useFilters();
+  const positionSort = useFilter('positionSort');
   const updateFilters = useUpdateFilters();
   return (
     <SectionHeading

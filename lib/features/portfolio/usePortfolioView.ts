@@ -12,7 +12,7 @@ import {
 } from '@/lib/domain/valuation';
 import { useCalculation } from '@/lib/records/useCalculation';
 import { useSelectedPortfolio } from '@/lib/records/useSelectedPortfolio';
-import { useFilters } from '@/lib/store/useFilters';
+import { useFilter } from '@/lib/store/useFilters';
 
 export type PortfolioItem = { key: string } & (
   | { itemType: 'position'; row: ValuedPosition }
@@ -44,7 +44,7 @@ function listItems(valuation: PortfolioValuation, sortKey: PositionSortKey): Por
 export function usePortfolioView(): PortfolioView {
   const calculation = useCalculation();
   const portfolio = useSelectedPortfolio();
-  const { positionSort } = useFilters();
+  const positionSort = useFilter('positionSort');
 
   return useMemo(() => {
     const ledger = getPortfolioLedger(calculation, portfolio.id);

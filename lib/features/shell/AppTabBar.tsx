@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { TabBar, type TabBarItem } from '@/lib/components/TabBar';
 import type { TaxSummary } from '@/lib/domain/tax/types';
 import { useCalculation } from '@/lib/records/useCalculation';
-import { useSyncStatus } from '@/lib/sync/useSyncStatus';
+import { useHasSyncProblem } from '@/lib/sync/useSyncStatus';
 
 function getTaxDot({ overdueAmount, amountToPay }: TaxSummary): TabBarItem['dot'] {
   if (overdueAmount > 0) return 'loss';
@@ -15,8 +15,7 @@ function getTaxDot({ overdueAmount, amountToPay }: TaxSummary): TabBarItem['dot'
 export function AppTabBar({ state, navigation }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
   const { taxSummary } = useCalculation();
-  const { failures, isDataDeletedRemotely } = useSyncStatus();
-  const hasSyncProblem = failures.length > 0 || isDataDeletedRemotely;
+  const hasSyncProblem = useHasSyncProblem();
 
   const items: TabBarItem[] = [
     { key: 'index', label: t('tabs.portfolio'), icon: 'pie-chart' },

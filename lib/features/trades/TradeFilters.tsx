@@ -6,14 +6,15 @@ import { StyleSheet, View } from 'react-native';
 import { ChipGroup } from '@/lib/components/Chip';
 import { SearchField } from '@/lib/components/fields/SearchField';
 import type { Filters } from '@/lib/store/filtersSlice';
-import { useFilters, useUpdateFilters } from '@/lib/store/useFilters';
+import { useFilter, useUpdateFilters } from '@/lib/store/useFilters';
 import { spacing } from '@/lib/theme/metrics';
 
 const SEARCH_DEBOUNCE_MS = 200;
 
 export function TradeFilters(): ReactElement {
   const { t } = useTranslation(['trades', 'common']);
-  const { tradeTicker, tradeKind } = useFilters();
+  const tradeTicker = useFilter('tradeTicker');
+  const tradeKind = useFilter('tradeKind');
   const updateFilters = useUpdateFilters();
   // Null when the store has the latest text, so that clearing the filters also clears the field.
   const [pendingText, setPendingText] = useState<string | null>(null);

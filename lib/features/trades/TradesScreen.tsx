@@ -16,7 +16,7 @@ import { RecordsGate } from '@/lib/features/shell/RecordsGate';
 import { getNewTradeHref, IMPORT_PATH } from '@/lib/features/shell/routes';
 import { SyncNotice } from '@/lib/features/shell/SyncNotice';
 import { useCalculation } from '@/lib/records/useCalculation';
-import { useFilters, useUpdateFilters } from '@/lib/store/useFilters';
+import { useFilter, useUpdateFilters } from '@/lib/store/useFilters';
 import { spacing } from '@/lib/theme/metrics';
 
 import { DeleteTradeSheet } from './DeleteTradeSheet';
@@ -44,7 +44,8 @@ export function TradesScreen(): ReactElement {
 function TradesContent(): ReactElement {
   const { t } = useTranslation();
   const calculation = useCalculation();
-  const { tradeTicker, tradeKind } = useFilters();
+  const tradeTicker = useFilter('tradeTicker');
+  const tradeKind = useFilter('tradeKind');
   const deletion = useTradeDeletion();
   const { requestDeletion } = deletion;
   const openRowRef: OpenRowRef = useRef(null);
