@@ -11,6 +11,8 @@ import {
 import { getTestDatabaseUrl } from './test/server/serverProcess';
 
 const SERVER_START_TIMEOUT_MS = 180_000;
+/** The first launch also waits for Metro to build the production bundle. */
+const BENCHMARK_TIMEOUT_MS = 600_000;
 
 export default defineConfig({
   globalSetup: './e2e/support/globalSetup.ts',
@@ -34,6 +36,14 @@ export default defineConfig({
   projects: [
     { name: 'flows', testDir: 'e2e/flows' },
     { name: 'screenshots', testDir: 'e2e/screenshots', use: { deviceScaleFactor: 2 } },
+    {
+      name: 'benchmark',
+      testDir: 'e2e/benchmark',
+      workers: 1,
+      timeout: BENCHMARK_TIMEOUT_MS,
+      // A browser animates on the measured thread; a phone does not.
+      use: { actionTimeout: BENCHMARK_TIMEOUT_MS, contextOptions: { reducedMotion: 'reduce' } },
+    },
   ],
   webServer: [
     {
