@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { RecordStore } from '@/lib/db/recordStore';
-import { buildPayment, buildSale, buildTaxMonthRecord } from '@/test/builders';
+import { buildPayment, buildPurchase, buildSale, buildTaxMonthRecord } from '@/test/builders';
 import { renderApp } from '@/test/renderApp';
 import { buildDayTrade, buildSwingTrade } from '@/test/roundTrips';
 import {
@@ -93,6 +93,19 @@ describe('figures', () => {
 
     expect(screen.getByRole('button', { name: /VALE3/ })).toHaveTextContent(/\+R\$ 100,00/);
     expect(screen.queryByRole('button', { name: /PETR4/ })).toBeNull();
+  });
+
+  it("lists a future's price in points", async () => {
+    const purchase = buildPurchase('2026-12-01', 1, 104_000_00, {
+      ticker: 'WING27',
+      amount: 20_800_00,
+    });
+    const sale = buildSale('2026-12-02', 1, 104_200_00, { ticker: 'WING27', amount: 20_840_00 });
+    await renderMonth('2026-12', [...DECEMBER, purchase, sale]);
+
+    await pressButton('Ver 2 operações');
+
+    expect(await screen.findByText(/1 × 104\.200 pts/)).toBeVisible();
   });
 
   it('offers an opening balance for a sale with no position', async () => {

@@ -1,7 +1,8 @@
 import { calculateFigures } from '@/lib/domain/calculation';
 import { serializeExport } from '@/lib/domain/export/exportFile';
 import { DEFAULT_PORTFOLIO, toTombstone } from '@/lib/domain/recordSet';
-import { buildRecordSet, buildTrade } from '@/test/builders';
+import { buildTradeDeletionDrafts } from '@/lib/domain/trades/tradeDeletion';
+import { buildNote, buildNoteTrade, buildRecordSet, buildTrade } from '@/test/builders';
 import { GENERATED_LEDGER_TODAY, generateLedger } from '@/test/generateLedger';
 import { createImporter, IMPORTER_START_TIME } from '@/test/importer';
 
@@ -45,6 +46,18 @@ describe('restoring an export', () => {
     await importer.importFiles([buildExport([trade])]);
 
     expect(importer.getRecords().trade[0].updatedAt > IMPORTER_START_TIME).toBe(true);
+  });
+
+  it("revives a note's withheld tax with its deleted sale", async () => {
+    const note = buildNote({ withheldTax: 1_50 });
+    const sale = buildNoteTrade(note, { side: 'sell' });
+    const records = [note, buildNoteTrade(note, { ticker: 'VALE3' }), sale];
+    const importer = await createImporter(records);
+    await importer.store.saveRecords(buildTradeDeletionDrafts(importer.getRecords(), sale));
+
+    await importer.importFiles([buildExport(records)]);
+
+    expect(importer.getRecords().note).toMatchObject([{ withheldTax: 1_50 }]);
   });
 
   it.each([

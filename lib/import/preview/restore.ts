@@ -16,9 +16,19 @@ export function planRestore(
   records: RecordSet,
 ): RestorePlan {
   const liveRecords = new Map(listRecords(records).map((record) => [getRecordKey(record), record]));
+  // Deleting a note's trades can clear its withheld tax, so the note is restored with them.
+  const restoredNoteIds = new Set(
+    exportedRecords.flatMap((record) =>
+      record.recordType === 'trade' && !record.deleted && !liveRecords.has(getRecordKey(record))
+        ? [record.noteId]
+        : [],
+    ),
+  );
   const changedRecords = exportedRecords.filter((record) => {
     const liveRecord = liveRecords.get(getRecordKey(record));
-    return liveRecord ? record.updatedAt > liveRecord.updatedAt : !record.deleted;
+    if (!liveRecord) return !record.deleted;
+    if (record.updatedAt > liveRecord.updatedAt) return true;
+    return restoredNoteIds.has(record.id) && hasMoreWithheldTax(record, liveRecord);
   });
   const restoredRecords = changedRecords.filter((record) => !record.deleted);
   const exportedLiveRecords = exportedRecords.filter((record) => !record.deleted);
@@ -34,6 +44,15 @@ export function planRestore(
     newTradeCount,
     duplicateTradeCount: countTrades(exportedLiveRecords) - newTradeCount,
   };
+}
+
+function hasMoreWithheldTax(record: SyncRecord, liveRecord: SyncRecord): boolean {
+  if (record.recordType !== 'note' || liveRecord.recordType !== 'note' || record.deleted)
+    return false;
+  return (
+    record.withheldTax > liveRecord.withheldTax ||
+    record.dayTradeWithheldTax > liveRecord.dayTradeWithheldTax
+  );
 }
 
 function countTrades(records: readonly SyncRecord[]): number {
