@@ -9,7 +9,7 @@ import { buildCorporateAction, buildTrade } from './builders';
 export const ARBITRARY_TODAY = '2026-04-15';
 export const PROPERTY_OPTIONS = { seed: 20_270_110, numRuns: 100 };
 
-export const spotTickerArbitrary = fc.constantFrom('PETR4', 'VALE3', 'BOVA11', 'HGLG11');
+const spotTickerArbitrary = fc.constantFrom('PETR4', 'VALE3', 'BOVA11', 'HGLG11');
 
 /** Few dates, so that day trades are common, on both sides of a new year. */
 const dateArbitrary = fc.nat(9).map((index) => addDays('2025-11-03', index * 11));
@@ -42,7 +42,7 @@ export const anyTradeArbitrary = fc
   .map(([trade, fields]) => ({ ...trade, ...fields }));
 
 /** Includes actions that cannot apply. */
-export const anyActionArbitrary = fc
+const anyActionArbitrary = fc
   .record({
     date: dateArbitrary,
     ticker: fc.oneof(spotTickerArbitrary, fc.constant('PETRC100')),

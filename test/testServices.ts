@@ -6,7 +6,7 @@ import { createFakeApi } from './fakeApi';
 import { createFakeConnectivity, createMemoryTokenStorage } from './fakeDeviceServices';
 import { createSqlJsDatabaseService } from './sqlJsDatabase';
 
-export const TEST_TODAY = '2027-01-10';
+const TEST_TODAY = '2027-01-10';
 
 export type TestServices = ReturnType<typeof createTestServices>;
 

@@ -7,7 +7,7 @@ import { buildLastPriceDraft } from '@/lib/domain/position/positionDrafts';
 import { getRowId } from '@/lib/domain/recordIds';
 import { DEFAULT_PORTFOLIO_ID, type RecordDraft, type SyncRecord } from '@/lib/domain/records';
 import { createRecordSet } from '@/lib/domain/recordSet';
-import { buildTaxpayerDraft } from '@/lib/domain/taxpayer';
+import { buildTaxpayerDraft } from '@/lib/domain/tax/taxpayer';
 
 import { buildNotesAndTrades } from './notes';
 import { FUND_PORTFOLIO_ID, getPrice, listOrders, LONG_TERM_BROKER_ID } from './orders';

@@ -1,7 +1,7 @@
 import { ApiError, type ApiErrorCode } from './apiError';
 import type { components } from './schema.generated';
 
-export const REQUEST_TIMEOUT_MS = 10_000;
+const REQUEST_TIMEOUT_MS = 10_000;
 
 type ErrorBody = components['schemas']['ErrorBody'];
 

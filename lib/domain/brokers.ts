@@ -64,14 +64,14 @@ const LEGAL_FORM_PATTERNS = [
 export const BROKERS: readonly Broker[] = KNOWN_BROKERS.map(toBroker);
 
 /** Accepts `cnpj` with or without punctuation. */
-export function findBrokerByCnpj(cnpj: string): Broker | null {
+function findBrokerByCnpj(cnpj: string): Broker | null {
   const digits = cnpj.replace(/\D/g, '');
   const broker = KNOWN_BROKERS.find(({ cnpjs }) => cnpjs?.includes(digits));
   return broker ? toBroker(broker) : null;
 }
 
 /** Returns the known broker that a note's or a spreadsheet's `printedName` refers to. */
-export function findBrokerByName(printedName: string): Broker | null {
+function findBrokerByName(printedName: string): Broker | null {
   const words = splitWords(printedName);
   const slugs = [words.join('-'), selectBrandWords(words).join('-')];
   const broker = KNOWN_BROKERS.find(({ id, aliases = [] }) =>

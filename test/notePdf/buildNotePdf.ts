@@ -6,7 +6,7 @@ import { FONT_SIZE, getLeft } from './printedText';
 import { SPOT_LAYOUTS } from './spotLayouts';
 import type { NoteFixture, PlacedPage } from './types';
 
-export type { LineFixture, NoteFixture } from './types';
+export type { NoteFixture } from './types';
 
 interface RenderOptions {
   password?: string;

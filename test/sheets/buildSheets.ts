@@ -98,7 +98,7 @@ export function buildMovementsCells(rows: MovementRowInput[]): SheetCell[][] {
 }
 
 /** InfoCEI holds one broker, which is taken from the first row. */
-export function buildLegacyTradesCells(rows: TradeRowInput[]): SheetCell[][] {
+function buildLegacyTradesCells(rows: TradeRowInput[]): SheetCell[][] {
   const header = [
     'Data Negócio',
     null,

@@ -5,7 +5,7 @@ import { MAX_AMOUNT } from '../recordLimits';
 import type { Darf } from '../records';
 
 /** Receita's code for an individual's net gains on the exchange. */
-export const DARF_REVENUE_CODE = '6015';
+const DARF_REVENUE_CODE = '6015';
 
 /** Only Receita's systems may issue a slip with a barcode or a Pix code. */
 export const SICALC_URL = 'https://sicalc.receita.fazenda.gov.br/sicalc/principal';

@@ -6,7 +6,7 @@ import { getRecordKey, listRecords } from '../recordSet';
 import type { RecordSet, SyncRecord } from '../records';
 import { normalizeTimestamps } from './exportTimestamps';
 
-export const EXPORT_FORMAT_VERSION = 1;
+const EXPORT_FORMAT_VERSION = 1;
 
 export interface ExportFile {
   formatVersion: typeof EXPORT_FORMAT_VERSION;

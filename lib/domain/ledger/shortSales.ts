@@ -6,7 +6,7 @@ import type { PositionState, ShortLot } from './positionState';
 import type { SaleMonthResult } from './types';
 
 /** Returns the month whose stock sales decide the exemption of `sale`; null if it is never exempt. */
-export function getExemptionMonthId(sale: Trade): MonthId | null {
+function getExemptionMonthId(sale: Trade): MonthId | null {
   return sale.tradeType === 'regular' ? getMonthId(sale.date) : null;
 }
 

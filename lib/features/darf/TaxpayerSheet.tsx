@@ -9,7 +9,7 @@ import { Sheet } from '@/lib/components/sheet/Sheet';
 import { Text } from '@/lib/components/Text';
 import { formatCpf, parseCpf } from '@/lib/domain/darf/taxpayerIds';
 import { MAX_NAME_LENGTH, MAX_PHONE_LENGTH } from '@/lib/domain/recordLimits';
-import { buildTaxpayerDraft } from '@/lib/domain/taxpayer';
+import { buildTaxpayerDraft } from '@/lib/domain/tax/taxpayer';
 import { DownloadGate } from '@/lib/features/shell/DownloadGate';
 import { SaveButton } from '@/lib/features/shell/SaveButton';
 import { useSaveAction } from '@/lib/features/shell/useSaveAction';

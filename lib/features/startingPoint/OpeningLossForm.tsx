@@ -7,7 +7,7 @@ import { Banner } from '@/lib/components/Banner';
 import { FormMoneyField } from '@/lib/components/fields/FormFields';
 import type { LossPool } from '@/lib/domain/records';
 import { getOpeningLosses } from '@/lib/domain/tax/taxMonths';
-import { buildTaxpayerDraft } from '@/lib/domain/taxpayer';
+import { buildTaxpayerDraft } from '@/lib/domain/tax/taxpayer';
 import { SaveButton } from '@/lib/features/shell/SaveButton';
 import { useSaveAction } from '@/lib/features/shell/useSaveAction';
 import { createAmountSchema } from '@/lib/features/tax/amountSchema';

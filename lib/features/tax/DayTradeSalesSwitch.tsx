@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { SaveErrorBanner } from '@/lib/components/Banner';
 import { Switch } from '@/lib/components/Switch';
-import { buildTaxpayerDraft } from '@/lib/domain/taxpayer';
+import { buildTaxpayerDraft } from '@/lib/domain/tax/taxpayer';
 import { DownloadGate } from '@/lib/features/shell/DownloadGate';
 import { useRecords } from '@/lib/records/useRecords';
 import { useSaveStatus } from '@/lib/records/useSaveStatus';

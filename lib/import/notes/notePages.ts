@@ -6,7 +6,7 @@ import type { NoteLayout } from './types';
 
 export const TRADE_SUMMARY_TITLE = /resumod(?:os|e)negocios/;
 export const FINANCIAL_SUMMARY_TITLE = /resumofinanceiro/;
-export const FUTURES_SUMMARY_START = /vendadisponivel|valordosnegocios/;
+const FUTURES_SUMMARY_START = /vendadisponivel|valordosnegocios/;
 export const SPOT_NET_AMOUNT_LABEL = /liquido(?:ab)?para/;
 export const FUTURES_NET_AMOUNT_LABEL = /totalliquidodanota/;
 

@@ -4,7 +4,7 @@ import { ImportError, throwIfCancelled } from '../errors';
 import { loadPdfjs } from './loadPdfjs';
 import type { PdfReadOptions, TextItem, TextPage } from './types';
 
-export const MAX_PAGE_COUNT = 500;
+const MAX_PAGE_COUNT = 500;
 
 const END_OF_FILE_MARKER = '%%EOF';
 const END_OF_FILE_SEARCH_BYTE_COUNT = 4096;

@@ -3,8 +3,8 @@ import { ImportError } from '@/lib/import/errors';
 export type FileType = 'pdf' | 'export' | 'spreadsheet';
 
 export const BYTES_PER_MEGABYTE = 1024 * 1024;
-export const MAX_DOCUMENT_BYTES = 20 * BYTES_PER_MEGABYTE;
-export const MAX_EXPORT_BYTES = 200 * BYTES_PER_MEGABYTE;
+const MAX_DOCUMENT_BYTES = 20 * BYTES_PER_MEGABYTE;
+const MAX_EXPORT_BYTES = 200 * BYTES_PER_MEGABYTE;
 
 /** PDF readers accept the signature anywhere in the first 1,024 bytes. */
 const SIGNATURE_WINDOW_BYTES = 1024;

@@ -1,4 +1,4 @@
-import { TAXPAYER_ID, type RecordDraft, type RecordSet, type Taxpayer } from './records';
+import { TAXPAYER_ID, type RecordDraft, type RecordSet, type Taxpayer } from '../records';
 
 type TaxpayerFields = Omit<Taxpayer, 'recordType' | 'id' | 'updatedAt' | 'deleted'>;
 
