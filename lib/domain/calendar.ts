@@ -21,6 +21,7 @@ const MOVABLE_HOLIDAY_OFFSETS = [-48, -47, -2, 60];
 const CHRISTMAS_EVE = '12-24';
 
 const bankHolidaysByYear = new Map<number, ReadonlySet<IsoDate>>();
+const dueDatesByMonth = new Map<MonthId, IsoDate>();
 
 export function isBankBusinessDay(date: IsoDate): boolean {
   return isWeekday(date) && !getBankHolidays(getYear(date)).has(date);
@@ -45,7 +46,11 @@ export function getTradingDayOnOrBefore(date: IsoDate): IsoDate {
 
 /** Returns the due date of the DARF for `monthId`: the next month's last bank business day. */
 export function getDueDate(monthId: MonthId): IsoDate {
-  return findDate(getLastDayOfMonth(addMonths(monthId, 1)), -1, isBankBusinessDay);
+  const dueDate =
+    dueDatesByMonth.get(monthId) ??
+    findDate(getLastDayOfMonth(addMonths(monthId, 1)), -1, isBankBusinessDay);
+  dueDatesByMonth.set(monthId, dueDate);
+  return dueDate;
 }
 
 function findDate(startDate: IsoDate, step: 1 | -1, isMatch: (date: IsoDate) => boolean): IsoDate {

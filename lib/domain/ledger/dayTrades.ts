@@ -1,4 +1,3 @@
-import { compareStrings } from '../ordering';
 import { consumeFill, type Fill } from './fill';
 import { addClosedTrade, type LedgerState } from './ledgerState';
 
@@ -7,8 +6,25 @@ import { addClosedTrade, type LedgerState } from './ledgerState';
  * `fills` are sorted by broker.
  */
 export function matchDayTrades(state: LedgerState, fills: readonly Fill[]): void {
-  for (const fill of sortMarkedFirst(fills)) {
-    matchOrEnqueueFill(fill);
+  let startIndex = 0;
+  fills.forEach(({ trade }, index) => {
+    const isLastOfBroker =
+      index === fills.length - 1 || fills[index + 1]?.trade.brokerId !== trade.brokerId;
+    if (isLastOfBroker) {
+      matchBrokerFills(state, fills.slice(startIndex, index + 1));
+      startIndex = index + 1;
+    }
+  });
+}
+
+/** The trades that a note marks as day trades are matched first. */
+function matchBrokerFills(state: LedgerState, fills: readonly Fill[]): void {
+  for (const isMarked of [true, false]) {
+    for (const fill of fills) {
+      if (fill.trade.isMarkedDayTrade === isMarked) {
+        matchOrEnqueueFill(fill);
+      }
+    }
   }
   for (const { trade, position, dayTradeClosedQuantity, dayTradeResult } of fills) {
     position.unmatchedFills = null;
@@ -25,28 +41,16 @@ export function matchDayTrades(state: LedgerState, fills: readonly Fill[]): void
   }
 }
 
-/** Within each broker, the trades that a note marks as day trades are matched first. */
-function sortMarkedFirst(fills: readonly Fill[]): readonly Fill[] {
-  if (!fills.some((fill) => fill.trade.isMarkedDayTrade)) {
-    return fills;
-  }
-  return [...fills].sort(
-    ({ trade: first }, { trade: second }) =>
-      compareStrings(first.brokerId ?? '', second.brokerId ?? '') ||
-      Number(second.isMarkedDayTrade) - Number(first.isMarkedDayTrade),
-  );
-}
-
 /** Matches `fill` with its position's unmatched fills of the other side, and queues what remains. */
 function matchOrEnqueueFill(fill: Fill): void {
   const { position, trade } = fill;
   const queue = position.unmatchedFills;
-  if (queue === null || queue[0]?.trade.brokerId !== trade.brokerId) {
+  if (queue === null) {
     position.unmatchedFills = [fill];
     return;
   }
   while (fill.remainingQuantity > 0) {
-    const queuedFill: Fill | undefined = queue[0];
+    const queuedFill = queue.at(0);
     if (queuedFill === undefined || queuedFill.trade.side === trade.side) {
       queue.push(fill);
       return;

@@ -53,16 +53,8 @@ export function collectMonthActivity(
   notes: readonly Note[],
 ): Map<MonthId, MonthActivity> {
   const index: ActivityIndex = { byMonth: new Map(), lastDate: null, last: createMonthActivity() };
-  for (const entry of ledger.entries) {
-    if (entry.entryType === 'trade') {
-      addTradeSales(ensureActivity(index, entry.date), entry);
-    } else if (entry.entryType === 'corporateAction' && entry.result !== null) {
-      addFractionSale(ensureActivity(index, entry.date), entry);
-    }
-  }
-  for (const closedTrade of ledger.closedTrades) {
-    addResult(ensureActivity(index, closedTrade.date), closedTrade);
-  }
+  collectSales(index, ledger.entries);
+  collectResults(index, ledger.closedTrades);
   for (const note of notes) {
     ensureActivity(index, note.tradeDate).notes.push(note);
   }
@@ -71,6 +63,22 @@ export function collectMonthActivity(
     index.byMonth.get(getMonthId(warning.date))?.warnings.push(warning);
   }
   return index.byMonth;
+}
+
+function collectSales(index: ActivityIndex, entries: Ledger['entries']): void {
+  for (const entry of entries) {
+    if (entry.entryType === 'trade') {
+      addTradeSales(ensureActivity(index, entry.date), entry);
+    } else if (entry.entryType === 'corporateAction' && entry.result !== null) {
+      addFractionSale(ensureActivity(index, entry.date), entry);
+    }
+  }
+}
+
+function collectResults(index: ActivityIndex, closedTrades: readonly ClosedTrade[]): void {
+  for (const closedTrade of closedTrades) {
+    addResult(ensureActivity(index, closedTrade.date), closedTrade);
+  }
 }
 
 function ensureActivity(index: ActivityIndex, date: IsoDate): MonthActivity {

@@ -51,7 +51,7 @@ export function calculateTaxMonth(input: MonthInput, balances: Balances): TaxMon
   );
   const pools = mapPools((pool) => {
     const withheld = dayTradeWithheldTax.usedByPool[pool] + withheldTax.usedByPool[pool];
-    return { ...poolTaxes[pool], withheld, netTax: poolTaxes[pool].tax - withheld };
+    return { withheld, netTax: poolTaxes[pool].tax - withheld, ...poolTaxes[pool] };
   });
 
   const totalTax = sumBy(LOSS_POOLS, (pool) => pools[pool].netTax) + balances.belowMinimum;
@@ -75,7 +75,7 @@ export function calculateTaxMonth(input: MonthInput, balances: Balances): TaxMon
     isOverdue: settlement.outstandingAmount > 0 && today > dueDate,
     warnings: activity.warnings,
   };
-  return { ...month, status: getTaxStatus(month) };
+  return { status: getTaxStatus(month), ...month };
 }
 
 /** Withheld tax does not carry into January (QA 714, 715); the other balances do. */

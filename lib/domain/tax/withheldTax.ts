@@ -66,7 +66,7 @@ export function deductWithheldTax(
     used += usedByPool[pool];
   }
   const balanceOut = availableAmount - Math.max(used, withholding.estimatedAmount);
-  return { ...withholding, balanceIn, used, usedByPool, balanceOut };
+  return { balanceIn, used, usedByPool, balanceOut, ...withholding };
 }
 
 function createWithholding(
