@@ -21,3 +21,8 @@ export function buildDayTrade(
   const date = totals.date ?? `${monthId}-10`;
   return buildSwingTrade(monthId, { ...totals, date });
 }
+
+/** The month's DARF has a principal of R$ 298,50: 15% of R$ 2.000,00, less R$ 1,50 withheld. */
+export function buildTaxableMonth(monthId: string) {
+  return buildSwingTrade(monthId, { sales: 30_000_00, result: 2_000_00 });
+}

@@ -27,19 +27,33 @@ test('creates an account, signs out and signs in again', async ({ page }) => {
   await expect(page.getByRole('tab', { name: 'Carteira', selected: true })).toBeVisible();
 });
 
-test('reports a wrong password, an existing account and no network', async ({ page, context }) => {
+test('reports a wrong password', async ({ page }) => {
   const credentials = createCredentials();
   await createAccount([], credentials);
   await page.goto('/');
 
   await submitCredentials(page, 'Entrar', { ...credentials, password: 'wrong-password' });
+
   await expect(page.getByText('E-mail ou senha incorretos.')).toBeVisible();
+});
+
+test('reports an existing account', async ({ page }) => {
+  const credentials = createCredentials();
+  await createAccount([], credentials);
+  await page.goto('/');
 
   await submitCredentials(page, 'Criar conta', credentials);
-  await expect(page.getByText('Já existe uma conta com este e-mail.')).toBeVisible();
 
+  await expect(page.getByText('Já existe uma conta com este e-mail.')).toBeVisible();
+});
+
+test('reports no network when signing in', async ({ page, context }) => {
+  await page.goto('/');
+  await expect(page.getByRole('button', { name: 'Entrar' })).toBeVisible();
   await context.setOffline(true);
-  await submitCredentials(page, 'Entrar', credentials);
+
+  await submitCredentials(page, 'Entrar', createCredentials());
+
   await expect(page.getByText('Verifique a internet e tente de novo.')).toBeVisible();
 });
 

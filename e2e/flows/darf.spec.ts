@@ -1,4 +1,4 @@
-import { buildSwingTrade } from '@/test/roundTrips';
+import { buildTaxableMonth } from '@/test/roundTrips';
 
 import { downloadFile, readDownload } from '../support/downloads';
 import { expect, openApp, test } from '../support/fixtures';
@@ -7,7 +7,7 @@ import { pressButton, selectOption } from '../support/pageActions';
 test.use({ permissions: ['clipboard-read', 'clipboard-write'] });
 
 test('issues and pays a DARF, and the annual report has the payment', async ({ page }) => {
-  const trades = buildSwingTrade('2026-12', { sales: 30_000_00, result: 2_000_00 });
+  const trades = buildTaxableMonth('2026-12');
   await openApp(page, '/darf/2026-12', trades);
 
   await pressButton(page, /^Total/);

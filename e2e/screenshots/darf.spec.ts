@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { getDarfId } from '@/lib/domain/recordIds';
 import { buildDarf, buildPayment, buildSale, buildTaxpayer } from '@/test/builders';
-import { buildSwingTrade } from '@/test/roundTrips';
+import { buildSwingTrade, buildTaxableMonth } from '@/test/roundTrips';
 
 import { downloadFile, printDownload, readDownload } from '../support/downloads';
 import { expect, openApp, test } from '../support/fixtures';
@@ -14,10 +14,6 @@ const TAXPAYER = buildTaxpayer({
   cpf: '52998224725',
   phone: '(11) 91234-5678',
 });
-
-function buildTaxableMonth(monthId: string) {
-  return buildSwingTrade(monthId, { sales: 30_000_00, result: 2_000_00 });
-}
 
 async function openDarf(page: Page, monthId: string, expectedText: string) {
   await page.goto(`/darf/${monthId}`);

@@ -15,7 +15,7 @@ import { typography } from '@/lib/theme/typography';
 
 import { DividedList } from './Divider';
 import { Icon } from './Icon';
-import { Pressable } from './Pressable';
+import { OptionalPressable } from './OptionalPressable';
 import { Text } from './Text';
 import { useFittedFontSize } from './useFittedFontSize';
 import { useIsLargeText } from './useIsLargeText';
@@ -88,8 +88,8 @@ export function StatCell({
   const variant = isCompact ? 'subheading' : 'heading';
   const { fontSize, onLayout } = useFittedFontSize(value.length, typography[variant].fontSize);
   const alignment = useContext(LabelAlignmentContext);
-  const content = (
-    <>
+  return (
+    <OptionalPressable onPress={onPress} style={styles.cell}>
       <View onLayout={onLayout} style={{ minHeight: alignment.minHeight }}>
         <View onLayout={alignment.onLayout} style={styles.labelRow}>
           <Text variant="caption" color="textSubtle" style={styles.label}>
@@ -115,19 +115,7 @@ export function StatCell({
           {caption}
         </Text>
       ) : null}
-    </>
-  );
-
-  if (!onPress)
-    return (
-      <View accessible style={styles.cell}>
-        {content}
-      </View>
-    );
-  return (
-    <Pressable onPress={() => onPress()} style={styles.cell}>
-      {content}
-    </Pressable>
+    </OptionalPressable>
   );
 }
 

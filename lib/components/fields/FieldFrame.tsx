@@ -1,11 +1,5 @@
-import { Children, type ReactElement, type ReactNode } from 'react';
-import {
-  StyleSheet,
-  useWindowDimensions,
-  View,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Text } from '@/lib/components/Text';
 import { borderWidths, radii, sizes, spacing } from '@/lib/theme/metrics';
@@ -59,23 +53,6 @@ export function FieldFrame({
   );
 }
 
-/** The window width at which a date still fits in half a row. */
-const MIN_TWO_COLUMN_WIDTH = 340;
-
-/** Puts fields side by side, or stacks them on a narrow screen or at a large font scale. */
-export function FieldRow({ children }: { children: ReactNode }): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
-  const isStacked = width / fontScale < MIN_TWO_COLUMN_WIDTH;
-  return (
-    <View style={[styles.fields, !isStacked && styles.row]}>
-      {Children.map(
-        children,
-        (child) => child && <View style={!isStacked && styles.column}>{child}</View>,
-      )}
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   box: {
     minHeight: sizes.field,
@@ -87,7 +64,4 @@ const styles = StyleSheet.create({
   // An overlay, so that a thicker border does not move the content.
   border: { borderRadius: radii.card, borderCurve: 'continuous', pointerEvents: 'none' },
   message: { marginTop: spacing.xs, marginHorizontal: spacing.xs },
-  fields: { gap: spacing.md },
-  row: { flexDirection: 'row' },
-  column: { flex: 1 },
 });

@@ -3,7 +3,7 @@ import * as Clipboard from 'expo-clipboard';
 
 import { buildIncome, buildInstrument, buildPayment, buildPurchase } from '@/test/builders';
 import { renderApp } from '@/test/renderApp';
-import { buildSwingTrade } from '@/test/roundTrips';
+import { buildSwingTrade, buildTaxableMonth } from '@/test/roundTrips';
 import { expectRowValue, pressButton, selectOption } from '@/test/screenActions';
 import { listServerRecords } from '@/test/serverRecords';
 
@@ -98,7 +98,7 @@ describe('income and tax', () => {
 
   it("shows a month's result and the tax paid for it", async () => {
     await renderReport([
-      ...buildSwingTrade('2026-08', { sales: 30_000_00, result: 2_000_00 }),
+      ...buildTaxableMonth('2026-08'),
       buildPayment({ taxMonthId: '2026-08', principal: 298_50, fine: 5_00 }),
     ]);
 
@@ -118,7 +118,7 @@ describe('income and tax', () => {
   });
 
   it('warns about tax that is not marked as paid', async () => {
-    await renderReport(buildSwingTrade('2026-08', { sales: 30_000_00, result: 2_000_00 }));
+    await renderReport(buildTaxableMonth('2026-08'));
 
     expect(screen.getByText(/298,50 de imposto a pagar/)).toBeVisible();
   });

@@ -5,7 +5,7 @@ import { Linking } from 'react-native';
 import { getDarfId } from '@/lib/domain/recordIds';
 import { buildDarf, buildPayment, buildTaxpayer } from '@/test/builders';
 import { renderApp } from '@/test/renderApp';
-import { buildSwingTrade } from '@/test/roundTrips';
+import { buildSwingTrade, buildTaxableMonth } from '@/test/roundTrips';
 import { expectRowValue, pressButton, selectDate } from '@/test/screenActions';
 import { listServerRecords } from '@/test/serverRecords';
 
@@ -13,9 +13,8 @@ jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }
 
 const TAXPAYER = buildTaxpayer({ name: 'Marina Albuquerque', cpf: '52998224725' });
 
-/** The month's DARF has a principal of R$ 298,50. */
 function renderDarf(monthId, records = [TAXPAYER], today = undefined) {
-  const trades = buildSwingTrade(monthId, { sales: 30_000_00, result: 2_000_00 });
+  const trades = buildTaxableMonth(monthId);
   return renderApp({ path: `/darf/${monthId}`, records: [...trades, ...records], today });
 }
 

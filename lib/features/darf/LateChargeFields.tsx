@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/lib/components/Banner';
 import { DateField } from '@/lib/components/fields/DateField';
-import { FieldRow } from '@/lib/components/fields/FieldFrame';
+import { FieldRow } from '@/lib/components/fields/FieldRow';
 import { MoneyField } from '@/lib/components/fields/NumberFields';
 import { TextLink } from '@/lib/components/TextLink';
 import { useFormat } from '@/lib/components/useFormat';

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { FieldRow } from '@/lib/components/fields/FieldFrame';
+import { FieldRow } from '@/lib/components/fields/FieldRow';
 import { FormDateField, FormDecimalField } from '@/lib/components/fields/FormFields';
 import { Text } from '@/lib/components/Text';
 import { MAX_DATE, MIN_DATE } from '@/lib/domain/recordLimits';

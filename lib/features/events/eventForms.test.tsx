@@ -1,9 +1,8 @@
-import { RecordStore } from '@/lib/db/recordStore';
-
 import { screen, userEvent } from '@testing-library/react-native';
 
 import type { SyncRecord } from '@/lib/domain/records';
 import { buildCorporateAction, buildIncome, buildPurchase } from '@/test/builders';
+import { failNextSave } from '@/test/failNextSave';
 import { renderApp } from '@/test/renderApp';
 import { fillField, pressButton, selectDate, selectOption } from '@/test/screenActions';
 
@@ -172,7 +171,7 @@ describe('income form', () => {
   it('keeps the typed amount after a failed save', async () => {
     await openFromPosition('Adicionar provento');
     await fillField('Valor líquido recebido', '45,50');
-    jest.spyOn(RecordStore.prototype, 'saveRecords').mockRejectedValueOnce(new Error('Disk full'));
+    failNextSave();
 
     await pressButton('Salvar');
 

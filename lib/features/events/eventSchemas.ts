@@ -32,6 +32,10 @@ function createDecimalSchema(message: string, isValid: (value: number) => boolea
   return string().test('decimal', message, (text) => isValid(readDecimal(text)));
 }
 
+export function createCostPercentSchema(): StringSchema {
+  return createDecimalSchema(i18n.t('events:errors.percent'), (value) => value <= FULL_PERCENT);
+}
+
 export function createIncomeSchema(): Schema {
   return object({ amount: createAmountSchema(), date: createDateSchema() });
 }
@@ -57,10 +61,7 @@ export function createActionSchema({ eventType, ratioFrom = '' }: ActionFormValu
       eventType === 'bonus'
         ? createDecimalSchema(i18n.t('events:errors.decimal'), (value) => value >= 0)
         : positiveSchema,
-    costPercent: createDecimalSchema(
-      i18n.t('events:errors.percent'),
-      (value) => value <= FULL_PERCENT,
-    ),
+    costPercent: createCostPercentSchema(),
     amount: createAmountSchema(),
   };
   return object(fieldSchemas).pick(ACTION_FIELDS[eventType]).shape({ date: createDateSchema() });

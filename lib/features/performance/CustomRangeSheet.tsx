@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/lib/components/Button';
 import { DateField } from '@/lib/components/fields/DateField';
-import { FieldRow } from '@/lib/components/fields/FieldFrame';
+import { FieldRow } from '@/lib/components/fields/FieldRow';
 import { Sheet } from '@/lib/components/sheet/Sheet';
 import { createCustomRange, type BoundedDateRange } from '@/lib/domain/performance/dateRange';
 import { useToday } from '@/lib/records/useToday';

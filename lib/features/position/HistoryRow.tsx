@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Amount } from '@/lib/components/Amount';
 import { Badge } from '@/lib/components/Badge';
 import { IconTile } from '@/lib/components/IconTile';
-import { Pressable } from '@/lib/components/Pressable';
+import { OptionalPressable } from '@/lib/components/OptionalPressable';
 import { Text } from '@/lib/components/Text';
 import { useTradeTerms } from '@/lib/features/trades/useTradeTerms';
 import { formatDate } from '@/lib/i18n/formatDate';
@@ -28,8 +28,11 @@ export const HistoryRow = memo(function HistoryRow({ item }: { item: HistoryItem
   const result = entry?.result ?? null;
   const figure = result ?? amount;
 
-  const content = (
-    <>
+  return (
+    <OptionalPressable
+      onPress={href === undefined ? undefined : () => router.push(href)}
+      style={styles.row}
+    >
       <IconTile icon={icon} size="tileLarge" />
       <View style={styles.columns}>
         <View style={styles.texts}>
@@ -54,20 +57,7 @@ export const HistoryRow = memo(function HistoryRow({ item }: { item: HistoryItem
           )}
         </View>
       </View>
-    </>
-  );
-
-  if (href === undefined) {
-    return (
-      <View accessible style={styles.row}>
-        {content}
-      </View>
-    );
-  }
-  return (
-    <Pressable onPress={() => router.push(href)} style={styles.row}>
-      {content}
-    </Pressable>
+    </OptionalPressable>
   );
 });
 

@@ -10,14 +10,14 @@ import { formatQuantity } from '@/lib/i18n/formatNumber';
 import { useCalculation } from '@/lib/records/useCalculation';
 
 import { AssetClassSheet } from './AssetClassSheet';
-import { getRemedyHref } from './getRemedyHref';
+import { getResolutionHref } from './getResolutionHref';
 
 export function LedgerWarningBanner({ warning }: { warning: LedgerWarning }): ReactElement {
   const { t } = useTranslation(['position', 'events']);
   const calculation = useCalculation();
   const [isClassSheetOpen, setIsClassSheetOpen] = useState(false);
   const { code, ticker } = warning;
-  const remedyHref = getRemedyHref(calculation, warning);
+  const resolutionHref = getResolutionHref(calculation, warning);
   const isClassUnknown = code === 'unknownAssetClass';
   const values = {
     ticker,
@@ -27,7 +27,7 @@ export function LedgerWarningBanner({ warning }: { warning: LedgerWarning }): Re
   };
   const action = {
     label: t(`warnings.${code}.action`),
-    onPress: () => (remedyHref ? router.push(remedyHref) : setIsClassSheetOpen(true)),
+    onPress: () => (resolutionHref ? router.push(resolutionHref) : setIsClassSheetOpen(true)),
   };
 
   return (
@@ -37,7 +37,7 @@ export function LedgerWarningBanner({ warning }: { warning: LedgerWarning }): Re
         icon="alert-triangle"
         title={t(`warnings.${code}.title`, values)}
         message={t(`warnings.${code}.message`, values)}
-        action={remedyHref || isClassUnknown ? action : undefined}
+        action={resolutionHref || isClassUnknown ? action : undefined}
       />
       {isClassUnknown && (
         <AssetClassSheet

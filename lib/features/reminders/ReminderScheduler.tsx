@@ -15,7 +15,7 @@ import { useSettings } from '@/lib/store/useSettings';
 import { useNotificationPermission } from './NotificationPermission';
 import { createScheduleWriter } from './scheduleWriter';
 
-/** Null while the schedule is unknown, when the one from the previous run must stay. */
+/** Null while the schedule is unknown, so that the previous launch's schedule is kept. */
 function useExpectedSchedule(): ScheduledNotification[] | null {
   const { t } = useTranslation('reminders');
   const { formatMonthName } = useFormat();

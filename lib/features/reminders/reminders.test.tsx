@@ -4,12 +4,12 @@ import { Linking } from 'react-native';
 import { createMemoryNotifications } from '@/dev/services/memoryNotifications';
 import { loadSession } from '@/lib/auth/sessionStorage';
 import { renderApp, TEST_CREDENTIALS } from '@/test/renderApp';
-import { buildSwingTrade } from '@/test/roundTrips';
+import { buildSwingTrade, buildTaxableMonth } from '@/test/roundTrips';
 import { pressButton, selectOption, toggleSwitch } from '@/test/screenActions';
 import { createTestServices } from '@/test/testServices';
 
 const DARF_PATH = '/darf/2026-12';
-const TAXABLE_DECEMBER = buildSwingTrade('2026-12', { sales: 30_000_00, result: 2_000_00 });
+const TAXABLE_DECEMBER = buildTaxableMonth('2026-12');
 const OFFER_TITLE = 'Quer um lembrete do vencimento?';
 const SWITCH_NAME = /^Lembretes do DARF/;
 
@@ -117,7 +117,7 @@ describe('scheduled reminders', () => {
   it('include tax from trades that another device adds', async () => {
     const services = await renderWithReminders(DARF_PATH);
     const session = await services.api.login(TEST_CREDENTIALS);
-    const trades = buildSwingTrade('2027-01', { sales: 30_000_00, result: 2_000_00 });
+    const trades = buildTaxableMonth('2027-01');
 
     await act(() => services.api.push(session, trades, session.dataGeneration));
 

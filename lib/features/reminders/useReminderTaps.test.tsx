@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { renderApp } from '@/test/renderApp';
-import { buildSwingTrade } from '@/test/roundTrips';
+import { buildTaxableMonth } from '@/test/roundTrips';
 import { createTestServices } from '@/test/testServices';
 
 it('opens the DARF of the reminder that launched the app', async () => {
@@ -11,7 +11,7 @@ it('opens the DARF of the reminder that launched the app', async () => {
     listener('/darf/2026-12');
     return () => undefined;
   });
-  const records = buildSwingTrade('2026-12', { sales: 30_000_00, result: 2_000_00 });
+  const records = buildTaxableMonth('2026-12');
 
   await renderApp({ records, services });
 

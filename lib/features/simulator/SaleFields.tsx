@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ChipGroup } from '@/lib/components/Chip';
-import { FieldRow } from '@/lib/components/fields/FieldFrame';
+import { FieldRow } from '@/lib/components/fields/FieldRow';
 import { FormMoneyField, FormQuantityField } from '@/lib/components/fields/FormFields';
 import { PriceField } from '@/lib/components/fields/PriceField';
 import { useFormField, useFormInput } from '@/lib/components/fields/useFormField';

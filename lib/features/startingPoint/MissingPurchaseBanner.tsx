@@ -5,7 +5,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 
 import { Banner } from '@/lib/components/Banner';
 import { findMissingPurchase } from '@/lib/domain/position/startingPoint';
-import { getRemedyHref } from '@/lib/features/position/getRemedyHref';
+import { getResolutionHref } from '@/lib/features/position/getResolutionHref';
 import { useCalculation } from '@/lib/records/useCalculation';
 
 interface MissingPurchaseBannerProps {
@@ -21,15 +21,15 @@ export function MissingPurchaseBanner({
   const { t } = useTranslation('position');
   const calculation = useCalculation();
   const warning = findMissingPurchase(calculation.ledger, ticker);
-  const remedyHref = warning && getRemedyHref(calculation, warning);
-  if (!remedyHref) return null;
+  const resolutionHref = warning && getResolutionHref(calculation, warning);
+  if (!resolutionHref) return null;
   return (
     <Banner
       tone="due"
       icon="alert-triangle"
       title={t('warnings.shortPosition.title', { ticker })}
       message={t('warnings.shortPosition.action')}
-      onPress={() => router.push(remedyHref)}
+      onPress={() => router.push(resolutionHref)}
       style={style}
     />
   );

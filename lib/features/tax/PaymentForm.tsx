@@ -3,10 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { SaveErrorBanner } from '@/lib/components/Banner';
-import { Button } from '@/lib/components/Button';
 import { DateField } from '@/lib/components/fields/DateField';
-import { FieldRow } from '@/lib/components/fields/FieldFrame';
+import { FieldRow } from '@/lib/components/fields/FieldRow';
 import { FormMoneyField } from '@/lib/components/fields/FormFields';
 import { LabelValueRow } from '@/lib/components/LabelValueRow';
 import { Text } from '@/lib/components/Text';
@@ -14,6 +12,7 @@ import { useFormat } from '@/lib/components/useFormat';
 import type { LateCharges } from '@/lib/domain/darf/lateCharges';
 import { getPaymentTotal } from '@/lib/domain/darf/payments';
 import { getFirstDayOfMonth } from '@/lib/domain/dates';
+import { SaveButton } from '@/lib/features/shell/SaveButton';
 import { formatDate } from '@/lib/i18n/formatDate';
 import { UNDEFINED_VALUE } from '@/lib/i18n/formatNumber';
 import { useToday } from '@/lib/records/useToday';
@@ -48,7 +47,7 @@ export function PaymentForm(options: PaymentFormOptions): ReactElement {
   const { t } = useTranslation('tax');
   const { formatMoney, formatMonthYear } = useFormat();
   const today = useToday();
-  const { form, charges, changeDate, hasFailed } = usePaymentForm(options);
+  const { form, charges, changeDate, status } = usePaymentForm(options);
   const { paidAt, fine, interest } = form.values;
   const total =
     fine === null || interest === null
@@ -75,10 +74,10 @@ export function PaymentForm(options: PaymentFormOptions): ReactElement {
         )}
         <LabelValueRow isEmphasized label={t('payment.total')} value={total} />
       </View>
-      {hasFailed && <SaveErrorBanner />}
-      <Button
+      <SaveButton
+        status={status}
         label={t('payment.confirm')}
-        isLoading={form.isSubmitting}
+
         onPress={() => void form.submitForm()}
       />
     </FormikProvider>

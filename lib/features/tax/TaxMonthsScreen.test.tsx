@@ -2,12 +2,8 @@ import { screen, userEvent } from '@testing-library/react-native';
 
 import { buildPayment, buildSale, buildTaxpayer } from '@/test/builders';
 import { renderApp } from '@/test/renderApp';
-import { buildSwingTrade } from '@/test/roundTrips';
+import { buildSwingTrade, buildTaxableMonth } from '@/test/roundTrips';
 import { pressButton, waitForSheetToClose } from '@/test/screenActions';
-
-function buildTaxableMonth(monthId) {
-  return buildSwingTrade(monthId, { sales: 30_000_00, result: 2_000_00 });
-}
 
 function renderTaxMonths(records) {
   return renderApp({ path: '/tax', records });

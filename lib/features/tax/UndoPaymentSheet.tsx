@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SaveErrorBanner } from '@/lib/components/Banner';
 import { Button } from '@/lib/components/Button';
 import { Sheet } from '@/lib/components/sheet/Sheet';
 import { Text } from '@/lib/components/Text';
@@ -9,9 +8,9 @@ import { useFormat } from '@/lib/components/useFormat';
 import { getPaymentTotal } from '@/lib/domain/darf/payments';
 import type { Payment } from '@/lib/domain/records';
 import { toTombstone } from '@/lib/domain/recordSet';
+import { SaveButton } from '@/lib/features/shell/SaveButton';
+import { useSaveAction } from '@/lib/features/shell/useSaveAction';
 import { formatDate } from '@/lib/i18n/formatDate';
-
-import { useTaxSave } from './useTaxSave';
 
 interface UndoPaymentSheetProps {
   /** Null closes the sheet. */
@@ -28,18 +27,23 @@ function Confirmation({
 }): ReactElement {
   const { t } = useTranslation(['tax', 'common']);
   const { formatMoney } = useFormat();
-  const { save, isSaving, hasFailed } = useTaxSave(onClose);
+  const { status, saveDrafts } = useSaveAction();
+
+  async function undoPayment(): Promise<void> {
+    if (await saveDrafts([toTombstone(payment)], t('payment.undone'))) onClose();
+  }
+
   return (
     <>
       <Text color="textSupporting">
         {t('payment.undoMessage', { amount: formatMoney(getPaymentTotal(payment)) })}
       </Text>
-      {hasFailed && <SaveErrorBanner />}
-      <Button
+      <SaveButton
+        status={status}
         label={t('common:actions.undo')}
         variant="destructive"
-        isLoading={isSaving}
-        onPress={() => void save([toTombstone(payment)], t('payment.undone'))}
+
+        onPress={() => void undoPayment()}
       />
       <Button label={t('common:actions.cancel')} variant="ghost" onPress={onClose} />
     </>

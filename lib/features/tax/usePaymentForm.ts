@@ -7,10 +7,11 @@ import { createPayment } from '@/lib/domain/darf/payments';
 import type { IsoDate } from '@/lib/domain/dates';
 import type { Centavos } from '@/lib/domain/money';
 import type { TaxMonth } from '@/lib/domain/tax/types';
+import { useSaveAction } from '@/lib/features/shell/useSaveAction';
+import type { SaveStatus } from '@/lib/records/useSaveStatus';
 import { useToday } from '@/lib/records/useToday';
 
 import { createAmountSchema } from './amountSchema';
-import { useTaxSave } from './useTaxSave';
 
 export interface PaymentFormOptions {
   taxMonth: TaxMonth;
@@ -33,14 +34,14 @@ interface PaymentFormState {
   charges: LateCharges;
   /** Also replaces the fine and interest with those of `paidAt`. */
   changeDate: (paidAt: IsoDate) => void;
-  hasFailed: boolean;
+  status: SaveStatus;
 }
 
 export function usePaymentForm(options: PaymentFormOptions): PaymentFormState {
   const { taxMonth, initialFine, initialInterest, onSaved } = options;
   const { t } = useTranslation('tax');
   const today = useToday();
-  const { save, hasFailed } = useTaxSave(onSaved);
+  const { status, saveDrafts } = useSaveAction();
 
   function getCharges(paidAt: IsoDate): LateCharges {
     return calculateLateCharges(taxMonth.outstandingAmount, taxMonth.dueDate, paidAt);
@@ -59,7 +60,8 @@ export function usePaymentForm(options: PaymentFormOptions): PaymentFormState {
     validationSchema: object({ fine: createAmountSchema(t), interest: createAmountSchema(t) }),
     onSubmit: async ({ paidAt, fine, interest }) => {
       if (fine === null || interest === null) return;
-      await save([createPayment(taxMonth, { paidAt, fine, interest })], t('payment.saved'));
+      const payment = createPayment(taxMonth, { paidAt, fine, interest });
+      if (await saveDrafts([payment], t('payment.saved'))) onSaved();
     },
   });
 
@@ -68,5 +70,5 @@ export function usePaymentForm(options: PaymentFormOptions): PaymentFormState {
     void form.setValues({ paidAt, fine, interest });
   }
 
-  return { form, charges: getCharges(form.values.paidAt), changeDate, hasFailed };
+  return { form, charges: getCharges(form.values.paidAt), changeDate, status };
 }

@@ -2,7 +2,7 @@ import { useFormikContext } from 'formik';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FieldRow } from '@/lib/components/fields/FieldFrame';
+import { FieldRow } from '@/lib/components/fields/FieldRow';
 import { FormSelectField } from '@/lib/components/fields/FormFields';
 import { BROKERS, getBrokerName } from '@/lib/domain/brokers';
 import { usePortfolioName } from '@/lib/features/shell/usePortfolioName';

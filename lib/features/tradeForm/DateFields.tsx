@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DateField } from '@/lib/components/fields/DateField';
-import { FieldRow } from '@/lib/components/fields/FieldFrame';
+import { FieldRow } from '@/lib/components/fields/FieldRow';
 import { FormDateField, FormMoneyField } from '@/lib/components/fields/FormFields';
 import { useFormField } from '@/lib/components/fields/useFormField';
 import { isOptionTicker } from '@/lib/domain/instruments/derivatives';

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { RecordStore } from '@/lib/db/recordStore';
 import { buildPurchase, buildSale } from '@/test/builders';
+import { failNextSave } from '@/test/failNextSave';
 import { renderApp } from '@/test/renderApp';
 import { pasteIntoFields, pressButton, selectOption } from '@/test/screenActions';
 
@@ -127,7 +127,7 @@ describe('trades tab', () => {
 
   it('reports a failed deletion', async () => {
     await openTrades();
-    jest.spyOn(RecordStore.prototype, 'saveRecords').mockRejectedValueOnce(new Error('Disk full'));
+    failNextSave();
 
     requestDeletion(/^VALE3/);
     await pressButton('Excluir');

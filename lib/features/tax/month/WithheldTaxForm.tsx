@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 
-import { SaveErrorBanner } from '@/lib/components/Banner';
 import { Button } from '@/lib/components/Button';
 import { Card } from '@/lib/components/Card';
 import { FormMoneyField } from '@/lib/components/fields/FormFields';
@@ -16,8 +15,9 @@ import {
   buildWithheldTaxDraft,
   type WithheldTaxKind,
 } from '@/lib/domain/tax/withheldTaxConfirmation';
+import { SaveButton } from '@/lib/features/shell/SaveButton';
+import { useSaveAction } from '@/lib/features/shell/useSaveAction';
 import { createAmountSchema } from '@/lib/features/tax/amountSchema';
-import { useTaxSave } from '@/lib/features/tax/useTaxSave';
 import { formatMoney } from '@/lib/i18n/formatNumber';
 import { useRecords } from '@/lib/records/useRecords';
 
@@ -32,13 +32,14 @@ interface WithheldTaxFormProps {
 export function WithheldTaxForm({ month, kind, onSaved }: WithheldTaxFormProps): ReactElement {
   const { t } = useTranslation('tax');
   const records = useRecords();
-  const { save, isSaving, hasFailed } = useTaxSave(onSaved);
+  const { status, saveDrafts } = useSaveAction();
   const withheld = month[kind];
   const waiverHint = t('withheld.waiver', { limit: formatMoney(SALES_WITHHOLDING_WAIVER_LIMIT) });
 
-  function saveAmount(amount: Centavos | null): Promise<void> {
+  async function saveAmount(amount: Centavos | null): Promise<void> {
     const message = t(amount === null ? 'withheld.unconfirmed' : 'withheld.confirmed');
-    return save([buildWithheldTaxDraft(records, month.id, kind, amount)], message);
+    const draft = buildWithheldTaxDraft(records, month.id, kind, amount);
+    if (await saveDrafts([draft], message)) onSaved();
   }
 
   const form = useFormik<{ amount: Centavos | null }>({
@@ -65,10 +66,10 @@ export function WithheldTaxForm({ month, kind, onSaved }: WithheldTaxFormProps):
           />
         ))}
       </Card>
-      {hasFailed && <SaveErrorBanner />}
-      <Button
+      <SaveButton
+        status={status}
         label={t('withheld.confirm')}
-        isLoading={isSaving}
+
         onPress={() => void form.submitForm()}
       />
       {withheld.source === 'confirmed' && (

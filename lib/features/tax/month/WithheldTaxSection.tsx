@@ -6,6 +6,7 @@ import { LabelValueRow } from '@/lib/components/LabelValueRow';
 import { SectionHeading } from '@/lib/components/SectionHeading';
 import { Sheet } from '@/lib/components/sheet/Sheet';
 import { useFormat } from '@/lib/components/useFormat';
+import { getRatioValue } from '@/lib/domain/money';
 import { DAY_TRADE_WITHHOLDING_RATE, SALES_WITHHOLDING_RATE } from '@/lib/domain/tax/rules';
 import type { TaxMonth } from '@/lib/domain/tax/types';
 import { WITHHELD_TAX_KINDS, type WithheldTaxKind } from '@/lib/domain/tax/withheldTaxConfirmation';
@@ -24,7 +25,7 @@ function WithheldTaxRow({ month, kind }: { month: TaxMonth; kind: WithheldTaxKin
   const { formatMoney } = useFormat();
   const [isEditing, setIsEditing] = useState(false);
   const { amount, source, balanceIn } = month[kind];
-  const rate = formatPercent(RATES[kind].numerator / RATES[kind].denominator, RATE_FORMAT);
+  const rate = formatPercent(getRatioValue(RATES[kind]), RATE_FORMAT);
   const hints: string[] = [t(`withheld.sources.${source}`)];
   if (balanceIn > 0) hints.push(t('withheld.plusBalance', { amount: formatMoney(balanceIn) }));
 

@@ -2,8 +2,6 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { SaveErrorBanner } from '@/lib/components/Banner';
-import { Button } from '@/lib/components/Button';
 import { Checkbox } from '@/lib/components/Checkbox';
 import { DividedList } from '@/lib/components/Divider';
 import { Sheet } from '@/lib/components/sheet/Sheet';
@@ -13,7 +11,8 @@ import { useFormat } from '@/lib/components/useFormat';
 import { createPaymentOnDueDate } from '@/lib/domain/darf/payments';
 import type { MonthId } from '@/lib/domain/dates';
 import type { TaxMonth } from '@/lib/domain/tax/types';
-import { useTaxSave } from '@/lib/features/tax/useTaxSave';
+import { SaveButton } from '@/lib/features/shell/SaveButton';
+import { useSaveAction } from '@/lib/features/shell/useSaveAction';
 import { formatDate } from '@/lib/i18n/formatDate';
 
 interface EarlierMonthsSheetProps {
@@ -30,7 +29,7 @@ export function EarlierMonthsSheet({
 }: EarlierMonthsSheetProps): ReactElement {
   const { t } = useTranslation('tax');
   const { formatMoney, formatMonthTitle } = useFormat();
-  const { save, isSaving, hasFailed } = useTaxSave(onClose);
+  const { status, saveDrafts } = useSaveAction();
   const [unpaidIds, setUnpaidIds] = useState<readonly MonthId[]>([]);
   const paidMonths = months.filter((month) => !unpaidIds.includes(month.id));
   const count = paidMonths.length;
@@ -40,18 +39,18 @@ export function EarlierMonthsSheet({
     setUnpaidIds(isPaid ? unpaidIds.filter((id) => id !== monthId) : [...unpaidIds, monthId]);
   }
 
+  async function savePayments(): Promise<void> {
+    const payments = paidMonths.map(createPaymentOnDueDate);
+    if (await saveDrafts(payments, t('earlier.saved', { count }))) onClose();
+  }
+
   const footer = (
-    <>
-      {hasFailed && <SaveErrorBanner />}
-      <Button
-        label={t('earlier.confirm', { count })}
-        isDisabled={count === 0}
-        isLoading={isSaving}
-        onPress={() =>
-          void save(paidMonths.map(createPaymentOnDueDate), t('earlier.saved', { count }))
-        }
-      />
-    </>
+    <SaveButton
+      status={status}
+      label={t('earlier.confirm', { count })}
+      isDisabled={count === 0}
+      onPress={() => void savePayments()}
+    />
   );
   return (
     <Sheet isOpen={isOpen} onClose={onClose} title={t('earlier.title')} footer={footer}>

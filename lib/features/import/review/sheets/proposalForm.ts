@@ -3,13 +3,12 @@ import { number, object, string, type AnyObjectSchema, type Schema } from 'yup';
 
 import type { IsoDate } from '@/lib/domain/dates';
 import type { Centavos } from '@/lib/domain/money';
+import { createCostPercentSchema } from '@/lib/features/events/eventSchemas';
 import { createTickerSchema } from '@/lib/features/tradeForm/tickerSchema';
 import { formatDecimal } from '@/lib/i18n/formatNumber';
 import { parseDecimal } from '@/lib/i18n/parseInput';
 import { isValidField } from '@/lib/import/proposals/proposalFields';
 import type { Proposal, ProposalEdit, ProposalField } from '@/lib/import/proposals/types';
-
-const MAX_COST_PERCENT = 100;
 
 export interface ProposalFormValues {
   ticker: string;
@@ -56,10 +55,7 @@ export function createProposalSchema(proposal: Proposal, t: TFunction<'import'>)
     unitAmount: string().test('unitAmount', t('proposal.errors.unitAmount'), (text) =>
       text ? isValidField('unitAmount', parseDecimal(text)) : isCostOptional,
     ),
-    costPercent: string().test('costPercent', t('proposal.errors.costPercent'), (text) => {
-      const percent = parseDecimal(text ?? '');
-      return isValidField('costPercent', percent) && Number(percent) <= MAX_COST_PERCENT;
-    }),
+    costPercent: createCostPercentSchema(),
     amount: number()
       .nullable()
       .test('amount', t('proposal.errors.amount'), (value) => isValidField('amount', value)),

@@ -10,7 +10,7 @@ import {
 } from '@/lib/features/shell/routes';
 
 /** Returns the form that resolves `warning`; null when no form does. */
-export function getRemedyHref(
+export function getResolutionHref(
   { ledger, records }: Calculation,
   warning: LedgerWarning,
 ): Href | null {
