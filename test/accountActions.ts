@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import type { Api } from '@/lib/api/types';
 
-import { TEST_CREDENTIALS } from './renderApp';
+import { TEST_CREDENTIALS } from './fakeApi';
 import { fillField, openTab, pressButton } from './screenActions';
 import type { TestServices } from './testServices';
 

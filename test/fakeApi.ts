@@ -4,6 +4,8 @@ import type { SyncRecord } from '@/lib/domain/records';
 
 import { FakeServer } from './fakeServer';
 
+export const TEST_CREDENTIALS = { email: 'investor@example.com', password: 'test-password' };
+
 export interface FakeApiSwitches {
   /** The time between the server handling a request and the response arriving. */
   delayMs: number;

@@ -3,8 +3,9 @@ import { screen, userEvent } from '@testing-library/react-native';
 import { openRecordStore, RecordStore } from '@/lib/db/recordStore';
 import type { SyncRecord } from '@/lib/domain/records';
 
+import { TEST_CREDENTIALS } from './fakeApi';
 import { createPickedFile } from './importer';
-import { renderApp, TEST_CREDENTIALS } from './renderApp';
+import { renderApp } from './renderApp';
 
 export const EMPTY_HISTORY_TEXT = 'Cada importação aparece aqui e pode ser desfeita.';
 

@@ -8,10 +8,9 @@ import type { IsoDate } from '@/lib/domain/dates';
 import type { SyncRecord } from '@/lib/domain/records';
 import { ServicesProvider } from '@/lib/services/ServicesContext';
 
+import { TEST_CREDENTIALS } from './fakeApi';
 import { routeContext } from './routeContext';
 import { createTestServices, type TestServices } from './testServices';
-
-export const TEST_CREDENTIALS = { email: 'investor@example.com', password: 'test-password' };
 
 // The first render of a test file also loads the route modules.
 const FIRST_RENDER_TIMEOUT_MS = 50_000;

@@ -1,6 +1,6 @@
 import type { RecordType } from '@/lib/domain/records';
 
-import { TEST_CREDENTIALS } from './renderApp';
+import { TEST_CREDENTIALS } from './fakeApi';
 import type { TestServices } from './testServices';
 
 /** Returns the live records of one type that the rendered app has synced to the fake server. */

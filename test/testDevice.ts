@@ -5,12 +5,10 @@ import type { RecordDraft } from '@/lib/domain/records';
 import type { ErrorReport } from '@/lib/services/types';
 import { createAppStore } from '@/lib/store/appStore';
 
-import { createFakeApi } from './fakeApi';
+import { createFakeApi, TEST_CREDENTIALS } from './fakeApi';
 import { createFakeConnectivity, createMemoryTokenStorage } from './fakeDeviceServices';
 import { FakeServer } from './fakeServer';
 import { createSqlJsDatabaseService } from './sqlJsDatabase';
-
-export const TEST_CREDENTIALS = { email: 'ana@example.test', password: 'correct horse' };
 
 const UNUSED_STORAGE = {
   getItem: async () => null,

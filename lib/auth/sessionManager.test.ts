@@ -1,11 +1,11 @@
 import { filtersChanged } from '@/lib/store/filtersSlice';
 import { buildTrade } from '@/test/builders';
+import { TEST_CREDENTIALS } from '@/test/fakeApi';
 import {
   closeDevices,
   createRegisteredDevice,
   createSecondDevice,
   listServerRecords,
-  TEST_CREDENTIALS,
   TestDevice,
 } from '@/test/testDevice';
 

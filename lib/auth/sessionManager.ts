@@ -84,7 +84,7 @@ export class SessionManager {
     return this.runAuthorized(() => this.getUserData().syncEngine.deleteAllData());
   }
 
-  /** One queued task, so a sign-out during the request cannot leave the database behind. */
+  /** One queued task, so a sign-out during the request cannot skip the database deletion. */
   deleteAccount(): Promise<void> {
     return this.runAuthorized((session) =>
       this.enqueue(async () => {

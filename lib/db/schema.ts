@@ -1,6 +1,6 @@
 import { integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-export const RECORD_STATUSES = ['synced', 'pending', 'failed'] as const;
+const RECORD_STATUSES = ['synced', 'pending', 'failed'] as const;
 export type RecordStatus = (typeof RECORD_STATUSES)[number];
 /** Only the server's refusal makes a record `failed`. */
 export type WriteStatus = Exclude<RecordStatus, 'failed'>;

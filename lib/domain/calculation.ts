@@ -1,4 +1,3 @@
-import { selectCountedTrades } from './countedTrades';
 import type { IsoDate, MonthId } from './dates';
 import { createAssetClassResolver } from './instruments/assetClass';
 import { buildLedger } from './ledger/buildLedger';
@@ -7,6 +6,7 @@ import { DEFAULT_PORTFOLIO_ID, type RecordSet, type Trade } from './records';
 import { calculateTaxMonths } from './tax/taxMonths';
 import { summarizeTax } from './tax/taxSummary';
 import type { TaxMonth, TaxSummary } from './tax/types';
+import { selectCountedTrades } from './trades/countedTrades';
 
 /** Every figure that derives from `records` as of `today`. */
 export interface Calculation {

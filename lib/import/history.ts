@@ -42,7 +42,7 @@ export function listImports(records: RecordSet): ImportEntry[] {
   );
 }
 
-/** A duplicate is saved only by the first import that has it, and leaves no trace in later ones. */
+/** A duplicate is saved only by the first import that has it, and later ones do not record it. */
 export function hasLaterImport(records: RecordSet, { importId }: ImportEntry): boolean {
   return listImports(records).findIndex((entry) => entry.importId === importId) > 0;
 }

@@ -9,13 +9,15 @@ import { useConfirmReset, useSignIn, useSignOut } from '@/lib/auth/useAccountMut
 import { useSession } from '@/lib/auth/useSession';
 import { parseExport } from '@/lib/domain/export/exportFile';
 import { DEFAULT_PORTFOLIO_ID } from '@/lib/domain/records';
+import { toTombstone } from '@/lib/domain/recordSet';
 import { ServicesProvider } from '@/lib/services/ServicesContext';
 import type { Services } from '@/lib/services/types';
 import { useUpdateFilters } from '@/lib/store/useFilters';
 import { useSettings, useUpdateSettings } from '@/lib/store/useSettings';
 import { useRecordSyncStatus, useSyncStatus } from '@/lib/sync/useSyncStatus';
 import { buildPortfolio, buildTrade } from '@/test/builders';
-import { TEST_CREDENTIALS, TestDevice } from '@/test/testDevice';
+import { TEST_CREDENTIALS } from '@/test/fakeApi';
+import { TestDevice } from '@/test/testDevice';
 
 import { DataProvider } from './DataProvider';
 import { useCalculation } from './useCalculation';
@@ -204,7 +206,7 @@ test('the default portfolio is selected after the selected one is deleted', asyn
   await act(() => result.current.writer.saveRecords([portfolio]));
   act(() => result.current.updateFilters({ selectedPortfolioId: portfolio.id }));
 
-  await act(() => result.current.writer.deleteRecords([portfolio]));
+  await act(() => result.current.writer.saveRecords([toTombstone(portfolio)]));
 
   expect(result.current.selectedPortfolio.id).toBe(DEFAULT_PORTFOLIO_ID);
 });

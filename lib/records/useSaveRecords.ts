@@ -2,14 +2,12 @@ import { useMemo } from 'react';
 
 import { useSessionManager } from '@/lib/auth/SessionManagerContext';
 import { InvalidRecordError } from '@/lib/domain/recordSchema';
-import { toTombstone } from '@/lib/domain/recordSet';
-import type { RecordDraft, SyncRecord } from '@/lib/domain/records';
+import type { RecordDraft } from '@/lib/domain/records';
 import { useServices } from '@/lib/services/ServicesContext';
 
 /** Each call is one transaction. When it rejects, nothing was saved. */
 export interface RecordWriter {
   saveRecords(drafts: readonly RecordDraft[]): Promise<void>;
-  deleteRecords(records: readonly SyncRecord[]): Promise<void>;
 }
 
 export function useSaveRecords(): RecordWriter {
@@ -26,6 +24,6 @@ export function useSaveRecords(): RecordWriter {
         throw error;
       }
     }
-    return { saveRecords, deleteRecords: (records) => saveRecords(records.map(toTombstone)) };
+    return { saveRecords };
   }, [errorReporter, sessionManager]);
 }

@@ -1,8 +1,8 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import type { PositionSortKey } from '@/lib/domain/portfolios/valuation';
 import { DEFAULT_PORTFOLIO_ID } from '@/lib/domain/records';
 import type { TradeFilter } from '@/lib/domain/trades/tradeList';
-import type { PositionSortKey } from '@/lib/domain/valuation';
 
 import { sessionEnded } from './sessionSlice';
 

@@ -4,10 +4,9 @@ import { ApiError } from '@/lib/api/apiError';
 import { openUserStore } from '@/lib/auth/openUserStore';
 import { createRecordSet } from '@/lib/domain/recordSet';
 import { buildTrade, createTestId } from '@/test/builders';
-import { createFakeApi } from '@/test/fakeApi';
+import { createFakeApi, TEST_CREDENTIALS } from '@/test/fakeApi';
 import { FakeServer } from '@/test/fakeServer';
 import { createSqlJsDatabaseService } from '@/test/sqlJsDatabase';
-import { TEST_CREDENTIALS } from '@/test/testDevice';
 
 import { replicateRecords } from './replication';
 

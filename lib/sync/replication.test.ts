@@ -2,12 +2,12 @@ import { ApiError } from '@/lib/api/apiError';
 import { getNoteId, getNoteTradeId } from '@/lib/domain/recordIds';
 import { toTombstone } from '@/lib/domain/recordSet';
 import { buildNote, buildNoteTrade, buildTrade } from '@/test/builders';
+import { TEST_CREDENTIALS } from '@/test/fakeApi';
 import {
   closeDevices,
   createRegisteredDevice,
   createSecondDevice,
   listServerRecords,
-  TEST_CREDENTIALS,
   TestDevice,
 } from '@/test/testDevice';
 

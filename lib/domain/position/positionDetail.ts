@@ -3,8 +3,8 @@ import { createAssetClassResolver } from '../instruments/assetClass';
 import { getHistory, getPosition } from '../ledger/queries';
 import type { Ledger, LedgerEntry, Position } from '../ledger/types';
 import { compareStrings } from '../ordering';
+import { type Valuation, valuePosition } from '../portfolios/valuation';
 import { DEFAULT_PORTFOLIO_ID, type CorporateAction, type Watch } from '../records';
-import { valuePosition, type Valuation } from '../valuation';
 
 export type PositionStatus = 'untraded' | 'open' | 'closed';
 

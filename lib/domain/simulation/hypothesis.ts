@@ -4,11 +4,11 @@ import {
   getTradePortfolioId,
   type Calculation,
 } from '../calculation';
-import { selectCountedTrades } from '../countedTrades';
 import { getMonthId, type IsoDate, type MonthId } from '../dates';
 import type { Ledger } from '../ledger/types';
 import type { Centavos } from '../money';
 import type { RecordSet } from '../records';
+import { selectCountedTrades } from '../trades/countedTrades';
 
 /** A paid month whose tax the hypothetical record would change. */
 export interface PaidMonthChange {

@@ -6,9 +6,9 @@ import type { Holding } from '../ledger/types';
 import { sumBy, type Centavos } from '../money';
 import { LOSS_POOLS, type RecordDraft, type Trade } from '../records';
 import { applyDrafts } from '../recordSet';
-import { getNextSequence } from '../sequence';
 import { EXEMPTION_LIMIT } from '../tax/rules';
 import type { TaxMonth } from '../tax/types';
+import { getNextSequence } from '../trades/sequence';
 
 export type SaleInput = Pick<
   Trade,

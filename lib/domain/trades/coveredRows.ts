@@ -1,7 +1,7 @@
 import { multiplyDivide } from '../money';
-import { subtractNoteTrades } from '../noteCoverage';
 import type { RecordDraft, RecordSet, Trade } from '../records';
 import { applyDrafts } from '../recordSet';
+import { subtractNoteTrades } from './noteCoverage';
 
 /**
  * A note's trade hides the spreadsheet rows that repeat it. Returns those rows without the quantity

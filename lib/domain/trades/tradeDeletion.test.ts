@@ -1,7 +1,7 @@
 import { buildNote, buildNoteTrade, buildRecordSet, buildTrade } from '@/test/builders';
 
-import { selectCountedTrades } from '../countedTrades';
 import { applyDrafts } from '../recordSet';
+import { selectCountedTrades } from './countedTrades';
 import { buildBulkDeletionDrafts, buildTradeDeletionDrafts } from './tradeDeletion';
 
 const NOTE = buildNote({ withheldTax: 1_50, dayTradeWithheldTax: 25_00 });

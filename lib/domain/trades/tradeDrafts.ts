@@ -1,7 +1,7 @@
 import { getFuturePointValue, getGrossAmount } from '../instruments/derivatives';
 import { CENTAVOS_PER_REAL, multiplyDivide, parseDecimal, type Centavos } from '../money';
 import type { DecimalString, RecordDraft, Trade } from '../records';
-import { getNextSequence } from '../sequence';
+import { getNextSequence } from './sequence';
 
 export type TradePricing = Pick<Trade, 'quantity' | 'unitPrice' | 'amount'>;
 

@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { ApiError } from '@/lib/api/apiError';
 import { setOnline, suspendRequests, submitCredentials } from '@/test/accountActions';
-import { renderApp, TEST_CREDENTIALS } from '@/test/renderApp';
+import { TEST_CREDENTIALS } from '@/test/fakeApi';
+import { renderApp } from '@/test/renderApp';
 import { fillField, pressButton, selectOption } from '@/test/screenActions';
 
 const { email } = TEST_CREDENTIALS;

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/lib/components/Text';
-import type { AllocationSlice } from '@/lib/domain/valuation';
+import type { AllocationSlice } from '@/lib/domain/portfolios/valuation';
 import { formatPercent } from '@/lib/i18n/formatNumber';
 import { ALLOCATION_COLORS } from '@/lib/theme/colors';
 import { radii, sizes, spacing } from '@/lib/theme/metrics';

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { ChangeLine } from '@/lib/components/ChangeLine';
 import { HeroAmount } from '@/lib/components/HeroAmount';
 import { Text } from '@/lib/components/Text';
-import type { PortfolioTotal } from '@/lib/domain/valuation';
+import type { PortfolioTotal } from '@/lib/domain/portfolios/valuation';
 import { spacing } from '@/lib/theme/metrics';
 
 export function PortfolioHero({ total }: { total: PortfolioTotal }): ReactElement {

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { LargeTitle } from '@/lib/components/LargeTitle';
 import { SectionHeading } from '@/lib/components/SectionHeading';
 import { Segments } from '@/lib/components/Segments';
-import { POSITION_SORT_KEYS } from '@/lib/domain/valuation';
+import { POSITION_SORT_KEYS } from '@/lib/domain/portfolios/valuation';
 import { SyncNotice } from '@/lib/features/shell/SyncNotice';
 import { useFilter, useUpdateFilters } from '@/lib/store/useFilters';
 import { spacing } from '@/lib/theme/metrics';

@@ -7,7 +7,7 @@ import { Badge } from '@/lib/components/Badge';
 import { Divider } from '@/lib/components/Divider';
 import { Text } from '@/lib/components/Text';
 import { useFormat } from '@/lib/components/useFormat';
-import type { ValuedPosition } from '@/lib/domain/valuation';
+import type { ValuedPosition } from '@/lib/domain/portfolios/valuation';
 import { MissingPurchaseBanner } from '@/lib/features/startingPoint/MissingPurchaseBanner';
 import { useTradeTerms } from '@/lib/features/trades/useTradeTerms';
 import { spacing } from '@/lib/theme/metrics';

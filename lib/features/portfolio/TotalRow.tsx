@@ -6,7 +6,7 @@ import { Amount } from '@/lib/components/Amount';
 import { Divider } from '@/lib/components/Divider';
 import { Text } from '@/lib/components/Text';
 import { useFormat } from '@/lib/components/useFormat';
-import type { PortfolioTotal } from '@/lib/domain/valuation';
+import type { PortfolioTotal } from '@/lib/domain/portfolios/valuation';
 import { borderWidths } from '@/lib/theme/metrics';
 
 import { RowChangeLine } from './RowChangeLine';

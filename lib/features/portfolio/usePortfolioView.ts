@@ -1,15 +1,15 @@
 import { useMemo } from 'react';
 
 import { getPortfolioLedger } from '@/lib/domain/calculation';
-import type { Portfolio, Watch } from '@/lib/domain/records';
 import {
-  sortPositionRows,
-  valuePortfolio,
   type PortfolioTotal,
   type PortfolioValuation,
-  type ValuedPosition,
   type PositionSortKey,
-} from '@/lib/domain/valuation';
+  sortPositionRows,
+  type ValuedPosition,
+  valuePortfolio,
+} from '@/lib/domain/portfolios/valuation';
+import type { Portfolio, Watch } from '@/lib/domain/records';
 import { useCalculation } from '@/lib/records/useCalculation';
 import { useSelectedPortfolio } from '@/lib/records/useSelectedPortfolio';
 import { useFilter } from '@/lib/store/useFilters';

@@ -6,7 +6,7 @@ import { LabelValueRow } from '@/lib/components/LabelValueRow';
 import { useFormat } from '@/lib/components/useFormat';
 import type { Holding } from '@/lib/domain/ledger/types';
 import type { Centavos } from '@/lib/domain/money';
-import { valuePosition } from '@/lib/domain/valuation';
+import { valuePosition } from '@/lib/domain/portfolios/valuation';
 import { useTradeTerms } from '@/lib/features/trades/useTradeTerms';
 import { formatPercent, UNDEFINED_VALUE } from '@/lib/i18n/formatNumber';
 import { getResultColor } from '@/lib/theme/colors';

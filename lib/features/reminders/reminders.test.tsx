@@ -3,7 +3,8 @@ import { Linking } from 'react-native';
 
 import { createMemoryNotifications } from '@/dev/services/memoryNotifications';
 import { loadSession } from '@/lib/auth/sessionStorage';
-import { renderApp, TEST_CREDENTIALS } from '@/test/renderApp';
+import { TEST_CREDENTIALS } from '@/test/fakeApi';
+import { renderApp } from '@/test/renderApp';
 import { buildSwingTrade, buildTaxableMonth } from '@/test/roundTrips';
 import { pressButton, selectOption, toggleSwitch } from '@/test/screenActions';
 import { createTestServices } from '@/test/testServices';

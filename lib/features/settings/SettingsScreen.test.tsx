@@ -4,7 +4,8 @@ import { ApiError } from '@/lib/api/apiError';
 import { parseExport } from '@/lib/domain/export/exportFile';
 import { addTrade, openSettingsTab, setOnline } from '@/test/accountActions';
 import { buildTrade } from '@/test/builders';
-import { renderApp, TEST_CREDENTIALS } from '@/test/renderApp';
+import { TEST_CREDENTIALS } from '@/test/fakeApi';
+import { renderApp } from '@/test/renderApp';
 import { fillField, openTab, pressButton, selectOption, toggleSwitch } from '@/test/screenActions';
 import { listServerRecords } from '@/test/serverRecords';
 

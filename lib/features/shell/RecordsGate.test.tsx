@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { openSettingsTab, submitCredentials, suspendRequests } from '@/test/accountActions';
-import { renderApp, TEST_CREDENTIALS } from '@/test/renderApp';
+import { TEST_CREDENTIALS } from '@/test/fakeApi';
+import { renderApp } from '@/test/renderApp';
 import { pressButton } from '@/test/screenActions';
 import { createTestServices } from '@/test/testServices';
 

@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { loadSession } from '@/lib/auth/sessionStorage';
 import { addTrade, openSettingsTab, setOnline } from '@/test/accountActions';
-import { renderApp, TEST_CREDENTIALS } from '@/test/renderApp';
+import { TEST_CREDENTIALS } from '@/test/fakeApi';
+import { renderApp } from '@/test/renderApp';
 import { fillField, pressButton } from '@/test/screenActions';
 import { listServerRecords } from '@/test/serverRecords';
 

@@ -2,7 +2,8 @@ import { act, screen } from '@testing-library/react-native';
 
 import { ApiError } from '@/lib/api/apiError';
 import { addTrade, setOnline } from '@/test/accountActions';
-import { renderApp, TEST_CREDENTIALS } from '@/test/renderApp';
+import { TEST_CREDENTIALS } from '@/test/fakeApi';
+import { renderApp } from '@/test/renderApp';
 import { pressButton } from '@/test/screenActions';
 import { createTestServices } from '@/test/testServices';
 

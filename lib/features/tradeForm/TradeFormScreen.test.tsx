@@ -10,7 +10,8 @@ import {
   buildPurchase,
   buildSale,
 } from '@/test/builders';
-import { renderApp, TEST_CREDENTIALS } from '@/test/renderApp';
+import { TEST_CREDENTIALS } from '@/test/fakeApi';
+import { renderApp } from '@/test/renderApp';
 import { pasteIntoFields, pressButton, selectDate, selectOption } from '@/test/screenActions';
 import { listServerRecords } from '@/test/serverRecords';
 import type { TestServices } from '@/test/testServices';

@@ -50,7 +50,7 @@ describe('a spot note, from PDF to saved records', () => {
     expect(records.trade).toMatchObject([{ ticker, quantity: 100, amount: 1_000_00 }]);
   });
 
-  it("reads Rico's older print, whose words run together", async () => {
+  it("reads Rico's older print, which has no spaces between words", async () => {
     const pages = layOutNote({
       broker: RICO,
       lines: [buildLine({ side: 'sell', security: 'SIDNACIONAL  ON', flags: 'H#' })],

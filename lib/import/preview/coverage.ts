@@ -1,5 +1,5 @@
-import { subtractNoteTrades } from '@/lib/domain/noteCoverage';
 import type { Trade } from '@/lib/domain/records';
+import { subtractNoteTrades } from '@/lib/domain/trades/noteCoverage';
 
 import type { TradePreview } from './types';
 

@@ -4,7 +4,7 @@ import { createTradePool, findRelatedTrade, takeIdenticalTrade } from './tradeMa
 
 /**
  * Gives each of a note's `lines` the portfolio of the trade that it replaces. Otherwise a purchase
- * would move to the import's portfolio and leave its sale behind as a short position.
+ * would move to the import's portfolio and leave its sale as a short position.
  */
 export function inheritPortfolios(
   lines: readonly RecordDraft<'trade'>[],

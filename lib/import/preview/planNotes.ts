@@ -1,5 +1,5 @@
 import type { RecordDraft } from '@/lib/domain/records';
-import { createSequenceAllocator } from '@/lib/domain/sequence';
+import { createSequenceAllocator } from '@/lib/domain/trades/sequence';
 import type { ParsedNote } from '@/lib/import/notes/types';
 
 import { createDeletedLineFinder, type DeletedLineFinder } from './deletedLines';

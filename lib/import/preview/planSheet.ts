@@ -1,5 +1,5 @@
 import type { RecordDraft, Trade } from '@/lib/domain/records';
-import { createSequenceAllocator } from '@/lib/domain/sequence';
+import { createSequenceAllocator } from '@/lib/domain/trades/sequence';
 import type { ParsedTradesSheet } from '@/lib/import/sheets/types';
 
 import { type FilePlan, isBlocked, setQuestions } from './filePlan';

@@ -37,11 +37,7 @@ function checkCandidate(
   scope: ProposalScope,
 ): Proposal {
   const { draft, editableFields } = candidate;
-  const source = {
-    id: draft.id,
-    rowNumbers: event.rows.map((row) => row.rowNumber),
-    reportedQuantity: event.quantity,
-  };
+  const source = { id: draft.id, reportedQuantity: event.quantity };
   // The holding already includes a saved action, so a ratio derived from it would be wrong.
   const savedRecord = scope.matchDuplicate(draft);
   if (savedRecord !== undefined) {

@@ -1,4 +1,3 @@
-import { selectCountedTrades } from '@/lib/domain/countedTrades';
 import type { IsoDate } from '@/lib/domain/dates';
 import { createAssetClassResolver } from '@/lib/domain/instruments/assetClass';
 import { buildLedger } from '@/lib/domain/ledger/buildLedger';
@@ -6,6 +5,7 @@ import { getPosition } from '@/lib/domain/ledger/queries';
 import type { ActionRefusal, Ledger } from '@/lib/domain/ledger/types';
 import type { CorporateAction, RecordDraft, RecordSet, Trade } from '@/lib/domain/records';
 import { compareTrades, toUnsavedRecord } from '@/lib/domain/recordSet';
+import { selectCountedTrades } from '@/lib/domain/trades/countedTrades';
 
 import type { ProposalDraft } from './types';
 

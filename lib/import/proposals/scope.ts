@@ -4,7 +4,7 @@ import { createAssetClassResolver } from '@/lib/domain/instruments/assetClass';
 import { normalizeTicker } from '@/lib/domain/instruments/ticker';
 import { createRowIdGenerator } from '@/lib/domain/recordIds';
 import type { AssetClass } from '@/lib/domain/records';
-import { createSequenceAllocator } from '@/lib/domain/sequence';
+import { createSequenceAllocator } from '@/lib/domain/trades/sequence';
 import type { SkipReason } from '@/lib/import/sheets/types';
 
 import { createDuplicateMatcher } from './duplicates';

@@ -31,7 +31,6 @@ export type ProposalDraft = RecordDraft<'corporateAction' | 'income' | 'trade'>;
 export interface Proposal {
   /** Depends only on the file's rows, so edits do not change it. */
   id: string;
-  rowNumbers: number[];
   /** The record with its defaults and the user's edits. An unknown `ticker` is empty. */
   draft: ProposalDraft;
   /** The fields to show for confirmation. Income has none. */

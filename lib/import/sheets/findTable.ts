@@ -96,7 +96,7 @@ export function findTable(grids: readonly Grid[]): Table {
   if (match === undefined) {
     throw new ImportError(grids.some(isPositionReport) ? 'positionReport' : 'unknownSheet');
   }
-  // A second worksheet can be more trades or a backup of the first, and the file does not indicate which.
+  // A second worksheet is ambiguous: it can hold more trades or a backup of the first.
   if (matches.length > 1) {
     throw new ImportError('multipleSheets', {}, `${matches.length} worksheets have a B3 header`);
   }

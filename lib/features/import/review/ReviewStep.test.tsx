@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { selectCountedTrades } from '@/lib/domain/countedTrades';
+import { selectCountedTrades } from '@/lib/domain/trades/countedTrades';
 import { buildPurchase } from '@/test/builders';
 import {
   AMBIGUOUS_NAME_NOTE,

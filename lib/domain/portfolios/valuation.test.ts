@@ -1,6 +1,6 @@
 import { buildWatch } from '@/test/builders';
 
-import type { Holding } from './ledger/types';
+import type { Holding } from '../ledger/types';
 import { sortPositionRows, valuePortfolio, valuePosition } from './valuation';
 
 function buildHolding(ticker: string, quantity: number, investedAmount: number): Holding {

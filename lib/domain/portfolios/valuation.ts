@@ -1,9 +1,9 @@
-import type { Timestamp } from './dates';
-import { getGrossAmount } from './instruments/derivatives';
-import { compareTickers } from './instruments/ticker';
-import type { Holding } from './ledger/types';
-import { sumBy, type Centavos } from './money';
-import type { Watch } from './records';
+import type { Timestamp } from '../dates';
+import { getGrossAmount } from '../instruments/derivatives';
+import { compareTickers } from '../instruments/ticker';
+import type { Holding } from '../ledger/types';
+import { sumBy, type Centavos } from '../money';
+import type { Watch } from '../records';
 
 export const POSITION_SORT_KEYS = ['value', 'result', 'ticker'] as const;
 

@@ -1,5 +1,5 @@
-import { type Centavos, multiplyDivide } from './money';
-import type { Trade } from './records';
+import { type Centavos, multiplyDivide } from '../money';
+import type { Trade } from '../records';
 
 /** The part of a trade that is not matched yet. */
 interface Balance {

@@ -1,5 +1,5 @@
-import type { IsoDate } from './dates';
-import type { Trade } from './records';
+import type { IsoDate } from '../dates';
+import type { Trade } from '../records';
 
 /** Returns a function that allocates each date's next `sequence`, continuing from those in `trades`. */
 export function createSequenceAllocator(trades: readonly Trade[]): (date: IsoDate) => number {

@@ -1,5 +1,5 @@
+import type { Note, Trade } from '../records';
 import { subtractNoteTrades } from './noteCoverage';
-import type { Note, Trade } from './records';
 
 /**
  * Returns the trades that enter the figures, in their input order. It leaves out manual trades
