@@ -1,8 +1,12 @@
 import type { Page } from '@playwright/test';
 
+import { PURCHASE_NOTE, SALE_NOTE } from '@/test/importFixtures';
+import { buildNotePdf } from '@/test/notePdf/buildNotePdf';
+
+import { chooseFiles } from '../support/chooseFiles';
 import { DETAIL_SCREENS, openDemoAccount, TAB_SCREENS, visitScreens } from '../support/demoTour';
-import { expect, test } from '../support/fixtures';
-import { pressButton } from '../support/pageActions';
+import { expect, openApp, test } from '../support/fixtures';
+import { pressButton, selectOption } from '../support/pageActions';
 import { captureScreen } from '../support/screenshot';
 
 const AMOUNT_PATTERN = /R\$\s*\d[\d.]*(,\d+)?/g;
@@ -42,4 +46,31 @@ test('no text or accessibility label outside forms reveals a hidden amount', asy
     },
     expectNoAmount,
   );
+});
+
+test('the other parts of the annual report hide amounts', async ({ page }) => {
+  await openDemoAccount(page);
+  await pressButton(page, 'Ocultar valores');
+  await visitScreens(page, [{ name: 'annual-report', path: '/annual-report/2026' }], async () => {
+    for (const partName of ['Rendas', 'Meses', 'Imposto']) {
+      await selectOption(page, partName);
+      await expect(page.getByRole('radio', { name: partName })).toBeChecked();
+      expect(await findVisibleAmounts(page), partName).toEqual([]);
+    }
+  });
+});
+
+test('the review and result of an import hide amounts', async ({ page }) => {
+  await openApp(page);
+  await pressButton(page, 'Ocultar valores');
+  await pressButton(page, 'Importar');
+  await chooseFiles(page, 'Nota de corretagem', {
+    'notas.pdf': await buildNotePdf([PURCHASE_NOTE, SALE_NOTE]),
+  });
+  await expect(page.getByText('operações novas')).toBeVisible();
+  expect(await findVisibleAmounts(page)).toEqual([]);
+
+  await pressButton(page, 'Importar 3 operações');
+  await expect(page.getByText('operações importadas')).toBeVisible();
+  expect(await findVisibleAmounts(page)).toEqual([]);
 });

@@ -45,16 +45,17 @@ export function ChangedPositionRow({ position }: { position: ChangedPosition }):
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.md,
+    columnGap: spacing.md,
     paddingVertical: spacing.row,
   },
-  texts: { flex: 1, gap: spacing.xxs },
+  texts: { flexGrow: 1, maxWidth: '100%', gap: spacing.xxs },
   tickerRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: spacing.sm,
   },
-  figures: { alignItems: 'flex-end', gap: spacing.xxs, maxWidth: '60%' },
+  figures: { marginLeft: 'auto', maxWidth: '100%', alignItems: 'flex-end', gap: spacing.xxs },
 });
