@@ -1,26 +1,14 @@
 import { readFile } from 'node:fs/promises';
-
 import type { Page } from '@playwright/test';
 
 import type { Credentials } from '@/lib/api/types';
 
 import { API_LOG_PATH } from './environment';
 import { expect } from './fixtures';
-
-export async function pressButton(page: Page, name: string | RegExp) {
-  await page.getByRole('button', { name, exact: true }).click();
-}
-
-export async function fillField(page: Page, name: string, text: string) {
-  await page.getByRole('textbox', { name, exact: true }).fill(text);
-}
-
-export async function openTab(page: Page, name: string) {
-  await page.getByRole('tab', { name }).click();
-}
+import { fillField, openTab, pressButton, selectOption } from './pageActions';
 
 export async function submitCredentials(page: Page, mode: string, credentials: Credentials) {
-  await page.getByRole('radio', { name: mode }).click();
+  await selectOption(page, mode);
   await fillField(page, 'E-mail', credentials.email);
   await fillField(page, 'Senha', credentials.password);
   await pressButton(page, mode);

@@ -6,7 +6,7 @@ import type { ColorName } from '@/lib/theme/colors';
 import { spacing } from '@/lib/theme/metrics';
 
 import { Icon, type IconName } from './Icon';
-import { Pressable } from './Pressable';
+import { OptionalPressable } from './OptionalPressable';
 import { Text } from './Text';
 import { useIsLargeText } from './useIsLargeText';
 
@@ -44,8 +44,15 @@ export function LabelValueRow({
   const labelColor = isEmphasized ? 'textPrimary' : 'textSubtle';
   const isLargeText = useIsLargeText();
   const columnBasis = operator === undefined ? styles.labelBasis : styles.operatorBasis;
-  const content = (
-    <>
+  const changeProps = isChanged &&
+    !onPress && {
+      role: 'group' as const,
+      'aria-label': t('amounts.change', { label, before: previousValue, after: value }),
+      accessibilityHint: hint,
+    };
+
+  return (
+    <OptionalPressable {...changeProps} onPress={onPress} style={rowStyle}>
       <View style={[styles.leading, isLargeText ? styles.contentBasis : columnBasis]}>
         {operator !== undefined && (
           <Text variant="value" color={labelColor} align="center" style={styles.operator}>
@@ -87,25 +94,7 @@ export function LabelValueRow({
           <Icon name={actionIcon} size="sm" color="textSubtle" />
         )}
       </View>
-    </>
-  );
-
-  const changeProps = isChanged && {
-    role: 'group' as const,
-    'aria-label': t('amounts.change', { label, before: previousValue, after: value }),
-    accessibilityHint: hint,
-  };
-
-  if (!onPress)
-    return (
-      <View accessible {...changeProps} style={rowStyle}>
-        {content}
-      </View>
-    );
-  return (
-    <Pressable onPress={() => onPress()} style={rowStyle}>
-      {content}
-    </Pressable>
+    </OptionalPressable>
   );
 }
 

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { View, type AccessibilityProps, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Pressable } from './Pressable';
 
-interface OptionalPressableProps {
+interface OptionalPressableProps extends AccessibilityProps {
   onPress?: () => void;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;

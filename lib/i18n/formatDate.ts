@@ -39,6 +39,12 @@ export function formatDate(date: IsoDate): string {
   return `${day}/${month}/${year}`;
 }
 
+/** `04/01/2027 – 29/01/2027`, or one date when both are equal. */
+export function formatDateRange(firstDate: IsoDate, lastDate: IsoDate): string {
+  if (firstDate === lastDate) return formatDate(firstDate);
+  return `${formatDate(firstDate)} – ${formatDate(lastDate)}`;
+}
+
 /** `29/01`. */
 export function formatDayMonth(date: IsoDate): string {
   const [, month, day] = date.split('-');

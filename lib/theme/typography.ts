@@ -43,7 +43,6 @@ export const typography = {
   },
   mono: { fontFamily: mono, fontSize: 13, lineHeight: 18, letterSpacing: 0 },
   monoStrong: { fontFamily: monoBold, fontSize: 16, lineHeight: 22, letterSpacing: 0 },
-  monoSmall: { fontFamily: mono, fontSize: 11, lineHeight: 16, letterSpacing: 0 },
   monoOverline: {
     fontFamily: monoBold,
     fontSize: 11,

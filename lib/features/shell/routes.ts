@@ -7,7 +7,6 @@ import type { LossPool, Side, TradeType } from '@/lib/domain/records';
 export const SIGN_IN_PATH = '/sign-in';
 export const RESET_PASSWORD_PATH = '/reset-password';
 export const PORTFOLIO_PATH = '/';
-export const TRADES_PATH = '/trades';
 export const TAX_PATH = '/tax';
 export const PERFORMANCE_PATH = '/performance';
 export const SETTINGS_PATH = '/settings';

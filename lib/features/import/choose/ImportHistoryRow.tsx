@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/lib/components/IconButton';
 import { ListRow } from '@/lib/components/ListRow';
 import { getBrokerName } from '@/lib/domain/brokers';
-import { formatTimestamp } from '@/lib/i18n/formatDate';
+import { formatDateRange, formatTimestamp } from '@/lib/i18n/formatDate';
+import { joinFacts } from '@/lib/i18n/joinFacts';
 import type { ImportEntry } from '@/lib/import/history';
 
-import { formatDateRange, joinFacts } from '../factText';
 import { describeEntry } from './describeEntry';
 
 interface ImportHistoryRowProps {

@@ -6,8 +6,8 @@ import { Card } from '@/lib/components/Card';
 import { ConfirmSheet } from '@/lib/components/sheet/ConfirmSheet';
 import { Text } from '@/lib/components/Text';
 import { useFormat } from '@/lib/components/useFormat';
-import { formatDateRange } from '@/lib/features/import/factText';
 import { useSaveAction } from '@/lib/features/shell/useSaveAction';
+import { formatDateRange } from '@/lib/i18n/formatDate';
 import { buildUndoDrafts, hasLaterImport, type ImportEntry } from '@/lib/import/history';
 import { useRecords } from '@/lib/records/useRecords';
 

@@ -1,8 +1,7 @@
 import type { TFunction } from 'i18next';
 
+import { joinFacts } from '@/lib/i18n/joinFacts';
 import type { ImportEntry } from '@/lib/import/history';
-
-import { joinFacts } from '../factText';
 
 /** `2 notas · 12 operações`. */
 export function describeEntry(entry: ImportEntry, t: TFunction<'import'>): string {

@@ -6,11 +6,11 @@ import { Banner } from '@/lib/components/Banner';
 import { IconTile } from '@/lib/components/IconTile';
 import { Text } from '@/lib/components/Text';
 import { sumBy } from '@/lib/domain/money';
+import { joinFacts } from '@/lib/i18n/joinFacts';
 import type { ImportPreview } from '@/lib/import/preview/types';
 import { spacing } from '@/lib/theme/metrics';
 
 import { CountHeadline } from './CountHeadline';
-import { joinFacts } from '../factText';
 import { countUnresolvedProposals } from './proposalStatus';
 import type { ReviewStatus } from './reviewStatus';
 

@@ -4,9 +4,9 @@ import { useFormat } from '@/lib/components/useFormat';
 import type { RecordDraft } from '@/lib/domain/records';
 import { formatDate } from '@/lib/i18n/formatDate';
 import { formatDecimal, formatQuantity } from '@/lib/i18n/formatNumber';
+import { joinFacts } from '@/lib/i18n/joinFacts';
 import type { Proposal } from '@/lib/import/proposals/types';
 
-import { joinFacts } from '../factText';
 import { useTradeDescription } from './rows/useTradeDescription';
 
 interface ProposalText {

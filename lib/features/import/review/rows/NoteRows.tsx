@@ -8,10 +8,10 @@ import { ListRow } from '@/lib/components/ListRow';
 import { useFormat } from '@/lib/components/useFormat';
 import type { RecordDraft } from '@/lib/domain/records';
 import { formatDate } from '@/lib/i18n/formatDate';
+import { joinFacts } from '@/lib/i18n/joinFacts';
 import type { SkippedNoteLine } from '@/lib/import/notes/types';
 import { spacing } from '@/lib/theme/metrics';
 
-import { joinFacts } from '../../factText';
 import { CardHeader } from './CardHeader';
 
 interface NoteProps {

@@ -7,10 +7,10 @@ import { Banner } from '@/lib/components/Banner';
 import { ListRow } from '@/lib/components/ListRow';
 import { Switch } from '@/lib/components/Switch';
 import { TextLink } from '@/lib/components/TextLink';
+import { joinFacts } from '@/lib/i18n/joinFacts';
 import type { Proposal } from '@/lib/import/proposals/types';
 import { spacing } from '@/lib/theme/metrics';
 
-import { joinFacts } from '../../factText';
 import { isUnresolvedProposal } from '../proposalStatus';
 import { useProposalText } from '../useProposalText';
 

@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Trade } from '@/lib/domain/records';
 import { useTradeTerms } from '@/lib/features/trades/useTradeTerms';
 import { formatQuantity } from '@/lib/i18n/formatNumber';
-
-import { joinFacts } from '../../factText';
+import { joinFacts } from '@/lib/i18n/joinFacts';
 
 type TradeTerms = Pick<Trade, 'side' | 'quantity' | 'unitPrice'> & { ticker: string | null };
 

@@ -7,9 +7,9 @@ import { Card } from '@/lib/components/Card';
 import { Sheet } from '@/lib/components/sheet/Sheet';
 import { Text } from '@/lib/components/Text';
 import { formatQuantity } from '@/lib/i18n/formatNumber';
+import { joinFacts } from '@/lib/i18n/joinFacts';
 import type { Proposal, ProposalEdit } from '@/lib/import/proposals/types';
 
-import { joinFacts } from '../../factText';
 import { useProposalText } from '../useProposalText';
 import { ProposalFields } from './ProposalFields';
 import { createProposalEdit, createProposalSchema, getInitialValues } from './proposalForm';
