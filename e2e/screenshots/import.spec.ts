@@ -94,7 +94,7 @@ test('questions and replacements', async ({ page }) => {
   await page.getByRole('textbox', { name: 'Ativo' }).fill('pazl11');
   await captureAfter(page, 'Código do ativo', 'ticker-sheet');
   await pressButton(page, 'Confirmar');
-  await captureAfter(page, 'Que tipo de ativo é PAZL11?', 'class-question', { width: 320 });
+  await captureAfter(page, 'Qual é a classe de PAZL11?', 'class-question', { width: 320 });
   await pressButton(page, 'Cancelar');
   await captureAfter(page, 'Descartar esta importação?', 'discard');
 });

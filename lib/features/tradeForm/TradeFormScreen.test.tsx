@@ -86,7 +86,7 @@ describe('new trade', () => {
     ['date=2027-01-11', {}, 'A data não pode estar no futuro.'],
     ['', { Ativo: 'DI1F28' }, /^Este contrato futuro não é calculado/],
     ['', { Ativo: 'WINFUT' }, /^Inclua o mês e o ano/],
-    ['', { Ativo: 'ZZZZ11' }, 'Escolha o tipo do ativo.'],
+    ['', { Ativo: 'ZZZZ11' }, 'Escolha a classe do ativo.'],
     ['', { Quantidade: '100000000' }, /^O total não pode passar de/],
     ['tradeType=exercise&exercisedTicker=VALE3', {}, /^Informe uma opção/],
     ['tradeType=exercise&exercisedTicker=PETR2&side=sell', {}, /^Uma subscrição é sempre/],
