@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -17,15 +17,19 @@ import { CardSegment } from '../CardSegment';
 
 interface FileProgressRowProps {
   fileName: string;
-  fileIndex: number;
-  progress: ReadProgress;
+  isFinished: boolean;
+  /** Null unless this file is being read, so that a progress event renders one row. */
+  progress: ReadProgress | null;
 }
 
-function FileProgressRow({ fileName, fileIndex, progress }: FileProgressRowProps): ReactElement {
+const FileProgressRow = memo(function FileProgressRow({
+  fileName,
+  isFinished,
+  progress,
+}: FileProgressRowProps): ReactElement {
   const { t } = useTranslation('import');
-  const { pages } = progress;
-  const isFinished = fileIndex < progress.fileIndex;
-  const isActive = fileIndex === progress.fileIndex;
+  const pages = progress?.pages;
+  const isActive = progress !== null;
   const activeStatus = pages ? t('read.page', { ...pages }) : t('read.opening');
   const inactiveStatus = t(isFinished ? 'read.finished' : 'read.queued');
   return (
@@ -49,7 +53,7 @@ function FileProgressRow({ fileName, fileIndex, progress }: FileProgressRowProps
       </View>
     </View>
   );
-}
+});
 
 interface ReadStepProps {
   fileNames: string[];
@@ -78,7 +82,11 @@ export function ReadStep({ fileNames, progress, onCancel }: ReadStepProps): Reac
       }
       renderItem={({ item, index }) => (
         <CardSegment isFirst={index === 0} isLast={index === fileCount - 1}>
-          <FileProgressRow fileName={item} fileIndex={index} progress={progress} />
+          <FileProgressRow
+            fileName={item}
+            isFinished={index < progress.fileIndex}
+            progress={index === progress.fileIndex ? progress : null}
+          />
         </CardSegment>
       )}
     />
