@@ -1,21 +1,12 @@
-import { screen, userEvent } from '@testing-library/react-native';
-
 import { openRecordStore, RecordStore } from '@/lib/db/recordStore';
 import type { SyncRecord } from '@/lib/domain/records';
 
 import { TEST_CREDENTIALS } from './fakeApi';
 import { createPickedFile } from './importer';
 import { renderApp } from './renderApp';
+import { pressButton } from './screenActions';
 
 export const EMPTY_HISTORY_TEXT = 'Cada importação aparece aqui e pode ser desfeita.';
-
-export async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
-export function findHeading(name: string) {
-  return screen.findByRole('heading', { name });
-}
 
 export async function openImport(records: readonly SyncRecord[] = []) {
   const services = await renderApp({ path: '/import', records });

@@ -6,9 +6,9 @@ import { Icon, type IconName } from '@/lib/components/Icon';
 import { Pressable } from '@/lib/components/Pressable';
 import { Text } from '@/lib/components/Text';
 import { radii, spacing } from '@/lib/theme/metrics';
-import { maxFontScales } from '@/lib/theme/typography';
 
 import { FieldFrame, type FieldProps } from './FieldFrame';
+import { FieldLabel } from './FieldLabel';
 
 interface PickerFieldProps extends FieldProps {
   text: string | null;
@@ -38,14 +38,7 @@ export function PickerField({
         onPress={onPress}
         style={styles.button}
       >
-        <Text
-          variant="overline"
-          color="textSubtle"
-          numberOfLines={1}
-          maxFontSizeMultiplier={maxFontScales.compact}
-        >
-          {label}
-        </Text>
+        <FieldLabel label={label} />
         <View style={styles.valueRow}>
           <Text
             variant="input"

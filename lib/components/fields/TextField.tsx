@@ -15,6 +15,7 @@ import { useTheme } from '@/lib/theme/ThemeProvider';
 import { maxFontScales, typography } from '@/lib/theme/typography';
 
 import { FieldFrame, type FieldProps } from './FieldFrame';
+import { FieldLabel } from './FieldLabel';
 import { useAutoFocus } from './useAutoFocus';
 
 export interface TextFieldProps
@@ -70,14 +71,7 @@ export function TextField({
       style={style}
     >
       <View aria-hidden style={styles.label}>
-        <Text
-          variant="overline"
-          color="textSubtle"
-          numberOfLines={1}
-          maxFontSizeMultiplier={maxFontScales.compact}
-        >
-          {label}
-        </Text>
+        <FieldLabel label={label} />
       </View>
       {prefix ? (
         <Text variant={variant} color="textSubtle" style={[styles.prefix, valuePadding]}>

@@ -10,6 +10,7 @@ import {
   buildPurchase,
   buildSale,
 } from '@/test/builders';
+import { failNextSave } from '@/test/failNextSave';
 import { TEST_CREDENTIALS } from '@/test/fakeApi';
 import { renderApp } from '@/test/renderApp';
 import { pasteIntoFields, pressButton, selectDate, selectOption } from '@/test/screenActions';
@@ -181,7 +182,7 @@ describe('new trade', () => {
 
   it('keeps the input for a retry after a failed save', async () => {
     const services = await openForm(VALID_QUERY);
-    jest.spyOn(RecordStore.prototype, 'saveRecords').mockRejectedValueOnce(new Error('Disk full'));
+    failNextSave();
 
     await pasteIntoFields({ Quantidade: '700' });
     await pressButton('Salvar');

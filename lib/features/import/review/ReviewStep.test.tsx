@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { selectCountedTrades } from '@/lib/domain/trades/countedTrades';
@@ -11,8 +11,15 @@ import {
   THREE_TRADE_ROWS,
   UNKNOWN_NAME_NOTE,
 } from '@/test/importFixtures';
-import { EMPTY_HISTORY_TEXT, findHeading, openImport, pressButton } from '@/test/importScreen';
+import { EMPTY_HISTORY_TEXT, openImport } from '@/test/importScreen';
 import { buildNotePdf } from '@/test/notePdf/buildNotePdf';
+import {
+  fillField,
+  findHeading,
+  pressButton,
+  selectOption,
+  toggleSwitch,
+} from '@/test/screenActions';
 import {
   buildMovementsSheet,
   buildTradesSheet,
@@ -24,15 +31,6 @@ const HOLDINGS = [
   buildPurchase('2026-10-05', 500, 1000, { ticker: 'ITSA4' }),
   buildPurchase('2026-10-05', 150, 900, { ticker: 'BRML3' }),
 ];
-
-async function pressRole(role: 'radio' | 'switch', name: string | RegExp) {
-  await userEvent.press(await screen.findByRole(role, { name }));
-}
-
-async function fillField(label: string, text: string) {
-  const field = await screen.findByLabelText(label);
-  await act(async () => fireEvent.changeText(field, text));
-}
 
 async function confirmImport() {
   await pressButton(/^Importar \d/);
@@ -48,7 +46,7 @@ async function reviewMovements(rows: MovementRowInput[], records = HOLDINGS) {
 async function answerAmbiguousName() {
   const importScreen = await openImport();
   await importScreen.pickFiles(await buildNotePdf([AMBIGUOUS_NAME_NOTE]));
-  await pressRole('radio', 'GOGL34');
+  await selectOption('GOGL34');
   return importScreen;
 }
 
@@ -109,7 +107,7 @@ describe('notes and spreadsheets', () => {
     const { pickFiles, getSavedRecords } = await openImport([manualTrade]);
     await pickFiles(await buildNotePdf([PURCHASE_NOTE]));
 
-    if (isKept) await pressRole('switch', /Substituir PETR4/);
+    if (isKept) await toggleSwitch(/Substituir PETR4/);
     await confirmImport();
 
     const { trade, note } = await getSavedRecords();
@@ -133,7 +131,7 @@ describe('questions', () => {
     await pressButton('Informar código');
     await fillField('Ativo', 'pazl11');
     await pressButton('Confirmar');
-    await pressRole('radio', 'FII');
+    await selectOption('FII');
     await confirmImport();
 
     const { instrument } = await getSavedRecords();
@@ -177,13 +175,13 @@ describe('questions', () => {
 });
 
 describe('Movimentação', () => {
-  it('leaves out a proposal that is switched off', async () => {
+  it('omits a proposal that is switched off', async () => {
     const { getSavedRecords } = await reviewMovements([
       MOVEMENT_ROWS.dividend,
       MOVEMENT_ROWS.split,
     ]);
 
-    await pressRole('switch', /WEGE3/);
+    await toggleSwitch(/WEGE3/);
     await confirmImport();
 
     const { corporateAction, income } = await getSavedRecords();
