@@ -1,3 +1,5 @@
+import { createContext, useContext } from 'react';
+
 import { createRecordSet, DEFAULT_PORTFOLIO } from '@/lib/domain/recordSet';
 import type { RecordSet } from '@/lib/domain/records';
 
@@ -5,7 +7,13 @@ import { useRecordStoreSelector } from './useRecordStoreSelector';
 
 export const UNLOADED_RECORDS = createRecordSet([DEFAULT_PORTFOLIO]);
 
+export const RetainedRecordsContext = createContext<RecordSet | null>(null);
+
 /** Holds only the default portfolio until `useRecordsStatus` leaves `loading`. */
 export function useRecords(): RecordSet {
-  return useRecordStoreSelector((store) => store.getSnapshot().records, UNLOADED_RECORDS);
+  const retainedRecords = useContext(RetainedRecordsContext);
+  return useRecordStoreSelector(
+    (store) => retainedRecords ?? store.getSnapshot().records,
+    UNLOADED_RECORDS,
+  );
 }
