@@ -90,7 +90,7 @@ export function StatCell({
   const alignment = useContext(LabelAlignmentContext);
   return (
     <OptionalPressable onPress={onPress} style={styles.cell}>
-      <View onLayout={onLayout} style={{ minHeight: alignment.minHeight }}>
+      <View testID="stat-label" onLayout={onLayout} style={{ minHeight: alignment.minHeight }}>
         <View onLayout={alignment.onLayout} style={styles.labelRow}>
           <Text variant="caption" color="textSubtle" style={styles.label}>
             {label}
