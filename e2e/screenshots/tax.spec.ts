@@ -75,7 +75,7 @@ test('tax month that is due', async ({ page }) => {
   await captureScreen(page, 'tax-month');
   await captureScreen(page, 'tax-month-full', { height: 3000 });
   await captureSheet(page, 'Marcar como pago', 'tax-mark-paid');
-  await captureSheet(page, /^= Imposto R\$/, 'tax-figure-explanation');
+  await captureSheet(page, /^= Imposto R\$\s438,00/, 'tax-figure-explanation');
   await captureSheet(page, /^Sobre vendas/, 'tax-withheld');
   await pressButton(page, 'Ver 3 operações');
   await captureScreen(page, 'tax-month-trades');
