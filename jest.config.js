@@ -1,3 +1,7 @@
+const { availableParallelism } = require('node:os');
+
+const MAX_WORKER_COUNT = 4;
+
 const ES_MODULE_PACKAGES = [
   '(jest-)?react-native[^/]*',
   '@react-native[^/]*',
@@ -37,11 +41,15 @@ const sharedConfig = {
 
 module.exports = {
   testTimeout: 60_000,
+  // A worker's heap grows with each screen test file, so both settings bound the memory.
+  maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
+  workerIdleMemoryLimit: '1GB',
   projects: [
     {
       ...sharedConfig,
       displayName: 'unit',
       testMatch: ['**/*.test.ts', '!**/*.server.test.ts'],
+      setupFiles: ['<rootDir>/test/setUpPdfjs.ts'],
     },
     {
       ...sharedConfig,

@@ -49,7 +49,11 @@ export default defineConfig({
     {
       command: `mkdir -p .expo && npm run --silent dev:server > ${API_LOG_PATH}`,
       url: `${API_URL}/health`,
-      env: { API_PORT: String(API_PORT), DATABASE_URL: getTestDatabaseUrl('darfeito_e2e') },
+      env: {
+        API_PORT: String(API_PORT),
+        API_LOG_LEVEL: 'warning',
+        DATABASE_URL: getTestDatabaseUrl('darfeito_e2e'),
+      },
       timeout: SERVER_START_TIMEOUT_MS,
       reuseExistingServer: !process.env.CI,
     },

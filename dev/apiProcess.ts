@@ -27,13 +27,12 @@ export async function isApiHealthy(url: string): Promise<boolean> {
   return response?.ok ?? false;
 }
 
-/** Runs `npm run dev:server`, which must listen at `url`. */
+/** Runs the development API, which must listen at `url`. */
 export function spawnApiProcess({ url, env, stdout }: ApiProcessOptions): ApiProcess {
-  const child = spawn('npm', ['run', '--silent', 'dev:server'], {
-    env: { ...process.env, ...env },
+  // Poetry replaces itself with the server, so signals reach it. `npm run` would not forward them.
+  const child = spawn('poetry', ['-C', 'server', 'run', 'python', '-m', 'dev'], {
+    env: { API_LOG_LEVEL: 'warning', ...process.env, ...env },
     stdio: ['ignore', stdout, 'inherit'],
-    // A process group lets `stop` reach the server behind npm and Poetry.
-    detached: true,
   });
   const exit = once(child, 'exit');
   const isRunning = (): boolean => child.exitCode === null && child.signalCode === null;
@@ -51,7 +50,7 @@ export function spawnApiProcess({ url, env, stdout }: ApiProcessOptions): ApiPro
       }
     },
     async stop() {
-      if (child.pid !== undefined && isRunning()) process.kill(-child.pid, 'SIGTERM');
+      child.kill();
       await exit;
     },
   };

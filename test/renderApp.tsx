@@ -12,7 +12,7 @@ import { TEST_CREDENTIALS } from './fakeApi';
 import { routeContext } from './routeContext';
 import { createTestServices, type TestServices } from './testServices';
 
-// The first render of a test file also loads the route modules.
+// The first render of a test file also loads React Native's lazily required components.
 const FIRST_RENDER_TIMEOUT_MS = 50_000;
 
 interface RenderAppOptions {

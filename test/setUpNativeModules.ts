@@ -1,4 +1,5 @@
 import 'react-native-gesture-handler/jestSetup';
+import './setUpPdfjs';
 
 import { configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
@@ -28,3 +29,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: () => ({ ...viewport, height: 20 }),
   };
 });
+// This hook sets state one frame after a list mounts, outside `act`. No list passes `onLoad`.
+jest.mock('@shopify/flash-list/dist/recyclerview/hooks/useOnLoad', () => ({
+  useOnListLoad: () => undefined,
+}));

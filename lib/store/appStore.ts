@@ -43,7 +43,8 @@ export function createAppStore(storage: Storage, initialSettings?: Partial<Setti
       sync: persistSlice(syncSlice, ['pendingCount']),
     }),
     preloadedState: { settings: { ...DEFAULT_SETTINGS, ...initialSettings } },
-    // redux-persist's actions carry functions.
-    middleware: (getDefaultMiddleware) => getDefaultMiddleware({ serializableCheck: false }),
+    // redux-persist's actions carry functions, and Immer already freezes the slices' state.
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({ serializableCheck: false, immutableCheck: false }),
   });
 }

@@ -34,7 +34,13 @@ def run_server() -> None:
     api.add_middleware(
         CORSMiddleware, allow_origins=["*"], allow_methods=["*"], allow_headers=["*"]
     )
-    uvicorn.run(api, host=settings.api_host, port=settings.api_port, access_log=False)
+    uvicorn.run(
+        api,
+        host=settings.api_host,
+        port=settings.api_port,
+        log_level=settings.api_log_level,
+        access_log=False,
+    )
 
 
 if __name__ == "__main__":

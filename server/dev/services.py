@@ -17,6 +17,7 @@ DEV_RATE_LIMIT = "1000/minute"
 class DevSettings(ApiSettings):
     api_host: str = "127.0.0.1"
     api_port: int = 8000
+    api_log_level: str = "info"
     database_url: str = "postgresql:///darfeito_dev"
     jwt_secret: SecretStr = SecretStr("development-only-secret-with-no-production-use")
     address_rate_limit: RateLimit = DEV_RATE_LIMIT
