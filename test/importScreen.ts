@@ -1,5 +1,6 @@
 import { openRecordStore, RecordStore } from '@/lib/db/recordStore';
 import type { SyncRecord } from '@/lib/domain/records';
+import { loadPdfjs } from '@/lib/import/pdf/loadPdfjs';
 
 import { TEST_CREDENTIALS } from './fakeApi';
 import { createPickedFile } from './importer';
@@ -7,6 +8,11 @@ import { renderApp } from './renderApp';
 import { pressButton } from './screenActions';
 
 export const EMPTY_HISTORY_TEXT = 'Cada importação aparece aqui e pode ser desfeita.';
+
+const PDFJS_LOAD_TIMEOUT_MS = 300_000;
+
+// With a cold cache, Babel takes longer to compile pdf.js than a query waits.
+beforeAll(loadPdfjs, PDFJS_LOAD_TIMEOUT_MS);
 
 export async function openImport(records: readonly SyncRecord[] = []) {
   const services = await renderApp({ path: '/import', records });

@@ -1,4 +1,5 @@
 import 'react-native-gesture-handler/jestSetup';
+import './setUpCleanup';
 import './setUpPdfjs';
 
 import { configure } from '@testing-library/react-native';
