@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { ApiError } from '@/lib/api/apiError';
 import { addTrade, setOnline } from '@/test/accountActions';
+import { buildTrade } from '@/test/builders';
 import { TEST_CREDENTIALS } from '@/test/fakeApi';
 import { renderApp } from '@/test/renderApp';
 import { pressButton } from '@/test/screenActions';
@@ -54,7 +55,7 @@ describe('SyncNotice', () => {
   });
 
   it('warns that another device deleted all data', async () => {
-    const { api } = await renderApp();
+    const { api } = await renderApp({ records: [buildTrade()] });
 
     await act(async () => api.deleteData(await api.login(TEST_CREDENTIALS)));
 
