@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 import { test as baseTest, expect, type Page } from '@playwright/test';
 
 import { createHttpApi } from '@/lib/api/httpApi';
