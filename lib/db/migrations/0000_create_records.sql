@@ -3,6 +3,7 @@ CREATE TABLE `records` (
 	`id` text NOT NULL,
 	`status` text NOT NULL,
 	`json` text NOT NULL,
+	`refused_field` text,
 	PRIMARY KEY(`record_type`, `id`)
 );
 --> statement-breakpoint

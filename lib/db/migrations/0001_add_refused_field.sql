@@ -1,1 +1,0 @@
-ALTER TABLE `records` ADD `refused_field` text;
