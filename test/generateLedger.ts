@@ -125,9 +125,10 @@ function generateDay(generator: GeneratorState, date: string, tradeCount: number
 function generateSwingOrder(generator: GeneratorState): Partial<Trade> {
   const ticker = pickItem(generator, generator.profile.tickers);
   const heldQuantity = generator.quantities.get(ticker) ?? 0;
-  const isSale = heldQuantity > 0 && generator.random() < generator.profile.saleShare;
+  const sellableQuantity = generator.profile.allowsShortSales ? Infinity : heldQuantity;
+  const isSale = sellableQuantity > 0 && generator.random() < generator.profile.saleShare;
   const lotQuantity = generateQuantity(generator);
-  const quantity = isSale ? Math.min(lotQuantity, heldQuantity) : lotQuantity;
+  const quantity = isSale ? Math.min(lotQuantity, sellableQuantity) : lotQuantity;
   generator.quantities.set(ticker, heldQuantity + (isSale ? -quantity : quantity));
   return generateOrder(generator, ticker, isSale ? 'sell' : 'buy', quantity);
 }

@@ -8,6 +8,8 @@ export interface LedgerProfile {
   saleShare: number;
   /** Probability that a day's trades come from a note. */
   noteShare: number;
+  /** Lets a sale exceed the holding, as in a history that lacks its opening balances. */
+  allowsShortSales?: boolean;
 }
 
 const STOCKS = ['PETR4', 'VALE3', 'ITUB4', 'BBAS3', 'WEGE3', 'ABEV3', 'B3SA3', 'ITSA4'];
@@ -48,6 +50,13 @@ export const LEDGER_PROFILES = {
   singleTicker: { ...MIXED, tickers: ['PETR4'], yearCount: 10 },
   manyTickers: { ...MIXED, tickers: createStockTickers(2_000), yearCount: 10 },
   manual: { ...MIXED, tickers: createStockTickers(60), yearCount: 8, noteShare: 0 },
+  shortSeller: {
+    ...MIXED,
+    tickers: createStockTickers(60),
+    yearCount: 8,
+    saleShare: 0.5,
+    allowsShortSales: true,
+  },
 } satisfies Record<string, LedgerProfile>;
 
 export type LedgerProfileName = keyof typeof LEDGER_PROFILES;

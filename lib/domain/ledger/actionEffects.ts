@@ -6,8 +6,9 @@ import {
   type Centavos,
   type Ratio,
 } from '../money';
-import { increasePosition, setBasis, type PositionState, type ShortLot } from './positionState';
-import { resizeShortLots } from './shortSales';
+import { increasePosition, setBasis, type PositionState } from './positionState';
+import { getOpenShortLots, resizeShortLots } from './shortSales';
+import type { ShortLot } from './types';
 
 /** Shares that an action takes as its base. `quantity` and `cost` are negative when short. */
 interface Shares {
@@ -39,7 +40,7 @@ function creditShares(position: PositionState, shares: Shares, ratio: Ratio): vo
     addFractionCost(position, shares.cost - cost);
   }
   if (quantity < 0) {
-    const heldLots = position.quantity < 0 ? position.shortLots : [];
+    const heldLots = getOpenShortLots(position);
     position.shortLots = [...heldLots, ...resizeShortLots(shares.shortLots, -quantity)];
     position.shortSince = shares.shortSince;
   }

@@ -113,7 +113,7 @@ function sellFraction(
     quantity: 0,
     result,
     trade: null,
-    shortSaleResults: null,
+    shortLots: null,
   });
   return result;
 }

@@ -35,7 +35,7 @@ function matchBrokerFills(state: LedgerState, fills: readonly Fill[]): void {
         quantity: dayTradeClosedQuantity,
         result: dayTradeResult,
         trade,
-        shortSaleResults: null,
+        shortLots: null,
       });
     }
   }

@@ -58,7 +58,7 @@ function closeAtZero(state: LedgerState, position: PositionState, date: IsoDate)
     quantity: closedQuantity,
     result,
     trade: null,
-    shortSaleResults: null,
+    shortLots: null,
   });
   state.entries.push({ entryType: 'expiry', date, ...toHolding(position), result, closedQuantity });
 }

@@ -3,7 +3,7 @@ import type { Centavos } from '../money';
 import type { AssetClass, Trade } from '../records';
 import { getLossPool } from '../tax/rules';
 import { createPositionState, type PositionState } from './positionState';
-import type { ClosedTrade, LedgerEntry, LedgerWarning, SaleMonthResult, TradeKind } from './types';
+import type { ClosedTrade, LedgerEntry, LedgerWarning, ShortLot, TradeKind } from './types';
 
 export type GetAssetClass = (ticker: string) => AssetClass | null;
 
@@ -24,7 +24,7 @@ interface Closing {
   quantity: number;
   result: Centavos;
   trade: Trade | null;
-  shortSaleResults: readonly SaleMonthResult[] | null;
+  shortLots: readonly ShortLot[] | null;
 }
 
 export function createLedgerState(getAssetClass: GetAssetClass): LedgerState {
@@ -73,6 +73,6 @@ export function addClosedTrade(
     pool: getLossPool(position.assetClass, closing.kind),
     market: position.market,
     trade: closing.trade,
-    shortSaleResults: closing.shortSaleResults,
+    shortLots: closing.shortLots,
   });
 }

@@ -1,17 +1,11 @@
-import type { IsoDate, MonthId } from '../dates';
+import type { IsoDate } from '../dates';
 import { getFuturePointValue } from '../instruments/derivatives';
 import { CENTAVOS_PER_REAL, multiplyDivide, type Centavos } from '../money';
 import type { AssetClass } from '../records';
 import type { Fill } from './fill';
-import type { Holding, Market, Position, ShortPositionWarning } from './types';
+import type { Holding, Market, Position, ShortLot, ShortPositionWarning } from './types';
 
 const AVERAGE_PRICE_SCALE = 100;
-
-/** The open quantity of a short position that was sold in one month. Null is never exempt. */
-export interface ShortLot {
-  saleMonthId: MonthId | null;
-  quantity: number;
-}
 
 /** A position while the ledger runs. Quantities and costs are negative when it is short. */
 export interface PositionState extends Position {
@@ -21,7 +15,7 @@ export interface PositionState extends Position {
   /** Quantity and cost as of the last increase. A reduction changes neither, nor the average. */
   basisQuantity: number;
   basisCost: Centavos;
-  shortLots: ShortLot[];
+  shortLots: readonly ShortLot[];
   shortSince: IsoDate;
   lastShortWarning: ShortPositionWarning | null;
   lastTradeId: string | null;

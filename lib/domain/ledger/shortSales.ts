@@ -1,9 +1,12 @@
 import { getMonthId, type MonthId } from '../dates';
-import { allocateByLargestRemainder, type Centavos } from '../money';
+import { allocateByLargestRemainder, sumBy, type Centavos } from '../money';
 import type { Trade } from '../records';
 import type { LedgerState } from './ledgerState';
-import type { PositionState, ShortLot } from './positionState';
-import type { SaleMonthResult } from './types';
+import type { PositionState } from './positionState';
+import type { ShortLot } from './types';
+
+/** Turns a lot's fractional quantity into the integer that an exact allocation needs. */
+const WEIGHT_PER_UNIT = 1_000_000;
 
 /** Returns the month whose stock sales decide the exemption of `sale`; null if it is never exempt. */
 function getExemptionMonthId(sale: Trade): MonthId | null {
@@ -13,35 +16,39 @@ function getExemptionMonthId(sale: Trade): MonthId | null {
 /** Records a short sale of `quantity` units. Call it before the position is increased. */
 export function addShortLot(position: PositionState, sale: Trade, quantity: number): void {
   if (position.quantity === 0) {
-    position.shortLots = [];
     position.shortSince = sale.date;
   }
   const saleMonthId = getExemptionMonthId(sale);
-  const lot = position.shortLots.find((candidate) => candidate.saleMonthId === saleMonthId);
-  if (lot === undefined) {
-    position.shortLots.push({ saleMonthId, quantity });
+  const lots = getOpenShortLots(position);
+  const lastLot = lots.at(-1);
+  if (lastLot?.saleMonthId === saleMonthId) {
+    lots[lots.length - 1] = { saleMonthId, quantity: lastLot.quantity + quantity };
   } else {
-    lot.quantity += quantity;
+    lots.push({ saleMonthId, quantity });
   }
+  position.shortLots = lots;
 }
 
-/** Splits the `result` of a buy-back among the sale months by their open quantity. */
-export function splitShortResult(lots: readonly ShortLot[], result: Centavos): SaleMonthResult[] {
-  const results = allocateAmongLots(lots, result);
-  return lots.map(({ saleMonthId }, index) => ({ saleMonthId, result: results[index] ?? 0 }));
+/** Returns a copy of the position's lots that adds up to its current short quantity. */
+export function getOpenShortLots(position: PositionState): ShortLot[] {
+  return position.quantity < 0 ? resizeShortLots(position.shortLots, -position.quantity) : [];
 }
 
 /** Returns `lots` resized in proportion so that they add up to the positive `quantity`. */
 export function resizeShortLots(lots: readonly ShortLot[], quantity: number): ShortLot[] {
-  const quantities = allocateAmongLots(lots, quantity);
+  const factor = quantity / sumBy(lots, (lot) => lot.quantity);
   return lots
-    .map(({ saleMonthId }, index) => ({ saleMonthId, quantity: quantities[index] ?? 0 }))
-    .filter((lot) => lot.quantity > 0);
+    .map((lot) => ({ saleMonthId: lot.saleMonthId, quantity: lot.quantity * factor }))
+    .filter((lot) => getLotWeight(lot) > 0);
 }
 
-function allocateAmongLots(lots: readonly ShortLot[], total: number): number[] {
-  const weights = lots.map((lot) => lot.quantity);
-  return allocateByLargestRemainder(total, weights);
+/** Splits the `result` of a buy-back among `lots` by their quantity. */
+export function splitShortResult(lots: readonly ShortLot[], result: Centavos): Centavos[] {
+  return allocateByLargestRemainder(result, lots.map(getLotWeight));
+}
+
+function getLotWeight(lot: ShortLot): number {
+  return Math.round(lot.quantity * WEIGHT_PER_UNIT);
 }
 
 /** A short position in a spot asset usually means that a purchase is missing. */

@@ -3,17 +3,16 @@ import { trackExpiry } from './expiries';
 import { consumeFill, prorateAmount, type Fill } from './fill';
 import { addClosedTrade, type LedgerState } from './ledgerState';
 import { increasePosition, reducePosition } from './positionState';
-import { addShortLot, resizeShortLots, splitShortResult, warnOfShortPosition } from './shortSales';
-import type { SaleMonthResult, TradeEntry } from './types';
+import { addShortLot, warnOfShortPosition } from './shortSales';
+import type { TradeEntry } from './types';
 
 /** Applies what remains of `fill` to its position, and writes the trade's ledger entry. */
 export function applyFill(state: LedgerState, fill: Fill): void {
   const { trade, position } = fill;
   const previousQuantity = position.quantity;
 
-  let shortSaleResults: SaleMonthResult[] | null = null;
   if (trade.side === 'buy') {
-    shortSaleResults = applyPurchase(fill);
+    applyPurchase(fill);
   } else {
     applySale(fill);
   }
@@ -24,7 +23,7 @@ export function applyFill(state: LedgerState, fill: Fill): void {
       quantity: fill.swingClosedQuantity,
       result: fill.swingResult,
       trade,
-      shortSaleResults,
+      shortLots: trade.side === 'buy' && previousQuantity < 0 ? position.shortLots : null,
     });
   }
   trackExpiry(state, position, trade);
@@ -33,25 +32,18 @@ export function applyFill(state: LedgerState, fill: Fill): void {
   addTradeWarnings(state, fill, previousQuantity);
 }
 
-/** Returns the result by sale month when the purchase buys back a short position. */
-function applyPurchase(fill: Fill): SaleMonthResult[] | null {
+function applyPurchase(fill: Fill): void {
   const { position } = fill;
   const closedQuantity = Math.min(fill.remainingQuantity, -position.quantity);
-  let shortSaleResults: SaleMonthResult[] | null = null;
-
   if (closedQuantity > 0) {
-    const lots = position.shortLots;
-    position.shortLots = resizeShortLots(lots, -position.quantity - closedQuantity);
     const proceeds = 0 - reducePosition(position, closedQuantity);
     fill.swingResult = proceeds - consumeFill(fill, closedQuantity);
     fill.swingClosedQuantity = closedQuantity;
-    shortSaleResults = splitShortResult(lots, fill.swingResult);
   }
   const openedQuantity = fill.remainingQuantity;
   if (openedQuantity > 0) {
     increasePosition(position, openedQuantity, consumeFill(fill, openedQuantity));
   }
-  return shortSaleResults;
 }
 
 function applySale(fill: Fill): void {

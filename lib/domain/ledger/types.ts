@@ -81,10 +81,12 @@ export interface ExpiryEntry extends EntryBase<'expiry'> {
 
 export type LedgerEntry = TradeEntry | ActionEntry | ExerciseEntry | ExpiryEntry;
 
-/** Part of a stock result, by the month whose sales decide its exemption. Null is never exempt. */
-export interface SaleMonthResult {
-  saleMonthId: MonthId | null;
-  result: Centavos;
+/** The part of a short position that was sold in one month. */
+export interface ShortLot {
+  /** The month whose stock sales decide the exemption. Null is never exempt. */
+  readonly saleMonthId: MonthId | null;
+  /** As of the position's last increase. A buy-back shrinks all lots alike, so it can be fractional. */
+  readonly quantity: number;
 }
 
 export interface ClosedTrade {
@@ -101,7 +103,7 @@ export interface ClosedTrade {
   /** The closing trade; null for an expiry or a fraction auction. */
   trade: Trade | null;
   /** Null unless this is the buy-back of a short position. */
-  shortSaleResults: readonly SaleMonthResult[] | null;
+  shortLots: readonly ShortLot[] | null;
 }
 
 interface WarningBase<Code extends string> {

@@ -107,6 +107,28 @@ describe('the R$ 20,000 exemption', () => {
 });
 
 describe('the exemption of a short sale', () => {
+  it('keeps the proportion of the sale months through partial buy-backs', () => {
+    const records = [
+      buildSale('2026-01-05', 1, 15_000_00),
+      buildSale('2026-02-05', 2, 15_000_00),
+      buildPurchase('2026-03-05', 1, 12_000_00),
+      buildPurchase('2026-04-06', 1, 12_000_00),
+    ];
+
+    expect(calculateMonth(records, '2026-04').exemptGain).toBe(1_000_00);
+  });
+
+  it('weighs a later sale against what remains of the earlier one', () => {
+    const records = [
+      buildSale('2026-01-05', 200, 30_00),
+      buildPurchase('2026-02-05', 100, 30_00),
+      buildSale('2026-03-05', 900, 30_00),
+      buildPurchase('2026-04-06', 1000, 29_00),
+    ];
+
+    expect(calculateMonth(records, '2026-04').exemptGain).toBe(100_00);
+  });
+
   it('is denied in the buy-back month when the sale month exceeded the limit', () => {
     const records = [
       buildSale('2026-01-05', 1000, 30_00),

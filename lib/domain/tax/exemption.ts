@@ -1,5 +1,6 @@
 import type { MonthId } from '../dates';
-import type { ClosedTrade } from '../ledger/types';
+import { splitShortResult } from '../ledger/shortSales';
+import type { ClosedTrade, ShortLot } from '../ledger/types';
 import { sumBy, type Centavos } from '../money';
 import { addAmount, type MonthActivity } from './monthActivity';
 import { EXEMPTION_LIMIT } from './rules';
@@ -23,18 +24,19 @@ export function getExemption(activity: MonthActivity, countsDayTradeSales: boole
 export function calculateExemptGain(
   monthId: MonthId,
   swingClosedTrades: readonly ClosedTrade[],
-  isWithinLimit: (saleMonthId: MonthId) => boolean,
+  monthIdsWithinLimit: ReadonlySet<MonthId | null>,
 ): Centavos {
   const resultsBySaleMonth = new Map<MonthId | null, Centavos>();
-  const isOwnMonthWithinLimit = isWithinLimit(monthId);
+  const isOwnMonthWithinLimit = monthIdsWithinLimit.has(monthId);
+  const isLotWithinLimit = (lot: ShortLot) => monthIdsWithinLimit.has(lot.saleMonthId);
   let ownMonthResult = 0;
-  for (const { assetClass, trade, result, shortSaleResults } of swingClosedTrades) {
+  for (const { assetClass, trade, result, shortLots } of swingClosedTrades) {
     if (assetClass !== 'stock') {
       continue;
     }
-    if (shortSaleResults !== null) {
-      for (const part of shortSaleResults) {
-        addAmount(resultsBySaleMonth, part.saleMonthId, part.result);
+    if (shortLots !== null) {
+      if (shortLots.some(isLotWithinLimit)) {
+        addShortResult(resultsBySaleMonth, shortLots, result);
       }
     } else if (isOwnMonthWithinLimit && (trade === null || trade.tradeType === 'regular')) {
       ownMonthResult += result;
@@ -42,6 +44,15 @@ export function calculateExemptGain(
   }
   addAmount(resultsBySaleMonth, monthId, ownMonthResult);
   return sumBy([...resultsBySaleMonth], ([saleMonthId, result]) =>
-    saleMonthId !== null && isWithinLimit(saleMonthId) ? Math.max(0, result) : 0,
+    monthIdsWithinLimit.has(saleMonthId) ? Math.max(0, result) : 0,
   );
+}
+
+function addShortResult(
+  resultsBySaleMonth: Map<MonthId | null, Centavos>,
+  lots: readonly ShortLot[],
+  result: Centavos,
+): void {
+  const parts = splitShortResult(lots, result);
+  lots.forEach((lot, index) => addAmount(resultsBySaleMonth, lot.saleMonthId, parts[index] ?? 0));
 }

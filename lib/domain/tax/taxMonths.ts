@@ -47,8 +47,10 @@ function calculateMonthSequence(history: History, countsDayTradeSales: boolean):
     compareStrings(first.paidAt, second.paidAt),
   );
   const getActivity = (id: MonthId) => activityByMonth.get(id) ?? createMonthActivity();
-  const isWithinLimit = (id: MonthId) =>
-    getExemption(getActivity(id), countsDayTradeSales).isWithinLimit;
+  const monthIds = listTaxMonthIds(history);
+  const monthIdsWithinLimit = new Set(
+    monthIds.filter((id) => getExemption(getActivity(id), countsDayTradeSales).isWithinLimit),
+  );
 
   let balances: Balances = {
     losses: getOpeningLosses(records),
@@ -56,13 +58,13 @@ function calculateMonthSequence(history: History, countsDayTradeSales: boolean):
     dayTradeWithheldTax: 0,
     belowMinimum: 0,
   };
-  return listTaxMonthIds(history).map((id) => {
+  return monthIds.map((id) => {
     const activity = getActivity(id);
     const input = {
       id,
       activity,
       exemption: getExemption(activity, countsDayTradeSales),
-      exemptGain: calculateExemptGain(id, activity.pools.swing.closedTrades, isWithinLimit),
+      exemptGain: calculateExemptGain(id, activity.pools.swing.closedTrades, monthIdsWithinLimit),
       confirmed: confirmedByMonth.get(id),
       payments: payments.filter((payment) => payment.taxMonthId === id),
       today,
