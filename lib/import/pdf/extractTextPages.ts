@@ -18,7 +18,7 @@ function hasEndOfFileMarker(bytes: Uint8Array): boolean {
   let endIndex = bytes.length;
   while (bytes[endIndex - 1] === 0) endIndex -= 1;
   const tail = bytes.subarray(Math.max(0, endIndex - END_OF_FILE_SEARCH_BYTE_COUNT), endIndex);
-  return String.fromCharCode(...tail).includes(END_OF_FILE_MARKER);
+  return new TextDecoder().decode(tail).includes(END_OF_FILE_MARKER);
 }
 
 function yieldToEventLoop(): Promise<void> {
