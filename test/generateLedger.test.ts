@@ -12,8 +12,12 @@ describe.each(Object.keys(LEDGER_PROFILES))('generateLedger with the %s profile'
     expect(calculateRecords(records, GENERATED_LEDGER_TODAY).trades).toHaveLength(301);
   });
 
-  it('gives no ledger warning', () => {
-    expect(calculateRecords(records, GENERATED_LEDGER_TODAY).ledger.warnings).toEqual([]);
+  it('gives no ledger warning, except for the short sales that it allows', () => {
+    const expectedCodes = LEDGER_PROFILES[profile].allowsShortSales ? ['shortPosition'] : [];
+
+    const { warnings } = calculateRecords(records, GENERATED_LEDGER_TODAY).ledger;
+
+    expect([...new Set(warnings.map((warning) => warning.code))]).toEqual(expectedCodes);
   });
 
   it('gives valid records', () => {
