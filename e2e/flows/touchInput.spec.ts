@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 import { sizes } from '@/lib/theme/metrics';
 
@@ -39,10 +39,21 @@ test.describe('dragging a sheet down', () => {
   /** Keeps the drag under the velocity that dismisses a sheet at any distance. */
   const MOVE_STEP_DURATION_MS = 50;
 
+  function hasTranslatedAncestor(locator: Locator): Promise<boolean> {
+    return locator.evaluate((element) => {
+      for (let ancestor = element.parentElement; ancestor; ancestor = ancestor.parentElement) {
+        if (!new DOMMatrix(getComputedStyle(ancestor).transform).isIdentity) return true;
+      }
+      return false;
+    });
+  }
+
   async function openAndDragSheet(page: Page, distance: number) {
     await openApp(page, '/settings');
     await pressButton(page, /Idioma/);
     const title = page.getByRole('heading', { name: 'Idioma' });
+    // The opening animation must end before the initial position is read.
+    await expect.poll(() => hasTranslatedAncestor(title)).toBe(false);
     await title.hover();
     const box = await title.boundingBox();
     if (!box) throw new Error('The sheet title has no bounding box');
