@@ -1,5 +1,6 @@
 import { getPortfolioLedger, type Calculation } from '../calculation';
 import { createAssetClassResolver } from '../instruments/assetClass';
+import { createPositionState, toPosition } from '../ledger/positionState';
 import { getHistory, getPosition } from '../ledger/queries';
 import type { Ledger, LedgerEntry, Position } from '../ledger/types';
 import { compareStrings } from '../ordering';
@@ -71,16 +72,8 @@ function listPortfolioIds(calculation: Calculation, ticker: string): string[] {
 }
 
 function createEmptyPosition({ records }: Calculation, ticker: string): Position {
-  return {
-    ticker,
-    assetClass: createAssetClassResolver(records.instrument)(ticker),
-    quantity: 0,
-    investedAmount: 0,
-    averagePrice: 0,
-    realizedResult: 0,
-    expiryDate: null,
-    fractionCost: null,
-  };
+  const assetClass = createAssetClassResolver(records.instrument)(ticker);
+  return toPosition(createPositionState(ticker, assetClass));
 }
 
 function findPricedWatch(
